@@ -1,0 +1,35 @@
+const { readdirSync } = require("node:fs");
+
+// `tests/fakes/<package>.js` stands in for that package in the phone tests.
+const fakes = Object.fromEntries(
+  readdirSync(`${__dirname}/tests/fakes`, { recursive: true })
+    .filter((file) => file.endsWith(".js"))
+    .map((file) => [`^${file.slice(0, -3).replaceAll("\\", "/")}$`, `<rootDir>/tests/fakes/${file}`]),
+);
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
+  testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.js"],
+  moduleNameMapper: { ...fakes, "\\.css$": "<rootDir>/tests/support/noStyles.js" },
+  transformIgnorePatterns: [
+    "node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation))",
+  ],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: "engine",
+      testMatch: ["<rootDir>/tests/engine/**/*.test.js"],
+      transform: { "\\.m?js$": "babel-jest" },
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

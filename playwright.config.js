@@ -1,0 +1,14 @@
+const { defineConfig } = require("@playwright/test");
+
+const port = process.env.E2E_PORT ?? 8719;
+
+module.exports = defineConfig({
+  testDir: "e2e",
+  // The tests run cameras in real time, and would drop frames if they shared the processor.
+  workers: 1,
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  reporter: "list",
+  use: { baseURL: `http://localhost:${port}`, viewport: { width: 390, height: 844 } },
+  webServer: { command: `npx sirv dist --quiet --dev --port ${port}`, port: Number(port) },
+});

@@ -1,0 +1,1 @@
+export const cutFromFile = async () => null;

@@ -1,0 +1,69 @@
+// Each step writes its files and resolves to the fields that it adds to the Capture record.
+// A `job` is `{ files, encodePng, folder, offsetMs }`; `offsetMs` takes band times to the race's clock.
+import { buildFineScan } from "../scan/fine/index.js";
+import { buildSlit } from "../scan/slit.js";
+import { frameIntervalMs } from "../timing/frameRate.js";
+import { runInSlices } from "../utils/slices.js";
+import { encodeTimes } from "./timesFile.js";
+
+export const RECORD_FILE = "capture.json";
+
+const encodeJson = (value) => new TextEncoder().encode(JSON.stringify(value));
+
+async function write({ files, folder }, name, bytes) {
+  const path = `${folder}/${name}`;
+  await files.writeBytes(path, bytes);
+  return path;
+}
+
+/** Writes the slit image and its timestamps, which alone make a valid capture. */
+export async function writeSlit(job, window, bands, settings) {
+  const { slitWidthPx, direction } = settings;
+  const { raster, times } = await runInSlices(buildSlit(bands, settings));
+  const intervalMs = frameIntervalMs(bands.map((band) => band.timestampMs));
+  return {
+    pressEpochMs: window.pressMs + job.offsetMs,
+    windowStartMs: bands[0].timestampMs + job.offsetMs,
+    windowEndMs: Math.min(window.endMs, times[times.length - 1] + intervalMs) + job.offsetMs,
+    fps: Math.round(100000 / intervalMs) / 100,
+    slitWidthPx,
+    direction,
+    imagePath: await write(job, "slit.png", await job.encodePng(raster)),
+    imageWidthPx: raster.width,
+    imageHeightPx: raster.height,
+    columnTimestampsPath: await write(job, "slit.f64", encodeTimes(times, job.offsetMs)),
+  };
+}
+
+/** Builds the fine scan. Its files are written apart from this, so that the bands can be let go first. */
+export const scanFinely = (bands, { direction }) => runInSlices(buildFineScan(bands, { direction }));
+
+export async function writeFine(job, { raster, times, direction, speedPxPerS, coarse, suggestions }) {
+  const { offsetMs } = job;
+  const findings = {
+    speedPxPerS,
+    coarse: coarse.map(({ fromMs, toMs }) => ({ fromMs: fromMs + offsetMs, toMs: toMs + offsetMs })),
+    suggestions: suggestions.map(({ epochMs, y }) => ({ epochMs: epochMs + offsetMs, y })),
+  };
+  return {
+    fineDirection: direction,
+    finePath: await write(job, "fine.png", await job.encodePng(raster)),
+    fineTimestampsPath: await write(job, "fine.f64", encodeTimes(times, offsetMs)),
+    fineFindingsPath: await write(job, "fine.json", encodeJson(findings)),
+  };
+}
+
+/** `cut(path)` writes the clip and resolves to `{ times, gaps }`, or to null where nothing was recorded. */
+export async function writeVideo(job, cut) {
+  const videoPath = `${job.folder}/clip.mp4`;
+  const clip = await cut(videoPath);
+  if (!clip) return {};
+  return {
+    videoPath,
+    videoTimestampsPath: await write(job, "clip.f64", encodeTimes(clip.times, job.offsetMs)),
+    videoMissingMs: clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0),
+  };
+}
+
+/** A copy of the record beside its files, from which a lost or damaged record is restored. */
+export const writeRecordCopy = (job, capture) => write(job, RECORD_FILE, encodeJson(capture));

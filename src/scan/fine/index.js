@@ -1,0 +1,3 @@
+export function* buildFineScan() {
+  return null;
+}

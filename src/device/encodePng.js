@@ -1,0 +1,21 @@
+import { Skia } from "@shopify/react-native-skia";
+import { createWorkletRuntime, runOnRuntimeAsync } from "react-native-worklets";
+import { imageFromRaster } from "../media/png.js";
+
+let runtime;
+
+function encode(image) {
+  "worklet";
+  return image.encodeToBytes();
+}
+
+/** Encodes on a thread of its own: a fine scan takes hundreds of ms, and key presses are timed on the JS thread. */
+export async function encodePng(raster) {
+  runtime ??= createWorkletRuntime({ name: "png" });
+  const image = imageFromRaster(Skia, raster);
+  try {
+    return await runOnRuntimeAsync(runtime, encode, image);
+  } finally {
+    image.dispose();
+  }
+}

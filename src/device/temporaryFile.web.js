@@ -1,0 +1,6 @@
+/** Reads a blob that a library left for us, and lets it go. */
+export async function takeTemporaryFile(uri) {
+  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  URL.revokeObjectURL(uri);
+  return bytes;
+}

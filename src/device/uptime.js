@@ -1,0 +1,37 @@
+import { Accelerometer } from "expo-sensors";
+import { Platform } from "react-native";
+import { runOnUISync } from "react-native-worklets";
+
+const SENSOR_SAMPLES = 6;
+const SENSOR_INTERVAL_MS = 20;
+const SENSOR_PATIENCE_MS = 600;
+
+/** A worklet's `performance.now()` is C++'s steady clock, which on iOS runs through sleep. */
+function fromWorkletClock() {
+  const beforeMs = performance.now();
+  const uptimeMs = runOnUISync(() => {
+    "worklet";
+    return performance.now();
+  });
+  return uptimeMs - (beforeMs + performance.now()) / 2;
+}
+
+/** Android stamps sensor events with boot time. The one that arrives soonest shows the difference best. */
+function fromSensorStamps() {
+  return new Promise((resolve) => {
+    const differences = [];
+    const finish = () => {
+      clearTimeout(timer);
+      subscription.remove();
+      resolve(differences.length ? Math.max(...differences) : null);
+    };
+    const timer = setTimeout(finish, SENSOR_PATIENCE_MS);
+    Accelerometer.setUpdateInterval(SENSOR_INTERVAL_MS);
+    const subscription = Accelerometer.addListener(({ timestamp }) => {
+      if (differences.push(timestamp * 1000 - performance.now()) === SENSOR_SAMPLES) finish();
+    });
+  });
+}
+
+/** Resolves to how long the phone has slept since it booted (uptime less `performance.now()`), or null if unknown. */
+export const readSleptMs = async () => (Platform.OS === "ios" ? fromWorkletClock() : fromSensorStamps());

@@ -1,0 +1,100 @@
+// From a closed window to a stored capture: the slit image first, then the fine scan, the video and a thumbnail.
+import { randomUUID } from "expo-crypto";
+import { scanFinely, writeFine, writeRecordCopy, writeSlit, writeVideo } from "../capture/writeCapture.js";
+import { encodePng } from "../device/encodePng";
+import { makeThumbnail } from "../device/thumbnail";
+import { THUMBNAIL_SIZE, thumbnailCrop } from "../media/thumbnailCrop.js";
+import { ring } from "./cameraStore";
+import { captureFiles, heldBytes, isHeld, retryHeldFiles } from "./captureFiles";
+import { captureById, folderOf, pathsOf, putCapture, updateCapture, useCaptureStore } from "./captureStore";
+import { showToast } from "./toastStore";
+
+const PEAK_BAND_BYTES = 256e6;
+/** With this much waiting in memory for disk space, only slit images are added to it. */
+const HELD_LIMIT_BYTES = 40e6;
+const RETRY_MS = 5000;
+
+const awaitingScan = new Set();
+let scanning = Promise.resolve();
+let retryTimer;
+
+const isOnlyInMemory = (capture) => pathsOf(capture).some(isHeld);
+
+/** Puts `changes` into the capture's record, and keeps the copy beside its files up to date. */
+async function commit(id, changes, done) {
+  if (!captureById(id)) return captureFiles.remove(folderOf(id));
+  const { pending, ...capture } = { ...captureById(id), ...changes };
+  const isUnsaved = isOnlyInMemory(capture);
+  updateCapture(id, { ...changes, pending: pending.filter((part) => part !== done), isUnsaved });
+  if (isUnsaved) retryTimer ??= setTimeout(retryUnsaved, RETRY_MS);
+  else await writeRecordCopy({ files: captureFiles, folder: folderOf(id) }, captureById(id));
+}
+
+async function retryUnsaved() {
+  await retryHeldFiles();
+  retryTimer = undefined;
+  const unsaved = Object.values(useCaptureStore.getState().captures).filter((capture) => capture.isUnsaved);
+  await Promise.all(unsaved.map(({ id }) => commit(id, {})));
+}
+
+function hasRoomToWait(bands) {
+  const distinct = new Set([...awaitingScan, bands].flat());
+  const bytes = [...distinct].reduce((sum, band) => sum + band.data.length, 0);
+  return (awaitingScan.size === 0 || bytes + ring.byteSize() <= PEAK_BAND_BYTES) && heldBytes() < HELD_LIMIT_BYTES;
+}
+
+/** Scans run one at a time. Resolves to null where one more would take too much memory. */
+function scanInTurn(bands, settings) {
+  if (!hasRoomToWait(bands)) return Promise.resolve(null);
+  awaitingScan.add(bands);
+  const scan = scanning.then(() => scanFinely(bands, settings)).finally(() => awaitingScan.delete(bands));
+  scanning = scan.then(
+    () => {},
+    () => {},
+  );
+  return scan;
+}
+
+async function addThumbnail(job, capture, fine) {
+  const { path, crop } = thumbnailCrop(capture, fine);
+  const thumbnailPath = `${job.folder}/thumbnail.jpg`;
+  await job.files.writeBytes(thumbnailPath, await makeThumbnail(path, crop, THUMBNAIL_SIZE));
+  return { thumbnailPath };
+}
+
+// A capture without a fine scan, thumbnail or video is valid, and Result says which it lacks.
+const orNothing = (step) => step.catch(() => ({}));
+
+async function addFine(job, id, scan) {
+  const fine = await scan.catch(() => null);
+  await commit(id, fine ? await orNothing(writeFine(job, fine)) : {}, "fine");
+  if (captureById(id)) await commit(id, await orNothing(addThumbnail(job, captureById(id), fine)));
+}
+
+async function addVideo(job, id, video, endMs) {
+  await commit(id, await orNothing(writeVideo(job, (path) => video.cut({ endMs, path }))), "video");
+}
+
+/** Resolves to the capture's id as soon as its slit image can be shown. The rest follows by itself. */
+export async function finishCapture({ window, bands, race, settings, video }) {
+  const id = randomUUID();
+  const job = { files: captureFiles, encodePng, folder: folderOf(id), offsetMs: race.clockOffsetMs };
+  const capture = {
+    id,
+    raceId: race.id,
+    ...(await writeSlit(job, window, bands, settings)),
+    guideX: race.guideX,
+    isDemo: race.isDemo,
+    shiftMs: 0,
+    pending: ["fine", "video"],
+    savedToLibrary: false,
+    createdAt: new Date().toISOString(),
+  };
+  putCapture({ ...capture, isUnsaved: isOnlyInMemory(capture) });
+  if (isOnlyInMemory(capture))
+    showToast("The phone is full. Keep the app open and free some space to save this finish.", "error");
+  await commit(id, {});
+  addFine(job, id, scanInTurn(bands, settings));
+  addVideo(job, id, video, window.endMs);
+  return id;
+}

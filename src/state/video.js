@@ -1,0 +1,3 @@
+export const holdVideo = () => ({ cut: async () => null, release() {} });
+
+export function watchVideo() {}

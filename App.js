@@ -1,0 +1,71 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Dialog from "./src/components/common/Dialog";
+import { useStartup } from "./src/components/common/useStartup";
+import CameraCheckScreen from "./src/screens/CameraCheckScreen";
+import CaptureScreen from "./src/screens/CaptureScreen";
+import GalleryScreen from "./src/screens/GalleryScreen";
+import GuideScreen from "./src/screens/GuideScreen";
+import GunScreen from "./src/screens/GunScreen";
+import HomeScreen from "./src/screens/HomeScreen";
+import PictureScreen from "./src/screens/PictureScreen";
+import ResultScreen from "./src/screens/ResultScreen";
+import SettingsScreen from "./src/screens/SettingsScreen";
+import StartFinderScreen from "./src/screens/StartFinderScreen";
+import SyncScreen from "./src/screens/SyncScreen";
+
+SplashScreen.preventAutoHideAsync();
+
+const Stack = createNativeStackNavigator();
+
+// A pushed screen would destroy the camera's preview surface, so all that can open from Capture lies over it.
+const OVER_CAMERA = { presentation: "transparentModal", animation: "fade", animationDuration: 120 };
+
+function Screens() {
+  return (
+    <NavigationContainer documentTitle={{ formatter: () => "Photo Finish Timer" }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Group screenOptions={OVER_CAMERA}>
+          <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="Picture" component={PictureScreen} />
+          <Stack.Screen name="Gun" component={GunScreen} />
+          <Stack.Screen name="StartFinder" component={StartFinderScreen} />
+          <Stack.Screen name="Gallery" component={GalleryScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="CameraCheck" component={CameraCheckScreen} />
+          <Stack.Screen name="Guide" component={GuideScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default function App() {
+  const startup = useStartup();
+  useEffect(() => {
+    if (startup) SplashScreen.hide();
+  }, [startup]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        {startup && !startup.error && <Screens />}
+        {startup?.error && (
+          <Dialog
+            icon="close-circle"
+            tint="red"
+            title="Your races could not be opened"
+            message={`Nothing was changed. Close the app and open it again. (${startup.error.message})`}
+          />
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,98 @@
+import { test as base, expect } from "@playwright/test";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const chromium = () =>
+  process.env.CHROMIUM ??
+  process.env.PATH.split(delimiter)
+    .map((folder) => join(folder, "chromium"))
+    .find(existsSync);
+
+const FLAGS = [
+  "--use-angle=swiftshader",
+  "--enable-unsafe-swiftshader",
+  "--disable-quic",
+  "--use-fake-device-for-media-stream",
+];
+
+/**
+ * `test.use({ cameraFile, microphoneFile })` feeds a .y4m or .wav file to the browser's camera or microphone, and
+ * `test.use({ granted: [] })` refuses both. Every test fails on an uncaught error, or on a request to another origin.
+ */
+export const test = base.extend({
+  cameraFile: [null, { option: true }],
+  microphoneFile: [null, { option: true }],
+  granted: [["camera", "microphone"], { option: true }],
+
+  async page({ playwright, cameraFile, microphoneFile, granted, baseURL, viewport, hasTouch }, run) {
+    const args = [
+      ...FLAGS,
+      ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
+      ...(microphoneFile ? [`--use-file-for-fake-audio-capture=${microphoneFile}`] : []),
+    ];
+    const browser = await playwright.chromium.launch({ executablePath: chromium(), args });
+    const context = await browser.newContext({ baseURL, viewport, hasTouch, permissions: granted });
+    const page = await context.newPage();
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
+    context.on("request", (request) => {
+      const { origin, protocol } = new URL(request.url());
+      if (protocol !== "data:" && origin !== baseURL) faults.push(`A request left the app: ${request.url()}`);
+    });
+    await page.goto("/");
+    await run(page);
+    await browser.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+
+/** From Home to Capture, on the camera. */
+export async function createRace(page, name = "Heat 1") {
+  await button(page, "New race").click();
+  await page.getByLabel("Race name").fill(name);
+  await button(page, "Create race").click();
+  await expect(button(page, "Record")).toBeVisible();
+}
+
+/** From Home to Capture, on the demo race. */
+export async function openDemo(page) {
+  await button(page, "Try the demo race").click();
+  await expect(button(page, "Record")).toBeVisible();
+}
+
+/** The stored records whose keys start with `prefix`, such as "race:", "capture:" or "marks:". */
+export const stored = (page, prefix) =>
+  page.evaluate(
+    (start) =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(start))
+        .map((key) => JSON.parse(localStorage[key]).data),
+    prefix,
+  );
+
+/** A file from the app's storage, as a Buffer. */
+export async function storedFile(page, path) {
+  const base64 = await page.evaluate(async (names) => {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
+    const file = await (await folder.getFileHandle(names.at(-1))).getFile();
+    return new Uint8Array(await file.arrayBuffer()).toBase64();
+  }, path.split("/"));
+  return Buffer.from(base64, "base64");
+}
+
+export const storedTimes = async (page, path) => new Float64Array(new Uint8Array(await storedFile(page, path)).buffer);
+
+/** Presses Record, and resolves to the new capture's record once its fine scan and video are done. */
+export async function recordFinish(page) {
+  const before = (await stored(page, "capture:")).map(({ id }) => id);
+  await button(page, "Record").click();
+  const finished = async () =>
+    (await stored(page, "capture:")).find(({ id, pending }) => !before.includes(id) && !pending.length);
+  await expect.poll(finished, { timeout: 60000 }).toBeTruthy();
+  return finished();
+}

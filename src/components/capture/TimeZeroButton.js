@@ -1,0 +1,19 @@
+import { useState } from "react";
+import Icon from "../common/Icon";
+import StartBadge from "../common/StartBadge";
+import Touch from "../common/Touch";
+import TimeZeroDialog from "./TimeZeroDialog";
+
+/** The start badge, which opens the race's other possible time zeros. */
+export default function TimeZeroButton({ race }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touch label="Time zero" className="shrink flex-row items-center gap-1" onPress={() => setIsOpen(true)}>
+        <StartBadge race={race} />
+        <Icon name="chevron-down" size={16} />
+      </Touch>
+      {isOpen && <TimeZeroDialog race={race} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import IconButton from "./IconButton";
+import Label from "./Label";
+
+/** Back, a title, and the screen's icon buttons as children. */
+export default function Header({ title, children }) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-1 px-2 py-1">
+      <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />
+      <Label role="heading" size="heading" numberOfLines={1} className="flex-1">
+        {title}
+      </Label>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hideToast, useToastStore } from "../../state/toastStore";
+import { classNames } from "../../utils/classNames.js";
+import { sizes } from "../../utils/theme.js";
+import Icon from "./Icon";
+import Label from "./Label";
+import { TONES } from "./tones";
+
+const LOOKS = {
+  info: { ...TONES.blue, icon: "information-circle", ms: 3000 },
+  success: { ...TONES.green, icon: "checkmark-circle", ms: 3000 },
+  warning: { ...TONES.orange, icon: "warning", ms: 6000 },
+  error: { ...TONES.red, icon: "close-circle", ms: 8000 },
+};
+
+/** Touches pass through it, so that it never stands between a finger and a button. */
+export default function Toast() {
+  const toast = useToastStore((state) => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, LOOKS[toast.tone].ms);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { fill, text, icon } = LOOKS[toast.tone];
+  return (
+    <View
+      className="absolute inset-x-0 items-center px-4"
+      style={{ top: top + sizes.touch + 12, pointerEvents: "none" }}
+    >
+      <View
+        role="alert"
+        aria-live="assertive"
+        className={classNames("max-w-dialog flex-row items-center gap-2 rounded-control p-3", fill)}
+      >
+        <Icon name={icon} colour={text} />
+        <Label bold colour={text} className="shrink">
+          {toast.text}
+        </Label>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export default function VideoPlayerDialog() {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { View } from "react-native";
+import CameraNotices from "../components/camera/CameraNotices";
+import CameraStage from "../components/camera/CameraStage";
+import LiveStrip from "../components/camera/LiveStrip";
+import { useCameraSession } from "../components/camera/useCameraSession";
+import CaptureControls from "../components/capture/CaptureControls";
+import RecordHint from "../components/capture/RecordHint";
+import TimeZeroButton from "../components/capture/TimeZeroButton";
+import { useOpenResult } from "../components/capture/useOpenResult";
+import Header from "../components/common/Header";
+import IconButton from "../components/common/IconButton";
+import Screen from "../components/common/Screen";
+import Stopwatch from "../components/common/Stopwatch";
+import { useSafePadding } from "../components/common/useSafePadding";
+import RecallButton from "../components/gun/RecallButton";
+import { useKeyActions } from "../components/keys/useKeyActions";
+import { selectCurrentRace, useRaceStore } from "../state/raceStore";
+import { pressRecord } from "../state/record";
+import { pressStartStop } from "../state/stopwatch";
+
+const KEY_ACTIONS = { startStop: pressStartStop, record: pressRecord };
+
+export default function CaptureScreen({ navigation }) {
+  const race = useRaceStore(selectCurrentRace);
+  const { paddingTop, paddingBottom } = useSafePadding();
+  useCameraSession();
+  useKeyActions(KEY_ACTIONS);
+  useOpenResult();
+
+  return (
+    <Screen dark>
+      <CameraStage race={race} />
+      <View className="bg-scrim" style={{ paddingTop }}>
+        <Header title={race.name}>
+          <IconButton
+            label="Gallery"
+            icon="images-outline"
+            onPress={() => navigation.navigate("Gallery", { raceId: race.id })}
+          />
+          <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate("Settings")} />
+        </Header>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 pb-1">
+          <Stopwatch race={race} />
+          <TimeZeroButton race={race} />
+        </View>
+      </View>
+      <View pointerEvents="box-none" className="flex-1 gap-2 p-3">
+        <CameraNotices />
+        <View pointerEvents="none" className="flex-1" />
+        <RecallButton />
+        <RecordHint />
+      </View>
+      <View className="bg-scrim" style={{ paddingBottom }}>
+        <LiveStrip />
+        <CaptureControls race={race} />
+      </View>
+    </Screen>
+  );
+}

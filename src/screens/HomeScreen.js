@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Button from "../components/common/Button";
+import Card from "../components/common/Card";
+import IconButton from "../components/common/IconButton";
+import Label from "../components/common/Label";
+import Page from "../components/common/Page";
+import CurrentRace from "../components/home/CurrentRace";
+import RaceDialog from "../components/home/RaceDialog";
+import { createRace, selectCurrentRace, useRaceStore } from "../state/raceStore";
+
+const PLACES = { Gallery: "images", Sync: "sync", Settings: "settings" };
+
+export default function HomeScreen({ navigation }) {
+  const race = useRaceStore(selectCurrentRace);
+  const [isNaming, setIsNaming] = useState(false);
+
+  function begin(fields) {
+    createRace(fields);
+    navigation.navigate("Capture");
+  }
+
+  return (
+    <Page>
+      <View className="flex-row items-center">
+        <Label role="heading" size="title" className="flex-1">
+          Photo Finish
+        </Label>
+        <IconButton label="Guide" icon="help-circle-outline" onPress={() => navigation.navigate("Guide")} />
+      </View>
+      {race ? (
+        <CurrentRace race={race} />
+      ) : (
+        <Card title="No race yet">
+          <Label soft>Name a race, aim the camera along the finish line, and read every time off one picture.</Label>
+        </Card>
+      )}
+      <Button tone="blue" icon="add" label="New race" className="py-4" onPress={() => setIsNaming(true)} />
+      <View className="flex-row gap-3">
+        {Object.entries(PLACES).map(([name, icon]) => (
+          <Button
+            key={name}
+            stacked
+            icon={icon}
+            label={name}
+            className="flex-1 gap-1 py-4"
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+      <Button
+        icon="play-circle-outline"
+        label="Try the demo race"
+        onPress={() => begin({ name: "Demo race", isDemo: true, guideX: 0.5 })}
+      />
+      {isNaming && <RaceDialog onSubmit={begin} onClose={() => setIsNaming(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export { randomUUID } from "node:crypto";
+export const getRandomValues = (array) => require("node:crypto").randomFillSync(array);

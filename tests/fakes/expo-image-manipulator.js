@@ -1,0 +1,40 @@
+import { File, Paths } from "expo-file-system";
+
+export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
+
+let saved = 0;
+
+/** Checks the source and the crop as the library does, and saves a few bytes in place of pixels. */
+export const ImageManipulator = {
+  manipulate(uri) {
+    let area;
+    const context = {
+      crop: (rect) => ((area = rect), context),
+      resize: () => context,
+      release() {},
+      async renderAsync() {
+        const header = new DataView((await new File(uri).bytes()).buffer);
+        const fits = (origin, length, limit) => origin >= 0 && length > 0 && origin + length <= limit;
+        if (
+          area &&
+          !(
+            fits(area.originX, area.width, header.getUint32(16)) &&
+            fits(area.originY, area.height, header.getUint32(20))
+          )
+        ) {
+          throw new Error("Invalid crop options have been passed");
+        }
+        return {
+          release() {},
+          async saveAsync({ format }) {
+            const file = new File(Paths.cache, `ImageManipulator/${saved++}.${format}`);
+            file.create({ intermediates: true, overwrite: true });
+            file.write(Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+            return { uri: file.uri };
+          },
+        };
+      },
+    };
+    return context;
+  },
+};

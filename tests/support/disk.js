@@ -1,0 +1,23 @@
+// The phone's disk. It lives on the global object, so that it outlasts a restart made with `jest.resetModules`.
+
+const blank = () => ({
+  /** Bytes by URI. */
+  files: new Map(),
+  folders: new Set(),
+  /** AsyncStorage's text by key. */
+  keys: new Map(),
+  capacity: 64e9,
+  /** Called with a name before each change to the disk; a test throws from it to fail that change. */
+  onWrite: null,
+});
+
+export const disk = (globalThis.fakeDisk ??= {
+  ...blank(),
+  used: () => [...disk.files.values()].reduce((sum, bytes) => sum + bytes.length, 0),
+  free: () => Math.max(disk.capacity - disk.used(), 0),
+  beforeWrite(name, bytes) {
+    disk.onWrite?.(name);
+    if (bytes > disk.free()) throw new Error("No space left on device");
+  },
+  wipe: () => Object.assign(disk, blank()),
+});

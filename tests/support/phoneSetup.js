@@ -1,0 +1,3 @@
+import "@shopify/react-native-skia/jestSetup.js";
+
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import CameraNotices from "../components/camera/CameraNotices";
 import CameraStage from "../components/camera/CameraStage";
@@ -20,8 +21,7 @@ import { pressStartStop } from "../state/stopwatch";
 
 const KEY_ACTIONS = { startStop: pressStartStop, record: pressRecord };
 
-export default function CaptureScreen({ navigation }) {
-  const race = useRaceStore(selectCurrentRace);
+function Viewfinder({ race, navigation }) {
   const { paddingTop, paddingBottom } = useSafePadding();
   useCameraSession();
   useKeyActions(KEY_ACTIONS);
@@ -56,4 +56,13 @@ export default function CaptureScreen({ navigation }) {
       </View>
     </Screen>
   );
+}
+
+export default function CaptureScreen({ navigation }) {
+  const race = useRaceStore(selectCurrentRace);
+  // The race can be deleted from the gallery, which lies over this screen.
+  useEffect(() => {
+    if (!race) navigation.popToTop();
+  }, [race, navigation]);
+  return race && <Viewfinder race={race} navigation={navigation} />;
 }

@@ -1,4 +1,5 @@
 import { holdScreenAwake } from "../device/screenAwake";
+import { counted } from "../utils/counted.js";
 import { watchCamera } from "./camera";
 import { useCameraStore } from "./cameraStore";
 import { keepClock } from "./clockKeeper";
@@ -27,8 +28,5 @@ export async function startApp() {
   stayAwakeWhile("race", useRaceStore, (state) => selectCurrentRace(state)?.state === "running");
   for (const watch of [watchCamera, watchVideo, watchRecording, watchExports, watchStartClips, watchSync]) watch();
   if (unreadable > 0)
-    showToast(
-      `${unreadable} stored ${unreadable > 1 ? "records are" : "record is"} damaged. The rest is whole.`,
-      "warning",
-    );
+    showToast(`${counted(unreadable, "stored record")} could not be read. The rest is whole.`, "warning");
 }

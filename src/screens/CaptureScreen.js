@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { View } from "react-native";
 import CameraNotices from "../components/camera/CameraNotices";
@@ -61,8 +62,9 @@ function Viewfinder({ race, navigation }) {
 export default function CaptureScreen({ navigation }) {
   const race = useRaceStore(selectCurrentRace);
   // The race can be deleted from the gallery, which lies over this screen.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!race) navigation.popToTop();
-  }, [race, navigation]);
+    if (!race && isFocused) navigation.goBack();
+  }, [race, isFocused, navigation]);
   return race && <Viewfinder race={race} navigation={navigation} />;
 }

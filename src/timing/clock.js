@@ -9,7 +9,7 @@ export function elapsedBetween(before, after) {
   const byWall = after.wallMs - before.wallMs;
   if (before.uptimeMs === null || after.uptimeMs === null) return byWall;
   const byUptime = after.uptimeMs - before.uptimeMs;
-  const mayHaveRebooted = byUptime < 0 || byWall > after.uptimeMs;
+  const mayHaveRebooted = byUptime < 0 || byWall >= after.uptimeMs;
   return mayHaveRebooted || Math.abs(byWall - byUptime) < AGREE_MS ? byWall : byUptime;
 }
 

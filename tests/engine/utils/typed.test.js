@@ -1,0 +1,16 @@
+import { MARK_LABEL, RACE_NAME, readText } from "../../../src/utils/typed.js";
+
+test("stray spaces, line breaks and split accents are tidied", () => {
+  expect(readText("  Zoe\u0308 \n\t Heat\u00a01 ", RACE_NAME)).toEqual({ value: "Zoë Heat 1" });
+});
+
+test("a race name has 1 to 60 characters", () => {
+  expect(readText("   ", RACE_NAME)).toEqual({ error: "Type a race name." });
+  expect(readText("x".repeat(60), RACE_NAME).value).toHaveLength(60);
+  expect(readText("x".repeat(61), RACE_NAME).error).toMatch(/60 characters, and this has 61/);
+});
+
+test("a label may be empty, and is counted in characters rather than code units", () => {
+  expect(readText("", MARK_LABEL)).toEqual({ value: "" });
+  expect(readText("🏃".repeat(30), MARK_LABEL).error).toBeUndefined();
+});

@@ -1,0 +1,81 @@
+// expo-audio's player, as AVPlayer and ExoPlayer behave behind it.
+import { Platform } from "react-native";
+import { sessionGain, speaker } from "./fakeSpeaker";
+
+const LOAD_MS = 40;
+const DURATION_MS = 800;
+/** ExoPlayer brings its position up to date only this often. */
+const ANDROID_UPDATE_MS = 10;
+
+/** The players that have not been released. */
+export const livePlayers = new Set();
+
+export function createAudioPlayer(source) {
+  const name = source.testUri.match(/([^/]+)\.wav$/)[1];
+  const loadedMs = speaker.faults.has("load") ? Infinity : performance.now() + LOAD_MS;
+  let restMs = 0;
+  /** While playing: `{ onsetMs, timer }`. */
+  let run = null;
+
+  function positionMs() {
+    if (!run) return restMs;
+    const nowMs = performance.now();
+    const readMs = Platform.OS === "android" ? nowMs - (nowMs % ANDROID_UPDATE_MS) : nowMs;
+    const playedMs = restMs + Math.max(readMs - run.onsetMs, 0);
+    return player.loop ? playedMs % DURATION_MS : Math.min(playedMs, DURATION_MS);
+  }
+  function sound() {
+    const level = player.muted ? 0 : player.volume * speaker.volume * sessionGain();
+    if (level > 0 && restMs < DURATION_MS && name !== "silence") speaker.heard.push({ name, atMs: run.onsetMs, level });
+  }
+  function start() {
+    if (speaker.faults.has("stall")) return;
+    const delayMs = speaker.delayMs();
+    run = { onsetMs: performance.now() + delayMs, timer: setTimeout(sound, delayMs) };
+  }
+  function stop() {
+    restMs = positionMs();
+    clearTimeout(run?.timer);
+    run = null;
+  }
+  const unlessReleased =
+    (action) =>
+    (...values) => {
+      if (!livePlayers.has(player)) throw new Error("Cannot use shared object that was already released");
+      return action(...values);
+    };
+
+  const player = {
+    muted: false,
+    loop: false,
+    volume: 1,
+    get isLoaded() {
+      return unlessReleased(() => performance.now() >= loadedMs)();
+    },
+    get currentTime() {
+      return unlessReleased(positionMs)() / 1000;
+    },
+    get duration() {
+      return player.isLoaded ? DURATION_MS / 1000 : 0;
+    },
+    play: unlessReleased(() => {
+      speaker.failIf("play");
+      speaker.session.isActive = true;
+      if (!run) start();
+    }),
+    pause: unlessReleased(stop),
+    // A player that was not paused plays on from the new place; ExoPlayer does so even after the end.
+    seekTo: unlessReleased(async (seconds) => {
+      const playsOn = run && (Platform.OS === "android" || positionMs() < DURATION_MS);
+      stop();
+      restMs = seconds * 1000;
+      if (playsOn) start();
+    }),
+    release() {
+      stop();
+      livePlayers.delete(player);
+    },
+  };
+  livePlayers.add(player);
+  return player;
+}

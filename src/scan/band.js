@@ -8,6 +8,7 @@
  * Its other fields are `timestampMs`; `width` and `height`; `guide`, the band column under the guide line;
  * `left`, the frame column of band column 0; `frameWidth`; and `colour`, a key of the matrices in colour.js.
  */
+import { guideColumn } from "./guide.js";
 
 const FASTEST_PX_PER_S = 3600;
 const REFERENCE_WIDTH = 720;
@@ -47,8 +48,8 @@ export function cutBand(frame, guideX, fps) {
   const frameWidth = (sideways ? frame.height : frame.width) & ~1;
   const height = (sideways ? frame.width : frame.height) & ~1;
   const width = bandWidthFor(fps, frameWidth);
-  const guideColumn = Math.min(Math.floor(guideX * frameWidth + 1e-6), frameWidth - 1);
-  const left = Math.min(Math.max(guideColumn - width / 2, 0), frameWidth - width) & ~1;
+  const column = guideColumn(guideX, frameWidth);
+  const left = Math.min(Math.max(column - width / 2, 0), frameWidth - width) & ~1;
 
   const flipX = rotation === 90 || rotation === 180;
   const flipY = rotation === 180 || rotation === 270;
@@ -85,7 +86,7 @@ export function cutBand(frame, guideX, fps) {
     data,
     width,
     height,
-    guide: guideColumn - left,
+    guide: column - left,
     left,
     frameWidth,
     colour: frame.colour,

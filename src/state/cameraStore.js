@@ -12,6 +12,14 @@ export const useCameraStore = create(() => ({
   source: null,
   /** Measured from timestamps; null until known. */
   fps: null,
+  /** Upright, as the frames themselves have it. It outlasts a restart, so that the guide stays in place. */
+  frameSize: { width: 720, height: 1280 },
+  /** How the camera's stamps reach the device clock (see `watchFrameClock`); null until known, and for the demo. */
+  clockMapping: null,
+  /** The rate aimed for: the target, or without one the camera's best. */
+  wantedFps: null,
+  /** Why there are no frames: `{ reason, message }`, where `reason` is "denied", "unavailable" or "stopped". */
+  problem: null,
 }));
 
 export const selectIsTooSlow = ({ fps }) => fps !== null && fps < MIN_FPS;

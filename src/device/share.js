@@ -1,0 +1,21 @@
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import { clearExportCopies, makeExportCopy } from "./exportFolder";
+
+export { clearExportCopies };
+
+/** On Android the sheet closes before the receiving app has read the file, so a copy is kept for this long. */
+const KEEP_COPY_MS = 10 * 60000;
+
+/** Opens the share sheet on `{ name, mimeType }` with `bytes` or a stored `path`. Neither system tells what came of it. */
+export async function shareFile(item) {
+  await clearExportCopies(Date.now() - KEEP_COPY_MS);
+  const { uri } = await makeExportCopy(item);
+  await shareAsync(uri, { mimeType: item.mimeType });
+  return "offered";
+}
+
+export async function shareText(text, title) {
+  await Share.share({ message: text, title });
+  return "offered";
+}

@@ -61,3 +61,12 @@ export function createRaster(width, height) {
   const words = new Int32Array(width * height);
   return { width, height, words, pixels: new Uint8Array(words.buffer) };
 }
+
+/** Returns a function from one pixel's Y, U and V to its RGBA word, for pixels that lie in no straight run. */
+export function pixelConverter(colour) {
+  const { luma, redV, greenU, greenV, blueU } = tablesFor(colour);
+  return (y, u, v) => {
+    const level = luma[y];
+    return RED[level + redV[v]] | GREEN[level + greenU[u] + greenV[v]] | BLUE[level + blueU[u]];
+  };
+}

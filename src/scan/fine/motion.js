@@ -1,0 +1,89 @@
+import { STRIP_ROWS } from "./grid.js";
+import { bestShift, tally, unmatched } from "./match.js";
+
+/** Over a longer gap between frames, limbs and speeds change too much for a match to mean anything. */
+export const LONGEST_PAIR_MS = 135;
+/** Nothing that can be timed crosses more than this many frame widths in a second. */
+const FASTEST_WIDTHS_PER_S = 6;
+const POOLED_STRIPS = 2;
+const LEAST_MATCHED_CELLS = 10;
+const LEAST_SHARE = 0.3;
+/** A second speed in a strip must be plain to see, or it would only tear the first one's body. */
+const LEAST_SECOND_SHARE = 0.4;
+
+/** A row that changes from edge to edge in one frame is a flash or a sign: nothing moves that fast. */
+const isFlicker = (changed, columns) => changed.length > 0.9 * columns;
+
+/** What differs between two keys in one strip, or null if nothing does. */
+function changesIn(grid, strip, earlier, later) {
+  let change = null;
+  const rows = [];
+  for (let row = strip * STRIP_ROWS; row < Math.min((strip + 1) * STRIP_ROWS, grid.rows); row++) {
+    const from = earlier.cells[row];
+    const to = later.cells[row];
+    if (from.length + to.length === 0) continue;
+    const gone = unmatched(from, to, 0, 0);
+    const come = unmatched(to, from, 0, 0);
+    if (isFlicker(gone, grid.columns) || isFlicker(come, grid.columns)) continue;
+    rows.push({ from, to });
+    if (gone.length + come.length === 0) continue;
+    change ??= { rows, isAtLine: false };
+    change.isAtLine ||= gone.concat(come).some((cell) => Math.abs((cell >> 24) - grid.guideColumn) <= 1);
+  }
+  return change;
+}
+
+/** The best shift of each strip that has rows to match, where it is good enough. */
+function* matchStrips(rowsByStrip, columns, reach, leastShare) {
+  const tallies = [];
+  for (const rows of rowsByStrip) {
+    tallies.push(rows && tally(rows, columns));
+    if (rows) yield;
+  }
+  const matches = [];
+  for (let strip = 0; strip < tallies.length; strip++) {
+    if (!tallies[strip]) continue;
+    const pool = tallies.slice(Math.max(strip - POOLED_STRIPS, 0), strip + POOLED_STRIPS + 1).filter(Boolean);
+    const match = bestShift(pool, columns, reach);
+    if (match.matched >= LEAST_MATCHED_CELLS && match.share >= leastShare) matches[strip] = match;
+    yield;
+  }
+  return matches;
+}
+
+function leftOver(rows, { shift }) {
+  const whole = Math.round(shift);
+  const rest = rows.map(({ from, to }) => ({
+    from: unmatched(from, to, whole, 1),
+    to: unmatched(to, from, -whole, 1),
+  }));
+  return rest.some(({ from, to }) => from.length > 1 && to.length > 1) ? rest : null;
+}
+
+/**
+ * Measures what moves between two keys. A strip in which nothing changes gets null, and any other
+ * `{ rows, isAtLine, layers }`: up to two layers, since athletes overlap, or none where no match is good.
+ * A layer is `{ speed, shift, matched }`, with `speed` in px per ms, positive to the right.
+ */
+export function* measurePair(grid, earlier, later) {
+  const { columns, pitch } = grid;
+  const elapsedMs = later.band.timestampMs - earlier.band.timestampMs;
+  const changes = [];
+  for (let strip = 0; strip < grid.strips; strip++) {
+    changes.push(changesIn(grid, strip, earlier, later));
+    if (changes[strip]) yield;
+  }
+  if (!changes.some(Boolean)) return changes;
+
+  const fastest = (FASTEST_WIDTHS_PER_S * later.band.frameWidth * elapsedMs) / 1000 / pitch;
+  const reach = Math.floor(Math.min(fastest + 1, 0.85 * columns));
+  const rows = changes.map((change) => (elapsedMs <= LONGEST_PAIR_MS ? change?.rows : null));
+  const first = yield* matchStrips(rows, columns, reach, LEAST_SHARE);
+  const rests = rows.map((stripRows, strip) => first[strip] && leftOver(stripRows, first[strip]));
+  const second = yield* matchStrips(rests, columns, reach, LEAST_SECOND_SHARE);
+
+  const toLayer = ({ shift, matched }) => ({ speed: (shift * pitch) / elapsedMs, shift, matched });
+  return changes.map(
+    (change, strip) => change && { ...change, layers: [first[strip], second[strip]].filter(Boolean).map(toLayer) },
+  );
+}

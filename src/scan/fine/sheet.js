@@ -1,0 +1,43 @@
+import { convertColumn, createRaster } from "../colour.js";
+import { rowPitchFor } from "./grid.js";
+
+/** In `speeds`: something stands out here, at a speed that is unknown or nil. */
+export const NO_SPEED = 1;
+
+/**
+ * The picture being drawn, addressed by line: line n shows the instant `startMs + n`, and its pixel in row y is
+ * `raster.words[y * lines + origin + n * step]`. For each grid row and line, `speeds` holds 0 for background and
+ * otherwise the speed in px per second of what is drawn there.
+ */
+export function createSheet(bands, direction) {
+  const { height, timestampMs: startMs } = bands[0];
+  const lines = Math.floor(bands[bands.length - 1].timestampMs - startMs) + 1;
+  const raster = createRaster(lines, height);
+  const { words } = raster;
+  const isMirrored = direction === "ltr";
+  const rowPitch = rowPitchFor(height);
+  const rows = Math.ceil(height / rowPitch);
+  return {
+    raster,
+    startMs,
+    lines,
+    rows,
+    rowPitch,
+    origin: isMirrored ? lines - 1 : 0,
+    step: isMirrored ? -1 : 1,
+    speeds: new Int16Array(rows * lines),
+    /** The first line at or after an instant. */
+    lineAt: (timeMs) => Math.min(Math.max(Math.ceil(timeMs - startMs), 0), lines),
+    /** Paints row `y` from line `from` up to line `to`. */
+    streak: isMirrored
+      ? (word, y, from, to) => words.fill(word, (y + 1) * lines - to, (y + 1) * lines - from)
+      : (word, y, from, to) => words.fill(word, y * lines + from, y * lines + to),
+  };
+}
+
+/** Holds the pixels under the guide, for rows `top` to `bottom`, from line `from` up to line `to`. */
+export function holdSlit(sheet, band, top, bottom, from, to) {
+  const words = new Int32Array(bottom - top);
+  convertColumn(band, band.guide, top, bottom, words, 0, 1);
+  for (let y = top; y < bottom; y++) sheet.streak(words[y - top], y, from, to);
+}

@@ -1,5 +1,55 @@
+import { useState } from "react";
+import { readClip } from "../capture/start/clipFiles.js";
+import DeleteDialog from "../components/common/DeleteDialog";
+import IconButton from "../components/common/IconButton";
+import Label from "../components/common/Label";
 import Page from "../components/common/Page";
+import { useKeyActions } from "../components/keys/useKeyActions";
+import ClipFinder from "../components/start/ClipFinder";
+import { useLoaded } from "../components/start/useLoaded";
+import { files } from "../device/files";
+import { pressRecord } from "../state/record";
+import { deleteClip } from "../state/startClips";
+import { clipById, useStartClipStore } from "../state/startClipStore";
 
-export default function StartFinderScreen() {
-  return <Page title="StartFinder" />;
+const KEY_ACTIONS = { record: pressRecord };
+
+const readContents = (clipId) => readClip(files, clipById(clipId));
+
+export default function StartFinderScreen({ navigation, route }) {
+  const { clipId } = route.params;
+  const clip = useStartClipStore(({ clips }) => clips[clipId]);
+  const { value: contents, error } = useLoaded(readContents, clipId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  useKeyActions(KEY_ACTIONS);
+
+  function remove() {
+    navigation.goBack();
+    deleteClip(clipId);
+  }
+
+  return (
+    <Page
+      dark
+      scrolls={false}
+      title="Start-finder"
+      actions={<IconButton label="Delete start clip" icon="trash-outline" onPress={() => setIsDeleting(true)} />}
+    >
+      {clip && contents ? (
+        <ClipFinder key={clipId} clip={clip} contents={contents} />
+      ) : (
+        <Label soft className="p-4 text-center">
+          {error ? "This clip cannot be read. Choose another time zero from the badge beside the clock." : "Opening…"}
+        </Label>
+      )}
+      {isDeleting && (
+        <DeleteDialog
+          title="Delete this start clip?"
+          message="The race keeps its time zero."
+          onDelete={remove}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </Page>
+  );
 }

@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import { speaker } from "../support/fakeSpeaker";
 
 export { createAudioPlayer } from "../support/fakePlayer";
+export { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "../support/fakeMicrophone";
 
 export async function setAudioModeAsync({ playsInSilentMode, allowsRecording, interruptionMode = "mixWithOthers" }) {
   speaker.failIf("session");

@@ -1,5 +1,6 @@
 // expo-audio's microphone: its permission and its stream, which delivers 100 ms at a time on both platforms.
 import { Platform } from "react-native";
+import { speaker } from "./fakeSpeaker";
 
 const BUFFER_MS = 100;
 const DELIVERY_MS = [2, 19, 7, 31];
@@ -13,9 +14,6 @@ const blank = () => ({
   soundAt: () => 0,
   /** The streams that are running. */
   streams: new Set(),
-  /** Called as a stream starts and stops; on iOS that changes the audio session. */
-  onStart: null,
-  onStop: null,
 });
 
 export const microphone = (globalThis.fakeMicrophone ??= {
@@ -40,8 +38,7 @@ export async function requestRecordingPermissionsAsync() {
   return getRecordingPermissionsAsync();
 }
 
-/** `AudioModule.AudioStream`. */
-export class AudioStream {
+class AudioStream {
   listeners = new Set();
 
   constructor({ sampleRate }) {
@@ -56,7 +53,8 @@ export class AudioStream {
   async start() {
     if (microphone.status !== "granted") throw new Error("Recording permission has not been granted");
     microphone.streams.add(this);
-    microphone.onStart?.();
+    if (Platform.OS === "ios")
+      Object.assign(speaker.session, { category: "record", mode: "measurement", isActive: true });
     this.deliver(performance.now(), 0);
   }
 
@@ -80,7 +78,7 @@ export class AudioStream {
 
   stop() {
     clearTimeout(this.timer);
-    if (microphone.streams.delete(this)) microphone.onStop?.();
+    if (microphone.streams.delete(this) && Platform.OS === "ios") speaker.session.isActive = false;
   }
 
   release() {
@@ -88,3 +86,5 @@ export class AudioStream {
     this.listeners.clear();
   }
 }
+
+export const AudioModule = { AudioStream };

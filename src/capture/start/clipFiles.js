@@ -1,0 +1,43 @@
+// A start clip's files. Times are stored on the race's clock, and levels as little-endian float32.
+import { runInSlices } from "../../utils/slices.js";
+import { decodeTimes, encodeTimes } from "../timesFile.js";
+import { findFlash } from "./flash.js";
+import { findSounds } from "./onsets.js";
+
+const encodeLevels = (levels) => new Uint8Array(Float32Array.from(levels).buffer);
+const decodeLevels = (bytes) => new Float32Array(Uint8Array.from(bytes).buffer);
+
+async function write({ files, folder }, name, bytes) {
+  await files.writeBytes(`${folder}/${name}`, bytes);
+  return `${folder}/${name}`;
+}
+
+/** `job` is `{ files, folder, offsetMs }`. `frames` and `sound` may each be null. Resolves to the record's fields. */
+export async function writeClip(job, { frames, sound }) {
+  return {
+    ...(frames && {
+      frameTimestampsPath: await write(job, "frames.f64", encodeTimes(frames.times, job.offsetMs)),
+      brightnessPath: await write(job, "brightness.f32", encodeLevels(frames.brightness)),
+    }),
+    ...(sound && {
+      audioPeaksPath: await write(job, "peaks.f32", encodeLevels(sound.peaks)),
+      audioStartMs: sound.startMs + job.offsetMs,
+    }),
+  };
+}
+
+/** Resolves to `{ frames: { times, brightness, flashMs }, sound: { startMs, peaks, soundsMs, gunMs } }`, either null. */
+export async function readClip(files, clip) {
+  const frames = clip.brightnessPath && {
+    times: decodeTimes(await files.readBytes(clip.frameTimestampsPath), 0),
+    brightness: decodeLevels(await files.readBytes(clip.brightnessPath)),
+  };
+  const sound = clip.audioPeaksPath && {
+    startMs: clip.audioStartMs,
+    peaks: decodeLevels(await files.readBytes(clip.audioPeaksPath)),
+  };
+  return {
+    frames: frames ? { ...frames, flashMs: findFlash(frames) } : null,
+    sound: sound ? { ...sound, ...(await runInSlices(findSounds(sound))) } : null,
+  };
+}

@@ -3,13 +3,16 @@ import { nextHeatName } from "../timing/heats.js";
 import { capturesOfRace } from "./captureStore";
 import { createRace, currentRace, onRaceClock, raceById, updateRace, useRaceStore } from "./raceStore";
 import { useRecordStore } from "./recordStore";
+import { useSyncStore } from "./syncStore";
 import { showToast } from "./toastStore";
 
-function hasFinishes(race) {
-  const { id, startEpochMs } = race;
-  const isPending = useRecordStore.getState().presses.some(({ raceId }) => raceId === id);
+/** Whether anyone has been filmed since the race's time zero: by this phone, or by its sync clients. */
+function hasFinishes({ id, startEpochMs }) {
+  if (startEpochMs === null) return false;
   return (
-    startEpochMs !== null && (isPending || capturesOfRace(id).some(({ windowEndMs }) => windowEndMs > startEpochMs))
+    useRecordStore.getState().presses.some(({ raceId }) => raceId === id) ||
+    capturesOfRace(id).some(({ windowEndMs }) => windowEndMs > startEpochMs) ||
+    useSyncStore.getState().finishesElsewhere[id] > startEpochMs
   );
 }
 

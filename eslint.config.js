@@ -34,6 +34,7 @@ module.exports = defineConfig([
       "no-undef": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "import/named": "error",
+      "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": [
         "error",
         {

@@ -42,6 +42,7 @@ test("Android asks for the permissions that the app uses, and no others", () => 
     "ACCESS_NETWORK_STATE", // Sync
     "ACCESS_WIFI_STATE", // Sync: this phone's address
     "CAMERA",
+    "HIGH_SAMPLING_RATE_SENSORS", // Mapping frame times to the clock
     "INTERNET", // Sync: any socket needs it
     "MODIFY_AUDIO_SETTINGS", // The gun's volume
     "RECORD_AUDIO", // Mark start

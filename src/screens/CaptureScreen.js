@@ -14,6 +14,7 @@ import IconButton from "../components/common/IconButton";
 import Screen from "../components/common/Screen";
 import Stopwatch from "../components/common/Stopwatch";
 import { useSafePadding } from "../components/common/useSafePadding";
+import DemoHint from "../components/demo/DemoHint";
 import RecallButton from "../components/gun/RecallButton";
 import { useKeyActions } from "../components/keys/useKeyActions";
 import { selectCurrentRace, useRaceStore } from "../state/raceStore";
@@ -49,6 +50,7 @@ function Viewfinder({ race, navigation }) {
         <CameraNotices />
         <View pointerEvents="none" className="flex-1" />
         <RecallButton />
+        <DemoHint race={race} />
         <RecordHint />
       </View>
       <View className="bg-scrim" style={{ paddingBottom }}>

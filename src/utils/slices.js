@@ -7,17 +7,22 @@ const pause = () =>
   new Promise((resolve) => scheduler.unstable_scheduleCallback(scheduler.unstable_LowPriority, resolve));
 
 /**
- * Runs a generator to its end and resolves to what it returns. Long work is written as a generator that yields often;
- * whenever a slice is used up, this gives the thread back to presses and frames.
+ * Long work awaits the returned function often. Whenever a slice is used up, that gives the thread back to presses
+ * and frames; until then it returns nothing.
  */
-export async function runInSlices(work) {
+export function createPacer() {
   let deadline = performance.now() + SLICE_MS;
+  const beginSlice = () => (deadline = performance.now() + SLICE_MS);
+  return () => (performance.now() < deadline ? undefined : pause().then(beginSlice));
+}
+
+/** Runs a generator that yields often to its end, in slices, and resolves to what it returns. */
+export async function runInSlices(work) {
+  const pace = createPacer();
   for (;;) {
     const { done, value } = work.next();
     if (done) return value;
-    if (performance.now() >= deadline) {
-      await pause();
-      deadline = performance.now() + SLICE_MS;
-    }
+    const rest = pace();
+    if (rest) await rest;
   }
 }

@@ -4,18 +4,20 @@ export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
 
 let saved = 0;
 
-/** Checks the source and the crop as the library does, and saves a few bytes in place of pixels. */
+/** Checks a file and its crop as the library does, and saves a few bytes for it. An image ref encodes itself. */
 export const ImageManipulator = {
-  manipulate(uri) {
+  manipulate(source) {
+    const isFile = typeof source === "string";
     let area;
     const context = {
       crop: (rect) => ((area = rect), context),
       resize: () => context,
       release() {},
       async renderAsync() {
-        const header = new DataView((await new File(uri).bytes()).buffer);
+        const header = isFile && new DataView((await new File(source).bytes()).buffer);
         const fits = (origin, length, limit) => origin >= 0 && length > 0 && origin + length <= limit;
         if (
+          isFile &&
           area &&
           !(
             fits(area.originX, area.width, header.getUint32(16)) &&
@@ -29,7 +31,7 @@ export const ImageManipulator = {
           async saveAsync({ format }) {
             const file = new File(Paths.cache, `ImageManipulator/${saved++}.${format}`);
             file.create({ intermediates: true, overwrite: true });
-            file.write(Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+            file.write(isFile ? Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) : source.encode());
             return { uri: file.uri };
           },
         };

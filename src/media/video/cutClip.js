@@ -1,0 +1,42 @@
+import { findGaps, frameIntervalMs } from "../../timing/frameRate.js";
+import { planCut } from "./planCut.js";
+import { writeClip } from "./writeClip.js";
+
+/** 20 MB for up to four seconds, which leaves a capture's images room within 30 MB; more for a longer start clip. */
+const BYTES_PER_MS = 5000;
+const LEAST_LIMIT_BYTES = 20e6;
+const TRIM_STEPS = 20;
+
+/** iOS chooses its own bit rate. A clip that would be too large loses its two ends, and keeps the press. */
+function planWithinLimit(parts, { startMs, endMs }) {
+  const limitBytes = Math.max((endMs - startMs) * BYTES_PER_MS, LEAST_LIMIT_BYTES);
+  for (let step = 0; step < TRIM_STEPS; step++) {
+    const trimMs = ((endMs - startMs) / 2) * (step / TRIM_STEPS);
+    const plan = planCut(parts, { startMs: startMs + trimMs, endMs: endMs - trimMs });
+    if (!plan || plan.stored.reduce((sum, { frame }) => sum + frame.size, 0) <= limitBytes) return plan;
+  }
+  return null;
+}
+
+/** The stretches of the window that have no frame, each from where its first frame was due. */
+function gapsIn({ startMs, endMs }, times, intervalMs) {
+  return findGaps([startMs - intervalMs / 2, ...times, endMs + intervalMs / 2], intervalMs).map((gap) => ({
+    fromMs: gap.fromMs < startMs ? startMs : gap.fromMs + intervalMs,
+    toMs: Math.min(gap.toMs, endMs),
+  }));
+}
+
+/**
+ * Writes the window `{ startMs, endMs }` of `parts` (see planCut.js; each also has `read(frame)`) to `path`, without
+ * decoding. Resolves to `{ times, gaps, parts }` (those that were used), or to null where there is nothing to show.
+ */
+export async function cutClip(files, path, parts, window) {
+  const plan = planWithinLimit(parts, window);
+  if (!plan) return null;
+  const { times, stored } = plan;
+  const intervalMs = frameIntervalMs(times);
+  const lastMs = times[times.length - 1];
+  const hidden = stored.map(({ frame }) => frame.timeMs).filter((ms) => ms > lastMs);
+  await writeClip(files, path, plan, Math.min(lastMs + intervalMs, ...hidden));
+  return { times, gaps: gapsIn(window, times, intervalMs), parts: [...new Set(stored.map(({ part }) => part))] };
+}

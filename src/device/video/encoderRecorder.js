@@ -1,0 +1,99 @@
+// In a browser the frames pass through the app, so it encodes them itself, and keeps the packets in memory.
+import { EXACT_TIE } from "../../media/video/tie.js";
+import { clock } from "../clock";
+
+/** H.264 baseline at level 5.2, which reaches past 720p at 240 fps. */
+const ENCODING = { codec: "avc1.420034", bitrate: 8e6, latencyMode: "realtime" };
+/** A seek decodes from the keyframe before it. */
+const KEY_EVERY_MS = 500;
+/** An encoder that falls this far behind is given no more, or it would hold every buffer that the camera has. */
+const LONGEST_QUEUE = 8;
+/** With no frame for this long the recording ends, so that a clip does not wait for ever. */
+const STALL_MS = 2000;
+const RETRY_MS = 1000;
+
+function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, fps) {
+  const frames = [];
+  const timesByStamp = new Map();
+  let keyMs = -Infinity;
+  let format;
+
+  function keep(chunk, { decoderConfig }) {
+    if (decoderConfig) format ??= { codec: "avc", rotation: 0, decoderConfig };
+    const data = new Uint8Array(chunk.byteLength);
+    chunk.copyTo(data);
+    recording.reachedMs = timesByStamp.get(chunk.timestamp);
+    timesByStamp.delete(chunk.timestamp);
+    frames.push({ timeMs: recording.reachedMs, isKey: chunk.type === "key", size: data.length, data });
+  }
+
+  const encoder = new VideoEncoder({ output: keep, error: () => (recording.isOver = true) });
+  encoder.configure({ ...ENCODING, width: width & ~1, height: height & ~1, framerate: fps });
+
+  const recording = {
+    fromMs,
+    reachedMs: -Infinity,
+    isOver: false,
+    isStopping: false,
+    accepts: (frame) =>
+      !recording.isStopping && !recording.isOver && frame.displayWidth === width && frame.displayHeight === height,
+
+    add(frame, timeMs) {
+      if (encoder.encodeQueueSize >= LONGEST_QUEUE) return;
+      const keyFrame = timeMs - keyMs >= KEY_EVERY_MS;
+      if (keyFrame) keyMs = timeMs;
+      timesByStamp.set(frame.timestamp, timeMs);
+      encoder.encode(frame, { keyFrame });
+    },
+
+    stop() {
+      if (recording.isStopping) return;
+      recording.isStopping = true;
+      // Flushing fails where the encoder has failed, and has thereby closed.
+      encoder
+        .flush()
+        .then(() => encoder.close())
+        .catch(() => {})
+        .then(() => (recording.isOver = true));
+    },
+
+    partsOf: async () => [{ format, frames: [...frames], read: (frame) => frame.data, tie: EXACT_TIE }],
+
+    dropBefore(timeMs) {
+      frames.splice(
+        0,
+        frames.findLastIndex((frame) => frame.isKey && frame.timeMs <= timeMs),
+      );
+      return recording.isOver && recording.reachedMs < timeMs;
+    },
+  };
+  return recording;
+}
+
+export function createEncoderRecorder({ subscribe }, fps) {
+  const started = [];
+  let latest;
+  let lastFrameMs = Infinity;
+
+  const close = subscribe((frame, timeMs) => {
+    lastFrameMs = clock.now();
+    if (!latest?.accepts(frame)) {
+      if (timeMs - latest?.fromMs < RETRY_MS) return;
+      latest?.stop();
+      latest = startEncoding(frame, timeMs, fps);
+      started.push(latest);
+    }
+    latest.add(frame, timeMs);
+  });
+
+  return {
+    tend({ nowMs }) {
+      if (nowMs - lastFrameMs > STALL_MS) latest?.stop();
+      return started.shift();
+    },
+    close() {
+      close();
+      latest?.stop();
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { create } from "zustand";
+import { GUN_DELAY_MS, GUN_SOUNDS, WAYS_TO_FIRE } from "../timing/gunPlan.js";
 import { keepState } from "./storage";
 
 export const SLIT_WIDTH_PX = { min: 1, max: 16 };
@@ -12,10 +13,14 @@ export const useSettingsStore = create(() => ({
   targetFps: null,
   keyMap: { startStop: "volumeUp", record: "volumeDown" },
   gunSound: "pistol",
+  wayToFire: "atOnce",
+  gunDelayMs: 0,
   torchFlash: true,
   autoStartWithGun: true,
   autoSaveVideo: false,
 }));
+
+const Key = z.enum(["volumeUp", "volumeDown", "headset", "enter", "none"]);
 
 keepState(
   useSettingsStore,
@@ -24,8 +29,10 @@ keepState(
     slitWidthPx: z.int().check(z.gte(SLIT_WIDTH_PX.min), z.lte(SLIT_WIDTH_PX.max)),
     direction: z.enum(["ltr", "rtl"]),
     targetFps: z.literal(TARGET_RATES),
-    keyMap: z.record(z.string(), z.string()),
-    gunSound: z.string(),
+    keyMap: z.object({ startStop: Key, record: Key }),
+    gunSound: z.enum(GUN_SOUNDS),
+    wayToFire: z.enum(WAYS_TO_FIRE),
+    gunDelayMs: z.int().check(z.gte(GUN_DELAY_MS.min), z.lte(GUN_DELAY_MS.max)),
     torchFlash: z.boolean(),
     autoStartWithGun: z.boolean(),
     autoSaveVideo: z.boolean(),
@@ -33,3 +40,10 @@ keepState(
 );
 
 export const changeSettings = (changes) => useSettingsStore.setState(changes);
+
+/** A key has one action, so the action that had this key gets the other's in exchange. */
+export function assignKey(action, key) {
+  const { keyMap } = useSettingsStore.getState();
+  const rival = Object.keys(keyMap).find((other) => key !== "none" && keyMap[other] === key) ?? action;
+  changeSettings({ keyMap: { ...keyMap, [rival]: keyMap[action], [action]: key } });
+}

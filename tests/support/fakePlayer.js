@@ -10,8 +10,8 @@ const ANDROID_UPDATE_MS = 10;
 /** The players that have not been released. */
 export const livePlayers = new Set();
 
-export function createAudioPlayer(source) {
-  const name = source.testUri.match(/([^/]+)\.wav$/)[1];
+/** Jest gives every asset the same number, so a test that tells sounds apart passes names in their place. */
+export function createAudioPlayer(name) {
   const loadedMs = speaker.faults.has("load") ? Infinity : performance.now() + LOAD_MS;
   let restMs = 0;
   /** While playing: `{ onsetMs, timer }`. */
@@ -26,7 +26,7 @@ export function createAudioPlayer(source) {
   }
   function sound() {
     const level = player.muted ? 0 : player.volume * speaker.volume * sessionGain();
-    if (level > 0 && restMs < DURATION_MS && name !== "silence") speaker.heard.push({ name, atMs: run.onsetMs, level });
+    if (level > 0 && restMs < DURATION_MS && !player.loop) speaker.heard.push({ name, atMs: run.onsetMs, level });
   }
   function start() {
     if (speaker.faults.has("stall")) return;

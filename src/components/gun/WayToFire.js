@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { changeSettings, useSettingsStore } from "../../state/settingsStore";
+import { WAYS_TO_FIRE } from "../../timing/gunPlan.js";
+import Button from "../common/Button";
+import Label from "../common/Label";
+
+const WAYS = {
+  atOnce: { label: "At once", icon: "flash", hint: "You give the commands, and Fire shoots." },
+  countdown: { label: "Countdown", icon: "timer", hint: "Counts 3 seconds, which only you see and feel." },
+  commands: { label: "Commands", icon: "megaphone", hint: "Says “On your marks” and “Set”, then shoots." },
+};
+
+export default function WayToFire() {
+  const chosen = useSettingsStore((state) => state.wayToFire);
+  return (
+    <View className="gap-2">
+      <View role="radiogroup" aria-label="Way to fire" className="flex-row gap-2">
+        {WAYS_TO_FIRE.map((way) => (
+          <Button
+            key={way}
+            stacked
+            role="radio"
+            aria-checked={way === chosen}
+            label={WAYS[way].label}
+            {...(way === chosen ? { tone: "blue", icon: "checkmark" } : { icon: WAYS[way].icon })}
+            className="flex-1"
+            onPress={() => changeSettings({ wayToFire: way })}
+          />
+        ))}
+      </View>
+      <Label soft size="caption" className="text-center">
+        {WAYS[chosen].hint}
+      </Label>
+    </View>
+  );
+}

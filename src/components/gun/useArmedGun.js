@@ -1,0 +1,23 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { armGun } from "../../state/gun";
+import { useGunStore } from "../../state/gunStore";
+import { useIsAppActive } from "../common/useIsAppActive";
+
+/** Keeps the gun loaded while its screen is in front, and goes back to Capture once a shot has started the race. */
+export function useArmedGun() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+
+  useEffect(() => (isFocused && isAppActive ? armGun() : undefined), [isFocused, isAppActive]);
+
+  useEffect(
+    () =>
+      useGunStore.subscribe(({ stage, lastShot }, before) => {
+        const isOver = before.stage === "firing" && stage !== "firing";
+        if (isOver && lastShot?.startedRace && navigation.isFocused()) navigation.goBack();
+      }),
+    [navigation],
+  );
+}

@@ -1,0 +1,76 @@
+// The one owner of the system's media volume. The gun and iOS's keys borrow it, and the user's level comes back after.
+import { Platform } from "react-native";
+import { VolumeManager } from "react-native-volume-manager";
+
+/** iOS's step. At either end of the scale one of the keys would change nothing, and so go unnoticed. */
+const KEY_STEP = 1 / 16;
+/** Android cuts a level down to a whole step, and a level that it reported may lie a hair below its own. */
+const HAIR = Platform.OS === "android" ? 0.001 : 0;
+/** Less than one step of any phone's scale. */
+const NUDGE = 1 / 31;
+
+const claims = { loud: 0, keys: 0 };
+/** The user's own level, while it is borrowed. */
+let ownLevel = null;
+let queue = Promise.resolve();
+
+const readLevel = async () => (await VolumeManager.getVolume()).volume;
+const writeLevel = (level, showUI = false) => VolumeManager.setVolume(Math.min(level + HAIR, 1), { showUI });
+
+function inTurn(change) {
+  const result = queue.then(change);
+  queue = result.catch(() => {});
+  return result;
+}
+
+/** The level that the volume rests at between key presses. Null while it is unknown, or raised for the gun. */
+export const restingLevel = () =>
+  ownLevel === null || claims.loud > 0 ? null : Math.min(Math.max(ownLevel, KEY_STEP), 1 - KEY_STEP);
+
+async function applyClaims() {
+  if (claims.loud + claims.keys > 0) {
+    ownLevel ??= await readLevel();
+    await writeLevel(restingLevel() ?? 1);
+  } else if (ownLevel !== null) {
+    await writeLevel(ownLevel);
+    ownLevel = null;
+    await VolumeManager.showNativeVolumeUI({ enabled: true });
+  }
+}
+
+/** Puts the volume where it should now be. A failure is made up for by the next change. */
+export const settleVolume = () => inTurn(applyClaims).catch(() => {});
+
+function claim(kind) {
+  claims[kind] += 1;
+  settleVolume();
+  return () => {
+    claims[kind] -= 1;
+    settleVolume();
+  };
+}
+
+/** Raises the volume to its maximum until `restore`. `reached` resolves to the level that it got to, or to null. */
+export const raiseVolume = () => ({ restore: claim("loud"), reached: inTurn(readLevel).catch(() => null) });
+
+/** Keeps the volume off both ends of its scale, and its display hidden, until the returned function is called. */
+export const holdVolume = () => claim("keys");
+
+/** Takes a level that the user chose while it was held, as by plugging in a headset, for their own. */
+export function adoptVolume(level) {
+  ownLevel = level;
+  settleVolume();
+}
+
+/** Does what a volume key does on Android: one step up (1) or down (-1), shown on the screen. */
+export function stepVolume(direction) {
+  const step = async () => {
+    const before = await readLevel();
+    // The library does not tell how many steps there are, so this reaches further until one is taken.
+    for (let nudges = 1; nudges * NUDGE < 0.25 && (await readLevel()) === before; nudges++) {
+      await writeLevel(Math.max(before + direction * nudges * NUDGE, 0), true);
+    }
+  };
+  // While the gun has the volume, a step would be undone anyway.
+  return inTurn(() => claims.loud === 0 && step()).catch(() => {});
+}

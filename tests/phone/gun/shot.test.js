@@ -1,0 +1,367 @@
+import { heardNames, pass, setAppState, toast, torch, zeroAfter } from "../../support/gunRig";
+import { requestRecordingPermissionsAsync } from "expo-audio";
+import * as fc from "fast-check";
+import { Platform } from "react-native";
+import { openMicrophone } from "../../../src/device/microphone";
+import { useCameraStore } from "../../../src/state/cameraStore";
+import { putCapture } from "../../../src/state/captureStore";
+import { armGun, cancelShot, fireGun, previewSound, recallStart } from "../../../src/state/gun";
+import { useGunStore } from "../../../src/state/gunStore";
+import { currentRace, raceById, updateRace } from "../../../src/state/raceStore";
+import { changeSettings } from "../../../src/state/settingsStore";
+import { startRace } from "../../../src/state/stopwatch";
+import { felt } from "../../fakes/expo-haptics";
+import { livePlayers } from "../../support/fakePlayer";
+import { speaker } from "../../support/fakeSpeaker";
+
+let disarm;
+let ownVolume;
+
+beforeEach(async () => {
+  ownVolume = speaker.volume;
+  disarm = armGun();
+  await pass(1000);
+});
+
+// Whatever happened in a test, nothing is left behind.
+afterEach(async () => {
+  disarm();
+  await pass(15000);
+  expect(torch.isOn()).toBe(false);
+  expect(speaker.volume).toBeCloseTo(ownVolume, 5);
+  expect(speaker.showsVolume).toBe(true);
+  expect(livePlayers.size).toBe(0);
+  expect(useGunStore.getState()).toEqual({ stage: "ready", cue: null, isFlashing: false, lastShot: null });
+});
+
+async function fire(ms = 2500) {
+  const pressMs = performance.now();
+  fireGun();
+  await pass(ms);
+  return pressMs;
+}
+
+async function rearm(change) {
+  disarm();
+  change();
+  disarm = armGun();
+  await pass(1000);
+}
+
+const shot = () => speaker.heard.at(-1);
+
+function expectNoStart() {
+  expect(heardNames()).not.toContain("pistol");
+  expect(torch.switches).toEqual([]);
+  expect(currentRace()).toMatchObject({ state: "idle", startEpochMs: null, instants: [] });
+}
+
+describe("a shot", () => {
+  test("sounds once at full volume, pulses the torch for 200 ms and starts the race", async () => {
+    expect(speaker.heard).toEqual([]);
+    await fire();
+    expect(speaker.heard).toEqual([{ name: "pistol", level: 1, atMs: expect.any(Number) }]);
+    const [on, off] = torch.switches;
+    expect(torch.switches.map(({ isOn }) => isOn)).toEqual([true, false]);
+    expect(off.atMs - on.atMs).toBe(200);
+    expect(currentRace()).toMatchObject({ state: "running", startSource: "gun" });
+    expect(toast()).toBeNull();
+  });
+
+  test("has time zero within 10 ms of its onset, and never flashes early, at any delay from 20 to 300 ms", async () => {
+    // Each play has a delay of its own, so the rehearsal tells nothing about the shot.
+    const delays = [20, 300, 300, 20, ...fc.sample(fc.integer({ min: 20, max: 300 }), { seed: 5, numRuns: 60 })];
+    let plays = 0;
+    speaker.delayMs = () => delays[plays++ % delays.length];
+    for (let shots = 0; shots < 30; shots++) {
+      await fire(2501);
+      expect(speaker.heard).toHaveLength(shots + 1);
+      expect(Math.abs(zeroAfter(shot().atMs))).toBeLessThan(3);
+      const flashLateMs = torch.switches.at(-2).atMs - shot().atMs;
+      expect(flashLateMs).toBeGreaterThanOrEqual(0);
+      expect(flashLateMs).toBeLessThan(15);
+    }
+  });
+
+  test("reaches athletes 100 m away 0.29 s later, and time zero waits for it", async () => {
+    updateRace(currentRace().id, { speakerDistanceM: 100 });
+    await fire();
+    expect(zeroAfter(shot().atMs)).toBeCloseTo(291.5, -1);
+    expect(torch.switches[0].atMs - shot().atMs).toBeLessThan(15);
+  });
+
+  test("through a slow speaker moves time zero and the flash by the gun delay", async () => {
+    changeSettings({ gunDelayMs: 250 });
+    await fire();
+    expect(zeroAfter(shot().atMs)).toBeCloseTo(250, -1);
+    expect(Math.abs(torch.switches[0].atMs - shot().atMs - 250)).toBeLessThan(10);
+  });
+
+  test.each([
+    [400, null],
+    [1200, "warning"],
+  ])("is timed right although the app is busy for %d ms as it begins", async (busyMs, tone) => {
+    await fire(100);
+    // The clock and the player run on, while the app's waiting code cannot.
+    jest.advanceTimersByTime(busyMs);
+    await pass(2000);
+    expect(Math.abs(zeroAfter(shot().atMs))).toBeLessThan(10);
+    expect(toast()?.tone ?? null).toBe(tone);
+  });
+
+  test("uses the chosen sound, and leaves the torch alone where that is off", async () => {
+    await rearm(() => changeSettings({ gunSound: "horn", torchFlash: false }));
+    await fire();
+    expect(heardNames()).toEqual(["horn"]);
+    expect(torch.switches).toEqual([]);
+  });
+
+  test("cannot be fired twice by more touches", async () => {
+    for (let touches = 0; touches < 8; touches++) await fire(100);
+    await pass(3000);
+    expect(heardNames()).toEqual(["pistol"]);
+    expect(currentRace().instants).toHaveLength(1);
+  });
+
+  test("without Auto start changes no clock, and is kept as a possible time zero", async () => {
+    changeSettings({ autoStartWithGun: false });
+    await fire();
+    expect(heardNames()).toEqual(["pistol"]);
+    expect(currentRace()).toMatchObject({ state: "idle", startEpochMs: null, instants: [{ kind: "shot" }] });
+  });
+
+  test("after finishes opens the next heat, with the same distance", async () => {
+    updateRace(currentRace().id, { speakerDistanceM: 60 });
+    await fire();
+    const { id, startEpochMs } = currentRace();
+    putCapture({ id: "finish", raceId: id, windowEndMs: startEpochMs + 1 });
+    await fire();
+    expect(raceById(id).startEpochMs).toBe(startEpochMs);
+    expect(currentRace()).toMatchObject({ name: "Heat 2", state: "running", speakerDistanceM: 60 });
+  });
+});
+
+describe("the sound is full", () => {
+  test("with the silent switch on, after another library has changed the session", async () => {
+    speaker.isSilentSwitchOn = true;
+    speaker.session.category = "ambient";
+    await fire();
+    expect(shot().level).toBe(1);
+  });
+
+  test("from a volume of zero", async () => {
+    speaker.volume = ownVolume = 0;
+    await fire();
+    expect(shot().level).toBe(1);
+  });
+
+  test("while the microphone listens, and afterwards", async () => {
+    await requestRecordingPermissionsAsync();
+    const closeMicrophone = await openMicrophone(() => {});
+    await fire();
+    if (Platform.OS === "ios") expect(speaker.session.category).toBe("playAndRecord");
+    closeMicrophone();
+    await fire();
+    expect(speaker.heard.map(({ level }) => level)).toEqual([1, 1]);
+  });
+});
+
+describe("the countdown", () => {
+  test.each([20, 300])("is shown and felt, and sounds 3 s after the press through a delay of %d ms", async (ms) => {
+    await rearm(() => (speaker.delayMs = () => ms));
+    changeSettings({ wayToFire: "countdown" });
+    felt.length = 0;
+    const pressMs = await fire(500);
+    for (const count of ["3", "2", "1"]) {
+      expect(useGunStore.getState().cue).toBe(count);
+      await pass(1000);
+    }
+    expect(Math.abs(shot().atMs - pressMs - 3000)).toBeLessThan(10);
+    expect(felt).toHaveLength(4);
+  });
+});
+
+test("spoken commands come at full volume, with a hold that differs each time", async () => {
+  changeSettings({ wayToFire: "commands" });
+  const holds = [];
+  for (const chance of [0, 0.99]) {
+    jest.spyOn(Math, "random").mockReturnValueOnce(chance);
+    await fire(13000);
+    const [marks, set, gun] = speaker.heard.splice(0);
+    expect([marks, set, gun]).toMatchObject(["marks", "set", "pistol"].map((name) => ({ name, level: 1 })));
+    holds.push(gun.atMs - set.atMs);
+  }
+  expect(holds[0]).toBeGreaterThan(1500);
+  expect(holds[1] - holds[0]).toBeGreaterThan(1000);
+});
+
+const STAGES = [
+  ["atOnce", 0],
+  ["atOnce", 50],
+  ["countdown", 500],
+  ["countdown", 1500],
+  ["countdown", 2900],
+  ["commands", 150],
+  ["commands", 4000],
+  ["commands", 8100],
+  ["commands", 9600],
+];
+
+describe.each([
+  ["Cancel", () => cancelShot()],
+  ["leaving the screen", () => disarm()],
+  ["leaving the app", () => setAppState("background")],
+])("%s", (_, interrupt) => {
+  test.each(STAGES)("stops a shot fired %s after %d ms", async (wayToFire, ms) => {
+    changeSettings({ wayToFire });
+    await fire(ms);
+    await interrupt();
+    const heardBefore = heardNames();
+    // No timer is needed: they stand still in the background.
+    await pass(0);
+    expect(speaker.volume).toBeCloseTo(ownVolume, 5);
+    await pass(15000);
+    expect(heardNames()).toEqual(heardBefore);
+    expectNoStart();
+  });
+
+  test.each([170, 250, 400])("keeps the time zero of a shot that has sounded, after %d ms", async (ms) => {
+    await fire(ms);
+    await interrupt();
+    await pass(2000);
+    expect(Math.abs(zeroAfter(shot().atMs))).toBeLessThan(10);
+  });
+});
+
+test("leaving the app in mid-flash puts out the torch and restores the volume at once", async () => {
+  await fire(200);
+  expect(torch.isOn()).toBe(true);
+  await setAppState("background");
+  expect(torch.isOn()).toBe(false);
+  expect(speaker.volume).toBeCloseTo(ownVolume, 5);
+});
+
+test("leaving the app just before the sound comes out stops it", async () => {
+  await fire(100);
+  await setAppState("background");
+  await pass(2000);
+  expectNoStart();
+});
+
+test("Fire works again straight after Cancel", async () => {
+  await fire(20);
+  cancelShot();
+  await pass(0);
+  await fire();
+  expect(speaker.heard).toMatchObject([{ name: "pistol", level: 1 }]);
+});
+
+describe("Recall", () => {
+  test.each([500, 9000])("after %d ms gives a double shot and returns the race to idle", async (ms) => {
+    await fire(ms);
+    recallStart();
+    recallStart();
+    expect(currentRace()).toMatchObject({ state: "idle", startEpochMs: null, instants: [{ kind: "shot" }] });
+    await pass(3000);
+    const [, first, second] = speaker.heard;
+    expect(speaker.heard.map(({ level }) => level)).toEqual([1, 1, 1]);
+    expect(second.atMs - first.atMs).toBeGreaterThan(300);
+    expect(second.atMs - first.atMs).toBeLessThan(700);
+  });
+
+  test("is over 10 s after the shot", async () => {
+    await fire(10600);
+    recallStart();
+    expect(currentRace().state).toBe("running");
+  });
+
+  test("without Auto start sounds, and leaves a hand start running", async () => {
+    changeSettings({ autoStartWithGun: false });
+    startRace(1000);
+    await fire();
+    recallStart();
+    await pass(3000);
+    expect(speaker.heard).toHaveLength(3);
+    expect(currentRace()).toMatchObject({ state: "running", startSource: "manual" });
+  });
+
+  test("says so when it cannot sound", async () => {
+    await fire();
+    speaker.faults.add("stall");
+    recallStart();
+    await pass(3000);
+    expect(currentRace().state).toBe("idle");
+    expect(toast()).toMatchObject({ tone: "error", text: expect.stringMatching(/did not sound/) });
+  });
+});
+
+describe("when a device fails", () => {
+  describe.each(["session", "load", "play", "stall"])("with a %s fault", (fault) => {
+    test.each(["atOnce", "commands"])("a shot fired %s starts no race, says so, and works later", async (wayToFire) => {
+      changeSettings({ wayToFire });
+      await rearm(() => speaker.faults.add(fault));
+      await fire(6000);
+      expectNoStart();
+      expect(toast()).toMatchObject({ tone: "error", text: expect.stringMatching(/did not fire/) });
+
+      await rearm(() => speaker.faults.clear());
+      await fire(13000);
+      expect(currentRace().state).toBe("running");
+    });
+  });
+
+  test.each(["play", "stall"])("a %s fault at the very shot starts no race", async (fault) => {
+    speaker.faults.add(fault);
+    await fire();
+    expectNoStart();
+    expect(toast().tone).toBe("error");
+  });
+
+  test("a player that is very late is stopped, and does not sound after the error", async () => {
+    speaker.delayMs = () => 2500;
+    await fire(8000);
+    expectNoStart();
+  });
+
+  test.each(["getVolume", "setVolume", "volumeLocked"])("a %s fault still fires, with a warning", async (fault) => {
+    speaker.faults.add(fault);
+    await fire();
+    expect(shot().level).toBe(ownVolume);
+    expect(currentRace().state).toBe("running");
+    expect(toast().tone).toBe("warning");
+    speaker.faults.clear();
+    await fire();
+  });
+
+  test("a volume that is stuck at zero starts no race", async () => {
+    speaker.volume = ownVolume = 0;
+    speaker.faults.add("volumeLocked");
+    await fire();
+    expectNoStart();
+    expect(toast().text).toMatch(/volume is off/);
+  });
+
+  const refuseOnce = () => jest.fn().mockResolvedValueOnce().mockRejectedValueOnce(new Error("Busy"));
+  const lightLate = (isOn) => isOn && new Promise((resolve) => setTimeout(resolve, 600));
+  test.each([
+    ["no camera", () => useCameraStore.setState({ source: null })],
+    ["no torch", () => useCameraStore.setState({ source: {} })],
+    ["a torch that refuses", () => (torch.before = () => Promise.reject(new Error("Too hot")))],
+    ["a torch that will not go off at first", () => (torch.before = refuseOnce())],
+    ["a torch that lights late", () => (torch.before = lightLate)],
+  ])("with %s the sound fires and the race starts", async (_, breakTorch) => {
+    breakTorch();
+    await fire();
+    expect(heardNames()).toEqual(["pistol"]);
+    expect(currentRace().state).toBe("running");
+  });
+});
+
+test("a preview is gentle, and gives way to the next", async () => {
+  previewSound("horn");
+  await pass(10);
+  previewSound("tone");
+  await pass(2000);
+  expect(heardNames()).toEqual(["tone"]);
+  expect(shot().level).toBeLessThan(ownVolume / 5);
+});

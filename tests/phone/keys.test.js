@@ -1,0 +1,218 @@
+import { pass, setAppState } from "../support/gunRig";
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import KeySettings from "../../src/components/keys/KeySettings";
+import { useKeyActions } from "../../src/components/keys/useKeyActions";
+import { setMicrophoneOpen } from "../../src/device/audioSession";
+import { clock } from "../../src/device/clock";
+import { raiseVolume } from "../../src/device/systemVolume";
+import { assignKey, useSettingsStore } from "../../src/state/settingsStore";
+import { sendKeyEvent } from "../fakes/react-native-keyevent";
+import { changeSystemVolume } from "../fakes/react-native-volume-manager";
+import { pressKey } from "../support/fakeKeys";
+import { speaker } from "../support/fakeSpeaker";
+
+const actions = { startStop: jest.fn(), record: jest.fn() };
+const counts = () => [actions.startStop.mock.calls.length, actions.record.mock.calls.length];
+const onlyOn = (platform) => (Platform.OS === platform ? describe : () => {});
+
+const Stack = createNativeStackNavigator();
+const navigation = createNavigationContainerRef();
+const Blank = () => null;
+function Capture() {
+  useKeyActions(actions);
+  return null;
+}
+
+async function go(name) {
+  act(() => navigation.navigate(name, undefined, { pop: true }));
+  await pass(1000);
+}
+
+async function press(key, heldMs) {
+  pressKey(key, heldMs);
+  await pass(1000 + (heldMs ?? 0));
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Home" component={Blank} />
+        <Stack.Screen name="Capture" component={Capture} />
+        <Stack.Screen name="Result" component={Blank} />
+        <Stack.Screen name="Settings" component={KeySettings} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+});
+
+afterEach(async () => {
+  await pass(1000);
+  expect(speaker.showsVolume).toBe(true);
+});
+
+test("on Capture volume-down records and volume-up starts, at the time of the press, and the volume stays", async () => {
+  const { volume } = speaker;
+  await go("Capture");
+  const pressMs = clock.now();
+  await press("volumeDown");
+  expect(counts()).toEqual([0, 1]);
+  expect(Math.abs(actions.record.mock.calls[0][0] - pressMs)).toBeLessThan(20);
+  expect(speaker.volume).toBe(volume);
+  await press("volumeUp");
+  await press("volumeUp");
+  expect(counts()).toEqual([2, 1]);
+  expect(speaker.volume).toBe(volume);
+});
+
+test.each([0, 1])("both keys work at a volume of %d, which is the same afterwards", async (volume) => {
+  speaker.volume = volume;
+  await go("Capture");
+  expect(counts()).toEqual([0, 0]);
+  await press("volumeUp");
+  await press("volumeDown");
+  await go("Home");
+  expect(counts()).toEqual([1, 1]);
+  expect(speaker.volume).toBe(volume);
+});
+
+test("a held key is one press, also when Result opens meanwhile", async () => {
+  const { volume } = speaker;
+  await go("Capture");
+  pressKey("volumeDown", 3000);
+  await pass(2000);
+  await go("Result");
+  await pass(1000);
+  expect(counts()).toEqual([0, 1]);
+  expect(speaker.volume).toBe(volume);
+});
+
+test("on Result only Record acts, and the volume stays", async () => {
+  const { volume } = speaker;
+  await go("Capture");
+  await go("Result");
+  await press("volumeUp");
+  await press("volumeDown");
+  expect(counts()).toEqual([0, 1]);
+  expect(speaker.volume).toBe(volume);
+});
+
+test.each([[["Home"]], [["Result"]], [["Capture", "Settings"]], [["Capture", "Home"]]])(
+  "after %j the keys only change the volume",
+  async (route) => {
+    const { volume, volumeSteps } = speaker;
+    for (const name of route) await go(name);
+    await press("volumeUp");
+    await press("volumeUp");
+    await press("volumeDown");
+    expect(counts()).toEqual([0, 0]);
+    expect(speaker.volume).toBeCloseTo(volume + 1 / volumeSteps, 5);
+  },
+);
+
+test("the gun's own change of volume is no key, even from one step below the top", async () => {
+  const volume = (speaker.volume = 1 - 1 / speaker.volumeSteps);
+  const { restore } = raiseVolume();
+  await go("Capture");
+  expect(speaker.volume).toBe(1);
+  restore();
+  await pass(1000);
+  const recall = raiseVolume();
+  await pass(1000);
+  recall.restore();
+  await pass(1000);
+  expect(counts()).toEqual([0, 0]);
+  await press("volumeUp");
+  expect(counts()).toEqual([1, 0]);
+  expect(speaker.volume).toBeCloseTo(volume, 5);
+});
+
+test("Settings exchanges two keys rather than give one both actions", async () => {
+  await go("Settings");
+  fireEvent.press(screen.getAllByRole("radio", { name: "Volume up" })[1]);
+  expect(useSettingsStore.getState().keyMap).toEqual({ startStop: "volumeDown", record: "volumeUp" });
+  await go("Home");
+  await go("Capture");
+  await press("volumeUp");
+  expect(counts()).toEqual([0, 1]);
+});
+
+test("with no key mapped the volume keys are the system's on Capture too", async () => {
+  const { volume } = speaker;
+  assignKey("startStop", "none");
+  assignKey("record", "none");
+  await go("Capture");
+  await press("volumeUp");
+  expect(counts()).toEqual([0, 0]);
+  expect(speaker.volume).toBeGreaterThan(volume);
+});
+
+onlyOn("ios")("on iOS", () => {
+  test("a new output's volume is no key, and is kept", async () => {
+    await go("Capture");
+    changeSystemVolume(0.25);
+    await pass(1000);
+    expect(counts()).toEqual([0, 0]);
+    await press("volumeDown");
+    expect(counts()).toEqual([0, 1]);
+    expect(speaker.volume).toBe(0.25);
+  });
+
+  test("Control Centre changes the volume as usual", async () => {
+    await go("Capture");
+    await setAppState("inactive");
+    await press("volumeUp");
+    await setAppState("active");
+    await pass(1000);
+    expect(counts()).toEqual([0, 0]);
+    expect(speaker.volume).toBe(9 / 16);
+  });
+
+  test("the keys still work after the microphone has shut the session", async () => {
+    await go("Capture");
+    speaker.session.isActive = false;
+    await setMicrophoneOpen(false);
+    await press("volumeDown");
+    expect(counts()).toEqual([0, 1]);
+  });
+});
+
+onlyOn("android")("on Android", () => {
+  test("a headset's button and a remote's Enter can be mapped", async () => {
+    assignKey("startStop", "headset");
+    assignKey("record", "enter");
+    await go("Capture");
+    await press("headset");
+    await press("enter");
+    expect(counts()).toEqual([1, 1]);
+  });
+
+  test("an Enter whose going down the system kept still acts, at the time it went down", async () => {
+    assignKey("record", "enter");
+    await go("Capture");
+    sendKeyEvent(66, 1, performance.now() - 150);
+    expect(actions.record.mock.calls).toEqual([[expect.closeTo(clock.now() - 150, -0.5)]]);
+  });
+
+  test("a press that arrives late keeps its time, also after a month of uptime", async () => {
+    jest.advanceTimersByTime(2 ** 31 + 1000);
+    await go("Capture");
+    sendKeyEvent(24, 0, performance.now() - 400);
+    expect(actions.startStop.mock.calls).toEqual([[expect.closeTo(clock.now() - 400, -0.5)]]);
+  });
+
+  test.each([7, 15, 25, 30])("elsewhere each press is one of %d steps, from end to end", async (steps) => {
+    Object.assign(speaker, { volumeSteps: steps, volume: 0 });
+    for (const [key, direction] of Object.entries({ volumeUp: 1, volumeDown: -1 })) {
+      for (let presses = 0; presses <= steps; presses++) {
+        const step = Math.round(speaker.volume * steps);
+        await press(key);
+        expect(Math.round(speaker.volume * steps)).toBe(Math.min(Math.max(step + direction, 0), steps));
+      }
+    }
+  });
+});

@@ -65,6 +65,16 @@ export function updateMark({ id, captureId }, changes) {
   );
 }
 
+/** Gives a mark a new `reading`, taken from the capture `captureId`, which it then belongs to. */
+export function moveMark({ id, captureId: fromId }, captureId, reading) {
+  const others = (ofId) => marksOfCapture(ofId).filter((mark) => mark.id !== id);
+  const moved = { ...marksOfCapture(fromId).find((mark) => mark.id === id), ...reading, captureId };
+  recalculateRace(captureById(captureId).raceId, {
+    [fromId]: others(fromId),
+    [captureId]: [...others(captureId), moved],
+  });
+}
+
 export function removeMark({ id, captureId }) {
   setMarks(
     captureId,

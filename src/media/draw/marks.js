@@ -2,7 +2,7 @@ import { colours } from "../../utils/theme.js";
 import { xOfTime } from "./axis.js";
 import { withPaint } from "./paint.js";
 
-const SHADOW = "rgba(0, 0, 0, 0.45)";
+const SHADOW = "rgba(0, 0, 0, 0.6)";
 
 /** What a mark's pill says, from its row of `rankMarks`: its place, and its bib or name. */
 export const pillText = ({ place, label }) => [place, label].filter(Boolean).join(" · ") || "–";

@@ -15,10 +15,10 @@ export function drawRuler(Skia, canvas, axis, { top, font, startEpochMs }) {
   const measure = (text) => textWidth(font, text);
   const { ticks, labels } = rulerTicks(axis, { startEpochMs, measure, labelGap: size });
   const width = Math.max(size / 13, 1);
-  const majorHeight = size * 0.7;
+  const majorHeight = size * 0.8;
   withPaint(Skia, colours.mist, (paint) => {
-    for (const { x, isMajor } of ticks) {
-      canvas.drawRect({ x: x - width / 2, y: top, width, height: isMajor ? majorHeight : majorHeight / 2 }, paint);
+    for (const { x, length } of ticks) {
+      canvas.drawRect({ x: x - width / 2, y: top, width, height: majorHeight * length }, paint);
     }
   });
   for (const label of labels) {

@@ -7,7 +7,7 @@ const MIN_TICK_GAP_PX = 4;
 
 /**
  * The graduations of an axis, at round race times, or at round clock times where `startEpochMs` is null.
- * Returns `{ stepMs, ticks: [{ x, isMajor }], labels: [{ text, x, width }] }`. A label is centred on its major tick,
+ * Returns `{ stepMs, ticks: [{ x, length }], labels: [{ text, x, width }] }`. A label is centred on a tick of length 1,
  * wholly on the axis, and at least `labelGap` from the next. `measure(text)` gives a text's width.
  */
 export function rulerTicks(axis, { startEpochMs, measure, labelGap }) {
@@ -19,13 +19,15 @@ export function rulerTicks(axis, { startEpochMs, measure, labelGap }) {
   const widest = Math.max(measure(formatInstant(fromMs, startEpochMs)), measure(formatInstant(toMs, startEpochMs)));
   const labelMs = LABEL_STEPS_MS.find((ms) => ms * pxPerMs >= widest + labelGap) ?? Math.ceil(toMs - fromMs) * 1000;
   const stepMs = TICK_STEPS_MS.find((ms) => ms * pxPerMs >= MIN_TICK_GAP_PX && labelMs % ms === 0) ?? labelMs;
+  // Longer ticks at the next round step make the short ones easy to count.
+  const countMs = TICK_STEPS_MS.find((ms) => ms > stepMs) ?? labelMs;
 
   const ticks = [];
   const labels = [];
   for (let ms = Math.ceil((fromMs - originMs) / stepMs) * stepMs; ms <= toMs - originMs; ms += stepMs) {
     const x = xOfTime(axis, originMs + ms);
     const isMajor = ms % labelMs === 0;
-    ticks.push({ x, isMajor });
+    ticks.push({ x, length: isMajor ? 1 : ms % countMs === 0 ? 0.7 : 0.4 });
     if (!isMajor) continue;
     const text = formatInstant(originMs + ms, startEpochMs);
     const width = measure(text);

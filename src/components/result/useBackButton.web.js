@@ -1,0 +1,2 @@
+/** A browser has no BackHandler. */
+export function useBackButton() {}

@@ -1,0 +1,2 @@
+/** A phone has neither a wheel nor arrow keys; the web twin does the work. */
+export function useMouseAndKeys() {}

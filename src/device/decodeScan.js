@@ -1,0 +1,16 @@
+import { Skia } from "@shopify/react-native-skia";
+import { createWorkletRuntime, runOnRuntimeAsync } from "react-native-worklets";
+import { decodeTiles } from "../media/draw/tiles.js";
+
+let runtime;
+
+/** `decodeTiles` on a thread of its own, since the next Record is timed on the JS thread meanwhile. */
+export async function decodeScan(png, shape) {
+  runtime ??= createWorkletRuntime({ name: "scan" });
+  const data = Skia.Data.fromBytes(png);
+  try {
+    return await runOnRuntimeAsync(runtime, decodeTiles, Skia, data, shape);
+  } finally {
+    data.dispose();
+  }
+}

@@ -25,7 +25,9 @@ let session = null;
 let guideX = null;
 
 const isHeldWith = (option) => [...holds].some((hold) => hold[option]);
-const isWindowOpen = () => useRecordStore.getState().presses.some(({ isOpen }) => isOpen);
+
+/** For the record store. While this holds, the guide, the focus and the rate stay as they are. */
+export const selectIsWindowOpen = ({ presses }) => presses.some(({ isOpen }) => isOpen);
 
 function getStartMs() {
   const race = currentRace();
@@ -67,8 +69,11 @@ function onCheck() {
   if (fps === null) return;
   session.failures = 0;
   session.shortChecks = fallsShort(fps, source.fps) ? session.shortChecks + 1 : 0;
-  if (session.isDemo || session.shortChecks <= SHORT_CHECKS || !rateBelow(source.fps) || !mayRestart()) return;
-  session.lowerFps = rateBelow(source.fps);
+  const lowerFps = rateBelow(source.fps);
+  // A camera may come back at the rate that it had, and asking again would change nothing.
+  const canStepDown = !session.isDemo && lowerFps && lowerFps !== session.lowerFps;
+  if (!canStepDown || session.shortChecks <= SHORT_CHECKS || !mayRestart()) return;
+  session.lowerFps = lowerFps;
   ring.clear();
   run();
 }
@@ -99,7 +104,7 @@ function update() {
     // Going off closes any open Record window, which must not take another source's frames.
     useCameraStore.setState({ isOn: false, problem: null });
   }
-  if (session && targetFps !== session.targetFps && !isWindowOpen()) endSession();
+  if (session && targetFps !== session.targetFps && !selectIsWindowOpen(useRecordStore.getState())) endSession();
   if (session || !isOn) return;
   session = { isDemo, targetFps, failures: 0 };
   useCameraStore.setState({ isOn, wantedFps: targetFps });

@@ -7,6 +7,9 @@ const REACHED_SHARE = 0.9;
 
 export const fallsShort = (fps, wantedFps) => fps < wantedFps * REACHED_SHARE;
 
+/** One slit step, such as "0.033 s". */
+export const formatAccuracy = (fps) => `${(1 / Math.max(fps, 1)).toFixed(3)} s`;
+
 /** The frames a second that `times` show. The longest interval is left out, since one hiccup is not a slow camera. */
 export function achievedFps(times) {
   const intervals = times.slice(1).map((ms, index) => ms - times[index]);

@@ -1,3 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { selectIsTooSlow, useCameraStore } from "../../state/cameraStore";
+import { MIN_FPS } from "../../timing/frameRate.js";
+import { fallsShort, formatAccuracy } from "../../timing/rateMeter.js";
+import Pill from "../common/Pill";
+import CameraProblem from "./CameraProblem";
+import Level from "./Level";
+
+function RateNotice({ fps, wantedFps, isDemo }) {
+  const accuracy = formatAccuracy(fps);
+  if (selectIsTooSlow({ fps }))
+    return (
+      <Pill role="alert" tone="red" icon="warning">
+        {`Only ${fps} fps, accurate to ${accuracy}. Record is off below ${MIN_FPS} fps. Add light.`}
+      </Pill>
+    );
+  if (!isDemo && fallsShort(fps, wantedFps))
+    return (
+      <Pill tone="orange" icon="warning">
+        {`The camera reaches ${fps} fps, not ${wantedFps}: accurate to ${accuracy}.`}
+      </Pill>
+    );
+  return <Pill icon="speedometer-outline">{`${fps} fps · ${accuracy}`}</Pill>;
+}
+
+const selectStatus = ({ source, fps, wantedFps, problem, clockMapping }) => ({
+  source: problem ? null : source,
+  fps,
+  wantedFps,
+  isDelayUnknown: clockMapping?.name === "arrival",
+});
+
+/** What the timer should know about the camera. Touches pass through all but the permission card. */
 export default function CameraNotices() {
-  return null;
+  const { source, fps, wantedFps, isDelayUnknown } = useCameraStore(useShallow(selectStatus));
+  const isFocused = useIsFocused();
+  if (!source) return <CameraProblem />;
+  const isDemo = source.kind === "demo";
+  return (
+    <View pointerEvents="none" className="flex-row flex-wrap gap-1.5">
+      {isDemo && (
+        <Pill tone="violet" icon="color-palette">
+          Demo race: drawn, not filmed
+        </Pill>
+      )}
+      {fps !== null && <RateNotice fps={fps} wantedFps={wantedFps} isDemo={isDemo} />}
+      {!isDemo && isFocused && <Level />}
+      {source.focusAt && fps === null && <Pill icon="scan">Tap the track to hold focus</Pill>}
+      {source.kind === "phone" && !source.video && <Pill icon="videocam-off">No video: this phone can only scan</Pill>}
+      {isDelayUnknown && <Pill icon="time-outline">Camera delay unknown: up to 0.1 s late</Pill>}
+    </View>
+  );
 }

@@ -1,7 +1,81 @@
+import { useEffect } from "react";
 import { View } from "react-native";
-import { guideOnScreen } from "../../scan/guide.js";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { haptics } from "../../device/haptics";
+import { guideOnScreen, guideRange, inFrame } from "../../scan/guide.js";
+import { selectIsWindowOpen } from "../../state/camera";
+import { updateRace } from "../../state/raceStore";
+import { useRecordStore } from "../../state/recordStore";
+import { colours, sizes } from "../../utils/theme.js";
+import Icon from "../common/Icon";
 
-export default function GuideLine({ race, box, frameWidth }) {
-  const left = guideOnScreen(box, frameWidth, race.guideX) - 1;
-  return <View className="absolute inset-y-0 w-0.5 bg-red" style={{ left }} />;
+const GRIP_PX = sizes.touch + 20;
+const STEP_PX = 4;
+const STEPS = { increment: STEP_PX, decrement: -STEP_PX, ArrowRight: STEP_PX, ArrowLeft: -STEP_PX };
+const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+/** The line over the sampled column. It is dragged, or stepped by a screen reader or the arrow keys. */
+export default function GuideLine({ race, box, frameWidth, screenWidth }) {
+  const isLocked = useRecordStore(selectIsWindowOpen);
+  const lineX = guideOnScreen(box, frameWidth, race.guideX);
+  const [low, high] = guideRange(box, screenWidth);
+  const x = useSharedValue(lineX);
+  useEffect(() => x.set(lineX), [x, lineX]);
+
+  function moveTo(screenX) {
+    // Record may have been pressed since the finger landed.
+    const isRefused = selectIsWindowOpen(useRecordStore.getState());
+    const guideX = isRefused ? race.guideX : inFrame(box, clamp(screenX, low, high)).x;
+    x.set(guideOnScreen(box, frameWidth, guideX));
+    if (isRefused) return;
+    updateRace(race.id, { guideX });
+    haptics.tap();
+  }
+  const step = (name) => STEPS[name] && moveTo(lineX + STEPS[name]);
+
+  const drag = Gesture.Pan()
+    .withTestId("guide")
+    .enabled(!isLocked)
+    .minDistance(2)
+    .onUpdate(({ translationX }) => x.set(clamp(lineX + translationX, low, high)))
+    .onEnd(({ translationX }, isDone) => {
+      if (isDone) scheduleOnRN(moveTo, lineX + translationX);
+      else x.set(lineX);
+    });
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() - GRIP_PX / 2 }] }));
+
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[{ position: "absolute", top: 0, bottom: 0, left: 0, width: GRIP_PX }, position]}>
+        <View
+          accessible
+          role="slider"
+          tabIndex={0}
+          aria-label="Guide line"
+          aria-disabled={isLocked}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(race.guideX * 100)}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+          onKeyDown={({ key }) => step(key)}
+          className="flex-1 flex-row items-center justify-center gap-1"
+        >
+          <Grip icon={isLocked ? "lock-closed" : "chevron-back"} />
+          <View className="w-1 self-stretch border-x border-white/80 bg-red" />
+          <Grip icon={isLocked ? "lock-closed" : "chevron-forward"} />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+function Grip({ icon }) {
+  return (
+    <View className="w-6 items-center rounded-full bg-scrim py-3">
+      <Icon name={icon} size={16} colour={colours.white} />
+    </View>
+  );
 }

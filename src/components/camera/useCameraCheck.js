@@ -1,0 +1,21 @@
+import { useState } from "react";
+import { clock } from "../../device/clock";
+import { CHECK_LENGTH_MS, checkCamera } from "../../state/cameraCheck";
+import { useTicking } from "../common/useTicking";
+
+/** `secondsLeft` is null unless a check is running. The last one leaves `findings` or an `error`. */
+export function useCameraCheck() {
+  const [{ endMs, findings, error }, setCheck] = useState({});
+  const nowMs = useTicking(250, Boolean(endMs));
+
+  function start() {
+    setCheck({ endMs: clock.now() + CHECK_LENGTH_MS });
+    checkCamera().then(
+      (found) => setCheck({ findings: found }),
+      (failure) => setCheck({ error: failure }),
+    );
+  }
+
+  const leftMs = Math.min(Math.max(endMs - nowMs, 0), CHECK_LENGTH_MS);
+  return { start, secondsLeft: endMs ? Math.ceil(leftMs / 1000) : null, findings, error };
+}

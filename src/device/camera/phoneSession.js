@@ -1,0 +1,86 @@
+// VisionCamera's session: the back camera, joined to a preview, frames and, where the phone can, video.
+import { CommonDynamicRanges, CommonResolutions, VisionCamera } from "react-native-vision-camera";
+import { provider } from "react-native-vision-camera-worklets";
+import { VIDEO_OUTPUT_OPTIONS } from "../video/outputOptions";
+
+const FRAME_OUTPUT_OPTIONS = {
+  targetResolution: CommonResolutions.HD_16_9,
+  // The default format is for the GPU alone on Android.
+  pixelFormat: "yuv",
+  // A pause of the worklet then delays frames, where it would lose them.
+  dropFramesWhileBusy: false,
+  enablePhysicalBufferRotation: false,
+  enableCameraMatrixDelivery: false,
+  enablePreviewSizedOutputBuffers: false,
+  allowDeferredStart: false,
+};
+
+let frameOutput, frameRuntime;
+
+/** One for the app's life: its thread and that thread's JS runtime are never freed. */
+function getFrameOutput() {
+  frameOutput ??= VisionCamera.createFrameOutput(FRAME_OUTPUT_OPTIONS);
+  frameRuntime ??= provider.createRuntimeForThread(frameOutput.thread);
+  return frameOutput;
+}
+
+/** Weightiest first. Stabilisation would move the picture against the guide, and HDR blends two exposures. */
+const constraintsFor = (fps, frames) => [
+  { fps },
+  { videoStabilizationMode: "off" },
+  { previewStabilizationMode: "off" },
+  { resolutionBias: frames },
+  { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
+];
+
+/**
+ * Makes a session that is not yet bound. Each opening has its own, since Android's dies with the activity.
+ * `release` must have settled before the next one is bound.
+ */
+export async function createPhoneSession(device) {
+  const session = await VisionCamera.createCameraSession(false);
+  const orientation = VisionCamera.createOrientationManager("interface");
+  const preview = VisionCamera.createPreviewOutput();
+  const frames = getFrameOutput();
+  let subscriptions = [];
+  let controller;
+
+  /** Resolves to `{ controller, video, fps }`, where `fps` is the rate that the camera settled on. */
+  async function bind(fps, withVideo) {
+    const video = withVideo ? VisionCamera.createVideoOutput(VIDEO_OUTPUT_OPTIONS) : null;
+    const outputs = video ? [preview, frames, video] : [preview, frames];
+    // Upright means as on the screen, and a tablet's portrait need not be its display's own.
+    const turn = (to) => outputs.forEach((output) => (output.outputOrientation = to));
+    turn(orientation.currentOrientation ?? "up");
+    let selectedFps;
+    [controller] = await session.configure([
+      {
+        input: device,
+        outputs: outputs.map((output) => ({ output, mirrorMode: "off" })),
+        constraints: constraintsFor(fps, frames),
+        onSessionConfigSelected: (config) => (selectedFps = config.selectedFPS),
+      },
+    ]);
+    orientation.startOrientationUpdates(turn);
+    return { controller, video, fps: selectedFps ?? fps };
+  }
+
+  function start({ onFrame, onError, onInterrupted }) {
+    frameRuntime.setOnFrameCallback(frames, onFrame);
+    // Only now, since binding on Android repeats the error that ended the camera's last session.
+    subscriptions = [session.addOnErrorListener(onError), session.addOnInterruptionStartedListener(onInterrupted)];
+    return session.start();
+  }
+
+  async function release() {
+    subscriptions.forEach((subscription) => subscription.remove());
+    orientation.stopOrientationUpdates();
+    frameRuntime.setOnFrameCallback(frames, undefined);
+    // iOS would keep a held exposure for the next session. A camera that has failed may refuse any of these.
+    controller?.resetFocus().catch(() => {});
+    await Promise.allSettled([session.stop(), session.configure([])]);
+    session.dispose();
+  }
+
+  return { preview, frames, bind, start, release };
+}

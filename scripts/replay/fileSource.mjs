@@ -3,8 +3,8 @@ import { execFileSync, spawn } from "node:child_process";
 import { cutBand } from "../../src/scan/band.js";
 import { frameIntervalMs } from "../../src/timing/frameRate.js";
 
-/** A phone delivers 720p, so larger footage is scaled down to that. */
-const SHORT_SIDE_PX = 720;
+/** Larger footage is scaled down to this, which bounds a window's memory. */
+const SHORT_SIDE_PX = 1080;
 
 /** Returns the upright size, the colour matrix, and each frame's time in ms from the first. */
 export function probeVideo(video) {

@@ -48,8 +48,7 @@ export function* layOutPicture(lettering, { race, capture, results, scan, isWhol
   const flags = yield* layOutFlags(lettering, marks, frame.axis);
   const chips = yield* layOutChips(lettering, marks, frame);
 
-  const omitted = results.length - rows.length;
-  const notes = footnotes({ race, direction: scan.direction, rows, omitted, stretch: frame.stretch });
+  const notes = footnotes({ race, scan, frame, rows, omitted: results.length - rows.length });
   const blocks = [
     ...heading,
     spacer(SECTION_GAP),

@@ -8,7 +8,7 @@ const LINE_SPACING = 1.18;
 /** Text that is too long shrinks this far before it takes a second line. */
 const SHRINK = 0.8;
 /** A line may not begin with a mark, joiner, skin tone or flag letter, which belongs to what comes before. */
-const ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}]/u;
+const ATTACHED = "[\\p{M}\\u200d\\u{1f3fb}-\\u{1f3ff}\\u{1f1e6}-\\u{1f1ff}\\u{e0020}-\\u{e007f}]";
 
 export const boxItem = (rect, colour, radius = 0) => ({ kind: "box", rect, colour, radius });
 
@@ -24,8 +24,9 @@ export const labelledBox = (rect, fill, radius, { text, width, style }) => [
 /** Breaks at a space near the middle, or else between the two characters nearest to it. */
 function halves(text) {
   const letters = [...text];
+  const attached = new RegExp(ATTACHED, "u");
   const distance = (at) => Math.abs(at - letters.length / 2) + (letters[at] === " " ? 0 : letters.length / 6);
-  const mayBreak = (at) => at > 0 && !ATTACHED.test(letters[at]) && letters[at - 1] !== "\u200d";
+  const mayBreak = (at) => at > 0 && !attached.test(letters[at]) && letters[at - 1] !== "\u200d";
   const [at] = [...letters.keys()].filter(mayBreak).sort((a, b) => distance(a) - distance(b));
   return at ? [letters.slice(0, at), letters.slice(at)].map((half) => half.join("").trim()) : [text];
 }

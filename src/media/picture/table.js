@@ -24,7 +24,8 @@ function placeFigures(lettering, rows, size, width) {
       const longest = rows.map((row) => row[field]).reduce((a, b) => (b.length > a.length ? b : a));
       x -= Math.max(lettering.measure(longest, style), lettering.measure(title, HEAD)) + size * (size > 32 ? 1.2 : 0.7);
       return { title, field, style, x };
-    });
+    })
+    .reverse();
 }
 
 function layOutRow(lettering, row, { size, figures, labelX, labelWidth }, left, top) {
@@ -64,7 +65,7 @@ export function* layOutTable(lettering, rows) {
   const width = isLarge ? PAGE.inner : (PAGE.inner - GUTTER) / 2;
   const figures = placeFigures(lettering, rows, size, width);
   const labelX = size * 3;
-  const columns = { size, width, figures, labelX, labelWidth: figures.at(-1).x - labelX - size / 2 };
+  const columns = { size, width, figures, labelX, labelWidth: figures[0].x - labelX - size / 2 };
   if (isLarge) return yield* layOutHalf(lettering, rows, columns, 0);
 
   const half = Math.ceil(rows.length / 2);

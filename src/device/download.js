@@ -1,12 +1,12 @@
-import { files } from "./files";
+import { makeExportCopy } from "./exportFolder";
 
 /** The browser reads the blob some time after the click, and does not say when. */
-const KEEP_URL_MS = 60000;
+const KEEP_COPY_MS = 60000;
 
-/** `item` is `{ name, mimeType }` with `bytes` or a stored `path`. */
-export async function download({ name, mimeType, bytes, path }) {
-  const url = URL.createObjectURL(new Blob([bytes ?? (await files.readBytes(path))], { type: mimeType }));
-  Object.assign(document.createElement("a"), { href: url, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(url), KEEP_URL_MS);
+/** In a browser, downloads `{ name, mimeType }` with `bytes` or a stored `path`. */
+export async function download(item) {
+  const { uri, remove } = await makeExportCopy(item);
+  Object.assign(document.createElement("a"), { href: uri, download: item.name }).click();
+  setTimeout(remove, KEEP_COPY_MS);
   return "downloaded";
 }

@@ -2,8 +2,6 @@ import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { clearExportCopies, makeExportCopy } from "./exportFolder";
 
-export { clearExportCopies };
-
 /** On Android the sheet closes before the receiving app has read the file, so a copy is kept for this long. */
 const KEEP_COPY_MS = 10 * 60000;
 

@@ -4,6 +4,3 @@ export const shareFile = download;
 
 export const shareText = (text, title = "photo-finish") =>
   download({ name: `${title}.txt`, mimeType: "text/plain;charset=utf-8", bytes: text });
-
-/** A download leaves no copy behind. */
-export async function clearExportCopies() {}

@@ -1,5 +1,20 @@
+import Label from "../components/common/Label";
 import Page from "../components/common/Page";
+import PictureMaker from "../components/export/PictureMaker";
+import ShareResultsButton from "../components/export/ShareResultsButton";
+import { useCaptureStore } from "../state/captureStore";
+import { useRaceStore } from "../state/raceStore";
 
-export default function PictureScreen() {
-  return <Page title="Picture" />;
+export default function PictureScreen({ route: { params } }) {
+  const capture = useCaptureStore(({ captures }) => captures[params.captureId]);
+  const race = useRaceStore(({ races }) => races[capture?.raceId]);
+  return (
+    <Page dark title="Picture" scrolls={!race} actions={race && <ShareResultsButton race={race} />}>
+      {race ? (
+        <PictureMaker race={race} capture={capture} intent={params.intent} />
+      ) : (
+        <Label soft>This finish has been deleted.</Label>
+      )}
+    </Page>
+  );
 }

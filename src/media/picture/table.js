@@ -30,10 +30,10 @@ function placeFigures(lettering, rows, size, width) {
 
 function layOutRow(lettering, row, { size, figures, labelX, labelWidth }, left, top) {
   const label = fitText(lettering, row.label || "–", { size }, labelWidth);
-  const height = Math.max(size * 1.55, label.height + 8);
+  const height = Math.max(size * 1.4, label.height + 8);
   const middle = top + height / 2;
   const place = { text: String(row.place ?? "–"), style: { size: size * 0.9, bold: true } };
-  const chip = { x: left + size * 0.3, y: middle - size * 0.6, width: size * 2, height: size * 1.2 };
+  const chip = { x: left + size * 0.3, y: middle - size * 0.55, width: size * 2, height: size * 1.1 };
   const fill = row.isPictured ? markColour(row.colourIndex) : colours.muted;
   const items = [
     ...labelledBox(chip, fill, chip.height / 2, { ...place, width: lettering.measure(place.text, place.style) }),

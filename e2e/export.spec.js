@@ -1,0 +1,86 @@
+import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
+import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
+import { button, expect, openDemo, recordFinish, stored, storedFile, test } from "./support/app.js";
+
+const NAMES = ["محمد بن عبد الله", "欧阳娜娜 🏃‍♀️", "=SUM(A1)", "Zoë Łukasiewicz-Featherstoneha", "प्रिया शर्मा", "007"];
+const STEM = /^Demo-race_\d{4}-\d\d-\d\d_\d\d-\d\d-\d\d/;
+
+async function downloadBy(page, name) {
+  const [download] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);
+  const path = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(path);
+  expect(download.suggestedFilename()).toMatch(STEM);
+  return { ending: download.suggestedFilename().replace(STEM, ""), path, bytes: readFileSync(path) };
+}
+
+function countPixels(path, hex) {
+  const pixels = execFileSync("ffmpeg", ["-v", "error", "-i", path, "-f", "rawvideo", "-pix_fmt", "rgb24", "-"], {
+    maxBuffer: 2 ** 26,
+  });
+  const [red, green, blue] = Buffer.from(hex.slice(1), "hex");
+  let count = 0;
+  for (let at = 0; at < pixels.length; at += 3) {
+    if (Math.abs(pixels[at] - red) + Math.abs(pixels[at + 1] - green) + Math.abs(pixels[at + 2] - blue) < 16) count++;
+  }
+  return count;
+}
+
+/** Stores a mark for each runner, and comes back to the capture after a restart. */
+async function markRunners(page, capture) {
+  const [{ startEpochMs }] = await stored(page, "race:");
+  const loopMs = Math.floor((capture.pressEpochMs - startEpochMs) / 10000) * 10000;
+  const data = DEMO_RUNNERS.map(({ crossingMs }, index) => ({
+    ...{ id: `m${index}`, captureId: capture.id, columnIndex: 0, readFrom: "fine", raceTimeMs: null, place: null },
+    ...{
+      epochMs: startEpochMs + loopMs + crossingMs,
+      y: 0.39 + index * 0.03,
+      label: NAMES[index],
+      counts: true,
+      colourIndex: index,
+    },
+  }));
+  await page.evaluate(
+    ([key, text]) => localStorage.setItem(key, text),
+    [`marks:${capture.id}`, JSON.stringify({ version: 1, data })],
+  );
+  await page.reload();
+  await button(page, "Gallery").click();
+  await page.getByRole("button", { name: /6 marks/ }).click();
+}
+
+test("a demo finish downloads as picture, slit image, video and text", async ({ page }) => {
+  await openDemo(page);
+  await expect(page.getByText("Press Start to send the runners off")).toBeVisible();
+  await button(page, "Start").click();
+  await page.getByText("Press Record now").waitFor();
+  const capture = await recordFinish(page);
+  await markRunners(page, capture);
+
+  const video = await downloadBy(page, "Save video");
+  expect(video.ending).toBe(".mp4");
+  expect(video.bytes.equals(await storedFile(page, capture.videoPath))).toBe(true);
+  await expect(page.getByText("Downloaded the video.")).toBeVisible();
+
+  await button(page, "Save image").click();
+  await expect(page.getByRole("img", { name: "Preview of the picture" })).toBeVisible();
+  const picture = await downloadBy(page, "Save image");
+  expect([picture.ending, picture.bytes.readUInt32BE(16)]).toEqual([".png", 1920]);
+  for (const { vest } of DEMO_RUNNERS) expect(countPixels(picture.path, vest), vest).toBeGreaterThan(100);
+
+  await page.getByRole("radio", { name: "Whole window" }).click();
+  const whole = await downloadBy(page, "Share image");
+  expect(whole.ending).toBe("_whole.png");
+  expect(whole.bytes.readUInt32BE(20)).toBeLessThan(picture.bytes.readUInt32BE(20));
+
+  await page.getByRole("radio", { name: "Bare slit" }).click();
+  const slit = await downloadBy(page, "Save image");
+  expect(slit.bytes.equals(await storedFile(page, capture.imagePath))).toBe(true);
+
+  const results = await downloadBy(page, "Share results");
+  expect(results.ending).toBe(".txt");
+  expect(results.bytes.toString()).toMatch(
+    /Start: hand start\nDemo: .*\n\n1\. Zoë .* \| 0:\d4\.62 \| hand time \d?4\.7h\n2\. 007 \|/,
+  );
+  expect((await stored(page, "capture:"))[0].savedToLibrary).toBe(false);
+});

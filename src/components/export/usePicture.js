@@ -1,0 +1,24 @@
+import { useMemo } from "react";
+import { makeExportCopy } from "../../device/exportFolder";
+import { captureById } from "../../state/captureStore";
+import { makePicture } from "../../state/exportsPicture";
+import { useRaceResults } from "../common/useRaceResults";
+import { useLoaded } from "../result/useLoaded";
+
+async function load({ id, ...request }) {
+  const picture = await makePicture({ ...request, capture: captureById(id) });
+  return { picture, preview: await makeExportCopy(picture) };
+}
+
+const release = ({ preview }) => preview.remove();
+
+/**
+ * `{ value: { picture, preview }, hasFailed }` for the current marks and time zero. It waits for a fine scan that is
+ * still being made, and is made again when `attempt` changes.
+ */
+export function usePicture(race, { id, pending }, view, attempt) {
+  const results = useRaceResults(race);
+  const isWaiting = view !== "slit" && pending.includes("fine");
+  const request = useMemo(() => ({ id, race, results, view, attempt }), [id, race, results, view, attempt]);
+  return useLoaded(!isWaiting && request, () => load(request), release);
+}

@@ -1,0 +1,1 @@
+export { createParagraphLettering as createLettering } from "../media/picture/paragraphLettering.js";

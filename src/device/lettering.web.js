@@ -1,0 +1,32 @@
+// CanvasKit cannot reach the system's fonts, so the browser sets each line, and Skia draws it as an image.
+import { RGBA_BYTES } from "../media/picture/drawPicture.js";
+import { fonts } from "../utils/theme.js";
+
+/** Half the height of Roboto's capitals, in em: how far the baseline lies below the middle of a line. */
+const BASELINE = 0.35;
+
+export function createLettering(Skia) {
+  const context = new OffscreenCanvas(1, 1).getContext("2d", { willReadFrequently: true });
+  const setFont = ({ size, bold }) => (context.font = `${size}px ${bold ? fonts.bold : fonts.regular}, sans-serif`);
+
+  function measure(text, style) {
+    setFont(style);
+    return context.measureText(text).width;
+  }
+
+  function draw(canvas, item) {
+    // An em of room all round, for accents and tall scripts.
+    const margin = Math.ceil(item.size);
+    const size = { width: Math.ceil(measure(item.text, item)) + 2 * margin, height: 2 * margin };
+    Object.assign(context.canvas, size);
+    setFont(item);
+    context.fillStyle = item.colour;
+    context.fillText(item.text, margin, margin + item.size * BASELINE);
+    const data = Skia.Data.fromBytes(context.getImageData(0, 0, size.width, size.height).data);
+    const image = Skia.Image.MakeImage({ ...size, ...RGBA_BYTES }, data, size.width * 4);
+    canvas.drawImage(image, Math.round(item.x) - margin, Math.round(item.y) - margin);
+    image.dispose();
+  }
+
+  return { measure, draw };
+}

@@ -1,8 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { library } from "expo-media-library";
-import { shareSheet } from "expo-sharing";
 import { Share } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { writeFine, writeSlit } from "../../../src/capture/writeCapture.js";
@@ -17,6 +15,8 @@ import { addMark, useMarkStore } from "../../../src/state/markStore";
 import { createRace, currentRace, updateRace } from "../../../src/state/raceStore";
 import { changeSettings, useSettingsStore } from "../../../src/state/settingsStore";
 import { hideToast, useToastStore } from "../../../src/state/toastStore";
+import { library } from "../../fakes/expo-media-library";
+import { shareSheet } from "../../fakes/expo-sharing";
 import { disk } from "../../support/disk";
 import { greyBand } from "../../support/plainBands";
 

@@ -4,24 +4,17 @@ import DeleteDialog from "../components/common/DeleteDialog";
 import IconButton from "../components/common/IconButton";
 import Label from "../components/common/Label";
 import Page from "../components/common/Page";
-import { useKeyActions } from "../components/keys/useKeyActions";
+import { useLoaded } from "../components/result/useLoaded";
 import ClipFinder from "../components/start/ClipFinder";
-import { useLoaded } from "../components/start/useLoaded";
 import { files } from "../device/files";
-import { pressRecord } from "../state/record";
 import { deleteClip } from "../state/startClips";
-import { clipById, useStartClipStore } from "../state/startClipStore";
-
-const KEY_ACTIONS = { record: pressRecord };
-
-const readContents = (clipId) => readClip(files, clipById(clipId));
+import { useStartClipStore } from "../state/startClipStore";
 
 export default function StartFinderScreen({ navigation, route }) {
   const { clipId } = route.params;
   const clip = useStartClipStore(({ clips }) => clips[clipId]);
-  const { value: contents, error } = useLoaded(readContents, clipId);
+  const { value: contents, hasFailed } = useLoaded(clip?.id, () => readClip(files, clip));
   const [isDeleting, setIsDeleting] = useState(false);
-  useKeyActions(KEY_ACTIONS);
 
   function remove() {
     navigation.goBack();
@@ -39,7 +32,9 @@ export default function StartFinderScreen({ navigation, route }) {
         <ClipFinder key={clipId} clip={clip} contents={contents} />
       ) : (
         <Label soft className="p-4 text-center">
-          {error ? "This clip cannot be read. Choose another time zero from the badge beside the clock." : "Opening…"}
+          {hasFailed
+            ? "This clip cannot be read. Choose another time zero from the badge beside the clock."
+            : "Opening…"}
         </Label>
       )}
       {isDeleting && (

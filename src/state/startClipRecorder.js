@@ -26,6 +26,14 @@ export function isRecordingFinish() {
   return keepRecording || presses.length > 0;
 }
 
+/** The demo race is drawn, and the sounds of the room are no part of its start. */
+const isDemo = () => currentRace().isDemo;
+
+const listen = (meter) =>
+  openMicrophone((samples, rate) => meter.add(samples, rate, clock.now())).catch(() => {
+    showToast("No microphone: this clip has frames only. For sound, allow it in the system settings.", "warning");
+  });
+
 /** Gathers frames and sound from `fromMs`, until the returned function is called with the end. */
 function gather(fromMs) {
   const times = [];
@@ -34,13 +42,11 @@ function gather(fromMs) {
   const addBand = (band) => times.push(band.timestampMs) && brightness.push(brightnessOf(band));
   ring.since(fromMs).forEach(addBand);
   const unsubscribe = ring.subscribe((band) => band.timestampMs >= fromMs && addBand(band));
-  const microphone = openMicrophone((samples, rate) => meter.add(samples, rate, clock.now())).catch(() => {
-    showToast("No microphone: this clip has frames only. For sound, allow it in the system settings.", "warning");
-  });
+  const microphone = isDemo() ? null : listen(meter);
 
   return (toMs) => {
     unsubscribe();
-    microphone.then((close) => close?.());
+    microphone?.then((close) => close?.());
     const count = times.filter((ms) => ms < toMs).length;
     const frames = count < 2 ? null : { times: times.slice(0, count), brightness: brightness.slice(0, count) };
     return { frames, sound: meter.finish() };
@@ -97,6 +103,6 @@ export async function pressMarkStart() {
   if (isBusy) return;
   isBusy = true;
   // The system's question would cut short a finish that is being recorded.
-  if (!isRecordingFinish()) await askForMicrophone().catch(() => {});
+  if (!isDemo() && !isRecordingFinish()) await askForMicrophone().catch(() => {});
   return record().finally(() => (isBusy = false));
 }

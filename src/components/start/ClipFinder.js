@@ -7,8 +7,8 @@ import Shutter from "../capture/Shutter";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
-import ClipPicture from "./ClipPicture";
 import ClipTraces from "./ClipTraces";
+import PickedFrame from "./PickedFrame";
 import PickReadout from "./PickReadout";
 import UseAsZeroButton from "./UseAsZeroButton";
 
@@ -30,7 +30,7 @@ export default function ClipFinder({ clip, contents }) {
 
   return (
     <View className="w-full max-w-page flex-1 gap-2 self-center px-3 pb-2">
-      <ClipPicture clip={clip} epochMs={pick.epochMs} />
+      <PickedFrame clip={clip} epochMs={pick.epochMs} />
       {!chosen && (
         <Label soft size="caption" className="text-center">
           No sharp sound or flash was found. Tap a trace, or step to the start.

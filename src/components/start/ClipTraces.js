@@ -25,7 +25,7 @@ export default function ClipTraces({ clip, contents: { frames, sound }, pick, is
         />
       ) : (
         <Label soft size="caption">
-          No sound: the microphone was not available.
+          No sound was recorded with this clip.
         </Label>
       )}
       {frames && (

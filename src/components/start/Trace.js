@@ -1,7 +1,8 @@
 import { Canvas, Path } from "@shopify/react-native-skia";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Label from "../common/Label";
+import { useSize } from "../result/useSize";
 
 const HEIGHT = 48;
 const BAR_PT = 2;
@@ -18,7 +19,7 @@ const barsOf = (levels) =>
 
 /** Draws `trace(data, view, count)` with a cursor. A tap calls `onPick(epochMs, reachMs)`. */
 export default function Trace({ label, colour, trace, data, view, cursorMs, onPick }) {
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize({ width: 0 });
   const bars = useMemo(() => barsOf(trace(data, view, Math.floor(width / BAR_PT))), [trace, data, view, width]);
   const spanMs = view.toMs - view.fromMs;
   const msPerPt = spanMs / width;
@@ -29,7 +30,7 @@ export default function Trace({ label, colour, trace, data, view, cursorMs, onPi
       aria-label={label}
       className="overflow-hidden rounded-control bg-ink"
       style={{ height: HEIGHT }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
         onPick(view.fromMs + nativeEvent.locationX * msPerPt, REACH_PT * msPerPt)

@@ -3,8 +3,8 @@ import { decodeTimes } from "../../capture/timesFile.js";
 import { files } from "../../device/files";
 import { nearestIndex } from "../../timing/frameRate.js";
 import Label from "../common/Label";
+import { useLoaded } from "../result/useLoaded";
 import VideoFrame from "../video/VideoFrame";
-import { useLoaded } from "./useLoaded";
 
 /** A video frame further than this from the pick would be a picture of another moment. */
 const SAME_MOMENT_MS = 26;
@@ -12,11 +12,11 @@ const SAME_MOMENT_MS = 26;
 const readTimes = async (path) => decodeTimes(await files.readBytes(path), 0);
 
 /** The clip's frame at `epochMs`. */
-export default function ClipPicture({ clip, epochMs }) {
-  const { value: times, error } = useLoaded(readTimes, clip.videoTimestampsPath);
+export default function PickedFrame({ clip, epochMs }) {
+  const { value: times, hasFailed } = useLoaded(clip.videoTimestampsPath, () => readTimes(clip.videoTimestampsPath));
   const index = times && nearestIndex(times, epochMs);
   const isShown = times && Math.abs(times[index] - epochMs) <= SAME_MOMENT_MS;
-  const isComing = !times && !error && (clip.isCutting || clip.videoPath);
+  const isComing = !times && !hasFailed && (clip.isCutting || clip.videoPath);
   return (
     <View className="min-h-24 flex-1">
       {times && (

@@ -13,6 +13,7 @@ import { captureFiles } from "./captureFiles";
 const SUFFIXES = { finishers: "", whole: "_whole", slit: "_slit" };
 
 let drawing = Promise.resolve();
+let latest;
 
 async function openScan(read, capture) {
   const stored = await read(captureFiles, capture);
@@ -28,9 +29,13 @@ async function annotate(finish) {
   return encodePng(raster);
 }
 
-/** One at a time, since each holds tens of MB. */
+/** One at a time, since each holds tens of MB. There is one preview, so only the latest of those waiting is wanted. */
 function annotateInTurn(finish) {
-  const png = drawing.then(() => annotate(finish));
+  latest = finish;
+  const png = drawing.then(() => {
+    if (finish !== latest) throw new Error("Another picture was asked for.");
+    return annotate(finish);
+  });
   drawing = png.then(
     () => {},
     () => {},

@@ -20,9 +20,9 @@ function planWithinLimit(parts, { startMs, endMs }) {
 
 /** The stretches of the window that have no frame, each from where its first frame was due. */
 function gapsIn({ startMs, endMs }, times, intervalMs) {
-  return findGaps([startMs - intervalMs / 2, ...times, endMs + intervalMs / 2], intervalMs).map((gap) => ({
-    fromMs: gap.fromMs < startMs ? startMs : gap.fromMs + intervalMs,
-    toMs: Math.min(gap.toMs, endMs),
+  return findGaps([startMs, ...times, endMs], intervalMs).map((gap) => ({
+    fromMs: gap.toMs === times[0] ? startMs : gap.fromMs + intervalMs,
+    toMs: gap.toMs,
   }));
 }
 

@@ -1,5 +1,5 @@
 import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from "mediabunny";
-import { createPacer } from "./pacer.js";
+import { createPacer } from "../../utils/slices.js";
 
 const CACHE_BYTES = 2 ** 20;
 /** No encoder stores a frame this many places after one that is shown later. */

@@ -1,7 +1,7 @@
 import { nearestIndex } from "../../timing/frameRate.js";
 
 /** A file rounds its times, on iOS to as little as 1/600 s. This is under half a frame at 240 fps. */
-const SAME_FRAME_MS = 2;
+export const SAME_FRAME_MS = 2;
 
 /** Moves frames from file time to the sensor's clock. One that is also a slit step takes that step's very time. */
 export function placeFrames(frames, offsetMs, sensorTimes = []) {

@@ -27,11 +27,10 @@ export function framesBefore(frames, limitMs) {
 
 /** The parts to play in turn: as few as cover the window, since a join can cost a few B-frames. */
 function chain(parts, { startMs, endMs }) {
-  const sorted = [...parts].sort((a, b) => a.frames[0].timeMs - b.frames[0].timeMs);
-  const firstAt = sorted.findLastIndex((part) => part.frames[0].timeMs <= startMs);
+  const beginOf = (part) => Math.max(part.frames[0].timeMs, startMs);
   const chosen = [];
   let reachedMs = -Infinity;
-  for (const part of sorted.slice(Math.max(firstAt, 0))) {
+  for (const part of [...parts].sort((a, b) => beginOf(a) - beginOf(b) || lastTimeOf(b) - lastTimeOf(a))) {
     if (reachedMs >= endMs || lastTimeOf(part) <= reachedMs) continue;
     chosen.push(part);
     reachedMs = lastTimeOf(part);

@@ -2,34 +2,24 @@
 // them on. Every frame is chosen to tell apart the offsets that are still in the running, so a few are enough.
 import { nearestIndex } from "../../timing/frameRate.js";
 import { runInSlices } from "../../utils/slices.js";
-import { CELLS, changeBetween, signatureOfPicture } from "./signature.js";
+import { createFit } from "./fit.js";
+import { SAME_FRAME_MS } from "./placeFrames.js";
+import { changeBetween, signatureOfPicture } from "./signature.js";
 
 const LEAST_PICTURES = 3;
-const MOST_PICTURES = 20;
+const MOST_PICTURES = 24;
 const LIVELY_STEPS = 48;
-/** An offset stays in the running while its misfit is within this factor of the least, plus the floor. */
-const MISFIT_FACTOR = 1.5;
-const MISFIT_FLOOR = 300;
-const NOTHING = new Uint8Array(CELLS);
+/** Noise alone can part two misfits by this much. */
+const MISFIT_FLOOR = 100;
 
-/**
- * Sums how the difference between two series of signatures varies, cell by cell. What stays the same from picture to
- * picture, such as a decoder's other tone curve, then counts for nothing.
- */
-function createMisfit() {
-  const sums = new Int32Array(CELLS);
-  let squares = 0;
-  let count = 0;
-  return function add(a, b) {
-    let steady = 0;
-    for (let cell = 0; cell < CELLS; cell++) {
-      const difference = a[cell] - b[cell];
-      sums[cell] += difference;
-      squares += difference * difference;
-      steady += sums[cell] * sums[cell];
-    }
-    return squares - steady / ++count;
-  };
+/** An offset whose step was dropped for some picture has had an easier test, and needs more to set the standard. */
+function stillRunning(candidates) {
+  const most = Math.max(...candidates.map(({ fit }) => fit.pictures));
+  const isTested = ({ fit }) => fit.pictures === most || (fit.explains && fit.pictures >= 2 * LEAST_PICTURES);
+  const least = Math.min(...candidates.filter(isTested).map(({ fit }) => fit.misfit));
+  // Twice the least misfit after three pictures; with more of them, a smaller difference tells.
+  const limit = least * (1 + LEAST_PICTURES / Math.max(most, 1)) + MISFIT_FLOOR;
+  return candidates.filter(({ fit }) => fit.misfit <= limit);
 }
 
 /**
@@ -37,54 +27,58 @@ function createMisfit() {
  * fit, best first, and how many frames were decoded. Where the pictures show nothing that fits, all offsets remain.
  */
 export async function offsetsInPictures({ fileTimes, steps, sensorTimes, offsets, decode }) {
-  const candidates = offsets.map((offsetMs) => ({ offsetMs, add: createMisfit(), misfit: 0 }));
-  const stepAt = (fileMs, { offsetMs }) => steps[nearestIndex(sensorTimes, fileMs + offsetMs)];
+  const candidates = offsets.map((offsetMs) => ({ offsetMs, fit: createFit() }));
   const lively = [...steps].sort((a, b) => b.change - a.change).slice(0, LIVELY_STEPS);
-  const addSeen = createMisfit();
   const decoded = new Set();
-  let variety = 0;
-  let running = candidates;
 
-  /** The frame in which `one` and `other` expect the most different things. */
+  /** Undefined where that step was dropped. */
+  function stepAt(fileMs, { offsetMs }) {
+    const step = steps[nearestIndex(sensorTimes, fileMs + offsetMs)];
+    return Math.abs(step.timeMs - fileMs - offsetMs) < SAME_FRAME_MS ? step : undefined;
+  }
+
+  /** Of the frames in which `one` expects movement, that in which `other` expects the most different thing. */
   function mostTelling(one, other) {
     let best = { change: 0 };
     for (const { timeMs } of lively) {
       const fileMs = fileTimes[nearestIndex(fileTimes, timeMs - one.offsetMs)];
-      const change = changeBetween(stepAt(fileMs, one).signature, stepAt(fileMs, other).signature);
-      if (change > best.change && !decoded.has(fileMs)) best = { fileMs, change };
+      const [a, b] = [stepAt(fileMs, one), stepAt(fileMs, other)];
+      const change = a && b && !decoded.has(fileMs) ? changeBetween(a.signature, b.signature) : 0;
+      if (change > best.change) best = { fileMs, change };
     }
     return best.fileMs;
   }
 
   function nextFrame() {
-    if (running.length === 1 && decoded.size >= LEAST_PICTURES) return undefined;
+    const running = stillRunning(candidates);
     const [one] = running;
-    const others = running.length > 1 ? running : candidates;
+    const isSettled = running.length === 1 && one.fit.pictures >= LEAST_PICTURES && one.fit.explains;
+    if (isSettled || decoded.size === MOST_PICTURES) return undefined;
     const distance = ({ offsetMs }) => Math.abs(offsetMs - one.offsetMs);
+    const others = running.length > 1 ? running : candidates;
     const farthest = others.reduce((far, next) => (distance(next) > distance(far) ? next : far));
     return mostTelling(one, farthest) ?? mostTelling(farthest, one);
   }
 
   function* weigh(fileMs, picture) {
-    const byPlace = new Map();
+    const seenAt = new Map();
     for (const candidate of candidates) {
-      const { place, signature } = stepAt(fileMs, candidate);
-      if (!byPlace.has(place)) byPlace.set(place, signatureOfPicture(picture, place));
-      candidate.misfit = candidate.add(byPlace.get(place), signature);
+      const step = stepAt(fileMs, candidate);
+      if (!step) continue;
+      if (!seenAt.has(step.place)) seenAt.set(step.place, signatureOfPicture(picture, step.place));
+      candidate.fit.add(seenAt.get(step.place), step.signature);
       yield;
     }
-    variety = addSeen([...byPlace.values()][0], NOTHING);
-    const least = Math.min(...candidates.map(({ misfit }) => misfit));
-    running = candidates.filter(({ misfit }) => misfit <= least * MISFIT_FACTOR + MISFIT_FLOOR);
   }
 
-  for (let fileMs = nextFrame(); fileMs !== undefined && decoded.size < MOST_PICTURES; fileMs = nextFrame()) {
+  for (let fileMs = nextFrame(); fileMs !== undefined; fileMs = nextFrame()) {
     const picture = await decode(fileMs);
     if (!picture) break;
     decoded.add(fileMs);
     await runInSlices(weigh(fileMs, picture));
   }
-  running.sort((a, b) => a.misfit - b.misfit);
-  const isExplained = running[0].misfit < variety / 2;
-  return { offsets: isExplained ? running.map(({ offsetMs }) => offsetMs) : offsets, pictures: decoded.size };
+  const fitting = stillRunning(candidates)
+    .filter(({ fit }) => fit.explains)
+    .sort((a, b) => a.fit.misfit - b.fit.misfit);
+  return { offsets: fitting.length ? fitting.map(({ offsetMs }) => offsetMs) : offsets, pictures: decoded.size };
 }

@@ -1,5 +1,5 @@
 import { EncodedPacket, EncodedVideoPacketSource, Mp4OutputFormat, Output, StreamTarget } from "mediabunny";
-import { createPacer } from "./pacer.js";
+import { createPacer } from "../../utils/slices.js";
 import { endEdit } from "./endEdit.js";
 
 const CHUNK_BYTES = 2 ** 20;

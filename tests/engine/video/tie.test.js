@@ -1,0 +1,92 @@
+import fc from "fast-check";
+import { createLineLog } from "../../../src/media/video/lineLog.js";
+import { tieRecording } from "../../../src/media/video/tie.js";
+import { bandOf, crossingScene, SCENE } from "../../support/crossingScene.js";
+
+const ORIGIN_MS = 1.8e12;
+const STILL = crossingScene([]);
+
+/** Up to 6 levels either way, the same on every run. */
+const noise = (...keys) => ((Math.sin(keys.reduce((sum, key) => sum * 31.7 + key, 1)) * 43758.5) % 1) * 6;
+
+/** A decoder sees the scene with its own noise and a paler tone curve. */
+function pictureOf(lumaAt) {
+  const pixels = new Uint8Array(SCENE.width * SCENE.height * 4);
+  for (let at = 0; at < pixels.length / 4; at++) {
+    pixels[at * 4 + 1] = 240 * (lumaAt(at % SCENE.width, Math.floor(at / SCENE.width)) / 255) ** 0.85;
+  }
+  return { ...SCENE, pixels };
+}
+
+/** Resolves to the tie of three seconds of `scene`, with `errorMs` for how far off it is. */
+async function tieOf({
+  scene,
+  fps = 30,
+  guessOffMs,
+  timeOf = (n) => (n * 1000) / fps,
+  isDropped = () => false,
+  decode,
+}) {
+  const times = Array.from({ length: 3 * fps }, (_, n) => timeOf(n));
+  const line = createLineLog();
+  for (const [n, ms] of times.entries()) {
+    if (!isDropped(n)) line.push(bandOf((x, y) => scene(x, y, ms) + noise(x, y, n), ORIGIN_MS + ms, fps));
+  }
+  const { offsetMs, tie } = await tieRecording({
+    fileTimes: times.filter((ms) => ms > 400 && ms < 2600),
+    steps: line.between(-Infinity, Infinity),
+    guessMs: ORIGIN_MS + guessOffMs,
+    decode: decode ?? (async (ms) => pictureOf((x, y) => scene(x, y, ms) + noise(y, x, ms))),
+  });
+  return { ...tie, errorMs: Math.abs(offsetMs - ORIGIN_MS) };
+}
+
+test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is tied to the very frame", (fps) =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.integer({ min: 900, max: 2000 }), { minLength: 1, maxLength: 3 }),
+      fc.integer({ min: -300, max: 300 }),
+      fc.constantFrom(2, 3, 5),
+      async (crossingsMs, guessOffMs, speed) => {
+        const isDropped = (n) => noise(n, guessOffMs) > 5.5;
+        const tie = await tieOf({ scene: crossingScene(crossingsMs, speed), fps, guessOffMs, isDropped });
+        expect(tie.errorMs).toBeLessThan(0.01);
+        expect(tie.method).toBe("pictures");
+        expect(tie.withinMs).toBeLessThanOrEqual(Math.ceil(1000 / fps));
+      },
+    ),
+    { seed: 7, numRuns: 6 },
+  ),
+);
+
+test("a flash of two frames is enough", async () => {
+  const scene = (x, y, ms) => STILL(x, y) + (ms >= 1500 && ms < 1560 ? 80 : 0);
+  expect(await tieOf({ scene, guessOffMs: 280 })).toMatchObject({ errorMs: 0, method: "pictures", withinMs: 0 });
+});
+
+test("an uneven frame rate ties a still scene, with nothing decoded", async () => {
+  const timeOf = (n) => (n * 1000) / 30 + noise(n) / 2;
+  const tie = await tieOf({ scene: STILL, guessOffMs: -250, timeOf });
+  expect(tie).toEqual({ errorMs: expect.closeTo(0), method: "rhythm", withinMs: 0, pictures: 0 });
+});
+
+test.each([
+  ["nothing moves", { scene: STILL }],
+  ["frames cannot be decoded", { decode: async () => null }],
+  ["the decoder gives black frames", { decode: async () => pictureOf(() => 0) }],
+])("where %s, the nearest frame to the recorder's guess is taken, and the tie says so", async (_, changes) => {
+  const tie = await tieOf({ scene: crossingScene([1500]), guessOffMs: 105, ...changes });
+  expect(tie).toMatchObject({ errorMs: expect.closeTo(100), method: "clock" });
+  expect(tie.withinMs).toBeGreaterThanOrEqual(300);
+});
+
+test("the line is empty from a second after the last movement, whatever the noise", () => {
+  const line = createLineLog();
+  const scene = crossingScene([1000]);
+  const busy = [];
+  for (let ms = 0; ms < 3000; ms += 40) {
+    line.push(bandOf((x, y) => scene(x, y, ms) + noise(x, y, ms), ms, 30));
+    if (!line.isEmptyAt(ms)) busy.push(ms);
+  }
+  expect([busy[0], busy.at(-1)]).toEqual([expect.closeTo(1000, -2.4), expect.closeTo(2150, -2.4)]);
+});

@@ -13,7 +13,7 @@ export const RULER_TEXT_SIZE = 30;
 const NOTE = { size: 28, colour: colours.mist };
 const SECTION_GAP = 28;
 /** A long table takes height from the scan, so that the page stays near square and is shrunk no more than it must be. */
-const LEAST_SCAN_HEIGHT = 640;
+const LEAST_SCAN_HEIGHT = 580;
 /** A table lists the whole race up to this many marks, and beyond that the winner and those in the picture. */
 const WHOLE_RACE_ROWS = 30;
 

@@ -30,7 +30,7 @@ function placeFigures(lettering, rows, size, width) {
 
 function layOutRow(lettering, row, { size, figures, labelX, labelWidth }, left, top) {
   const label = fitText(lettering, row.label || "–", { size }, labelWidth);
-  const height = Math.max(size * 1.4, label.height + 8);
+  const height = Math.max(size * 1.32, label.height + 4);
   const middle = top + height / 2;
   const place = { text: String(row.place ?? "–"), style: { size: size * 0.9, bold: true } };
   const chip = { x: left + size * 0.3, y: middle - size * 0.55, width: size * 2, height: size * 1.1 };

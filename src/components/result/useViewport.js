@@ -37,8 +37,7 @@ export function useViewport({ stage, opening, naturalSpeed, look }) {
   }
 
   const onResize = useEffectEvent(() => {
-    const place = isTouched.current ? reveal : leadWith;
-    view.set(place(view.get(), stage, cursor));
+    view.set(isTouched.current ? reveal(view.get(), stage, cursor) : leadWith(naturalView(), stage, cursor));
   });
   useEffect(() => onResize(), [stage]);
 

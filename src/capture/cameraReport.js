@@ -33,7 +33,8 @@ function ofDrops({ times, restarts }) {
 }
 
 function ofClock({ clockMapping: { name, latencyMs } }) {
-  const lastResort = "Estimated from when frames arrive. Times may read up to 0.1 s late; gaps and order are exact.";
+  const lastResort =
+    "Estimated from when frames arrive. Times may read up to 0.1 s late; gaps and order are not affected.";
   if (!CLOCKS[name]) return finding("Clock", false, lastResort);
   return finding("Clock", true, `${CLOCKS[name]}. The quickest frame arrived after ${Math.round(latencyMs)} ms.`);
 }

@@ -4,7 +4,8 @@ import { runOnUISync } from "react-native-worklets";
 
 const SENSOR_SAMPLES = 6;
 const SENSOR_INTERVAL_MS = 20;
-const SENSOR_PATIENCE_MS = 600;
+const SENSOR_PATIENCE_MS = 1000;
+const AGREE_MS = 2;
 
 /** A worklet's `performance.now()` is C++'s steady clock, which on iOS runs through sleep. */
 function fromWorkletClock() {
@@ -16,19 +17,24 @@ function fromWorkletClock() {
   return uptimeMs - (beforeMs + performance.now()) / 2;
 }
 
-/** Android stamps sensor events with boot time. The one that arrives soonest shows the difference best. */
+/**
+ * Android stamps sensor events with boot time. The one that arrives soonest shows the difference best, once another
+ * agrees with it: events that waited for a busy thread each waited a different time.
+ */
 function fromSensorStamps() {
   return new Promise((resolve) => {
     const differences = [];
     const finish = () => {
       clearTimeout(timer);
       subscription.remove();
-      resolve(differences.length ? Math.max(...differences) : null);
+      resolve(differences[0] ?? null);
     };
     const timer = setTimeout(finish, SENSOR_PATIENCE_MS);
     Accelerometer.setUpdateInterval(SENSOR_INTERVAL_MS);
     const subscription = Accelerometer.addListener(({ timestamp }) => {
-      if (differences.push(timestamp * 1000 - performance.now()) === SENSOR_SAMPLES) finish();
+      differences.push(timestamp * 1000 - performance.now());
+      differences.sort((a, b) => b - a);
+      if (differences.length >= SENSOR_SAMPLES && differences[0] - differences[1] < AGREE_MS) finish();
     });
   });
 }

@@ -2,19 +2,23 @@
 import { AppState } from "react-native";
 import { openCameraSource } from "../device/camera/cameraSource";
 import { rateBelow } from "../device/camera/rates";
+import { clock } from "../device/clock";
 import { openDemoSource } from "../device/demo/demoSource";
 import { fallsShort, RATE_SPAN_MS } from "../timing/rateMeter.js";
 import { CHECK_MS, runSource } from "./cameraRun";
 import { ring, selectIsTooSlow, useCameraStore } from "./cameraStore";
 import { useCaptureStore } from "./captureStore";
-import { currentRace, useRaceStore } from "./raceStore";
+import { currentRace, onRaceClock, useRaceStore } from "./raceStore";
 import { useRecordStore } from "./recordStore";
 import { useSettingsStore } from "./settingsStore";
+import { useStartClipStore } from "./startClipStore";
 
 /** The waits before each further try at a camera that has failed. The last one repeats. */
 const RETRY_MS = [0, 1000, 2000];
 /** A burst of drops stays in the measurement for its whole span, so only a longer shortfall lowers the rate. */
 const SHORT_CHECKS = RATE_SPAN_MS / CHECK_MS;
+/** Stop only freezes the display, and the rest of the field may finish for this long after it. */
+const AFTER_STOP_MS = 60000;
 
 const holds = new Set();
 let isInFront = true;
@@ -23,6 +27,7 @@ let mayAsk = false;
 /** `{ isDemo, targetFps, lowerFps, failures, shortChecks, stop }` while the camera is on. */
 let session = null;
 let guideX = null;
+let isUpdating = false;
 
 const isHeldWith = (option) => [...holds].some((hold) => hold[option]);
 
@@ -51,9 +56,20 @@ function run() {
 
 function onFailure({ reason = "stopped", message }) {
   session.stop();
+  // A browser with no camera has not asked yet, and without asking it would only say that it has no permission.
+  mayAsk ||= reason === "unavailable";
   useCameraStore.setState({ problem: { reason, message } });
   const timer = setTimeout(run, RETRY_MS[session.failures++] ?? RETRY_MS.at(-1));
   session.stop = () => clearTimeout(timer);
+}
+
+function isUnderWay(race) {
+  if (race.state === "stopped") return onRaceClock(race, clock.now()) - race.stopEpochMs < AFTER_STOP_MS;
+  // A race whose start was recorded stays idle until its time zero is picked.
+  return (
+    race.state === "running" ||
+    Object.values(useStartClipStore.getState().clips).some(({ raceId }) => raceId === race.id)
+  );
 }
 
 /** A restart loses about a second of frames, so it waits for a time when no finish can be on its way. */
@@ -61,7 +77,8 @@ function mayRestart() {
   const { presses, keepRecording } = useRecordStore.getState();
   const isSaving = Object.values(useCaptureStore.getState().captures).some(({ pending }) => pending.length > 0);
   if (presses.length > 0 || keepRecording || isSaving || isHeldWith("steady")) return false;
-  return currentRace()?.state !== "running" || selectIsTooSlow(useCameraStore.getState());
+  const race = currentRace();
+  return !race || !isUnderWay(race) || selectIsTooSlow(useCameraStore.getState());
 }
 
 function onCheck() {
@@ -94,8 +111,7 @@ function endSession() {
   ring.clear();
 }
 
-function update() {
-  followGuide();
+function followWishes() {
   const isOn = isInFront && holds.size > 0;
   const isDemo = !isHeldWith("realCamera") && (currentRace()?.isDemo ?? false);
   const { targetFps } = useSettingsStore.getState();
@@ -109,6 +125,18 @@ function update() {
   session = { isDemo, targetFps, failures: 0 };
   useCameraStore.setState({ isOn, wantedFps: targetFps });
   run();
+}
+
+function update() {
+  // Those who hear that the camera has gone off change the stores that lead here, and must all hear it first.
+  if (isUpdating) return;
+  isUpdating = true;
+  try {
+    followGuide();
+    followWishes();
+  } finally {
+    isUpdating = false;
+  }
 }
 
 /**

@@ -6,16 +6,17 @@ import { AppState, Dimensions, Linking, Platform, Share } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { clock } from "../../src/device/clock";
+import { DEMO_FRAME } from "../../src/media/demo/track.js";
 import { guideOnScreen, placeFrame } from "../../src/scan/guide.js";
 import CameraCheckScreen from "../../src/screens/CameraCheckScreen";
 import CaptureScreen from "../../src/screens/CaptureScreen";
 import { ring, useCameraStore } from "../../src/state/cameraStore";
 import { capturesOfRace } from "../../src/state/captureStore";
 import { createRace, currentRace } from "../../src/state/raceStore";
-import { pressRecord } from "../../src/state/record";
+import { pressRecord, setKeepRecording } from "../../src/state/record";
 import { changeSettings } from "../../src/state/settingsStore";
 import { startApp } from "../../src/state/startup";
-import { pressStartStop } from "../../src/state/stopwatch";
+import { openNextHeat, pressStartStop } from "../../src/state/stopwatch";
 import { motion } from "../fakes/expo-sensors";
 import { disk } from "../support/disk";
 import { camera } from "../support/fakeCamera";
@@ -178,12 +179,15 @@ describe("the frame rate", () => {
     expect(screen.getByText("60 fps · 0.017 s")).toBeTruthy();
   });
 
-  test("is not lowered under a running race", async () => {
+  test("is not lowered under a running race, nor while its field may still be finishing", async () => {
     Object.assign(camera, { maxFps: 60, drops: dropAbove(30) });
     pressStartStop(clock.now());
     await go("Capture", 10000);
     expect(camera.starts).toEqual([60]);
     act(() => pressStartStop(clock.now()));
+    await pass(5000);
+    expect(camera.starts).toEqual([60]);
+    act(() => void openNextHeat(currentRace().id, clock.now()));
     await pass(1000);
     expect(camera.starts).toEqual([60, 30]);
   });
@@ -242,7 +246,7 @@ describe("aiming", () => {
   test("a tap focuses there", async () => {
     await go("Capture");
     const { width, height } = Dimensions.get("window");
-    const nativeEvent = { locationX: width / 2, locationY: height / 4 };
+    const nativeEvent = { pageX: width / 2, pageY: height / 4 };
     await act(async () => fireEvent.press(screen.getByTestId("focus-area"), { nativeEvent }));
     expect(camera.focus).toMatchObject({ x: expect.closeTo(0.25), y: expect.closeTo(0.5) });
     expect(screen.getByText("Held")).toBeTruthy();
@@ -281,10 +285,12 @@ describe("the camera check", () => {
     expect([...disk.files.keys()].filter((uri) => uri.includes("camera-check"))).toEqual([]);
   });
 
-  test("uses the real camera over a demo race, and hands Capture back its own source", async () => {
+  test("uses the real camera over a demo race, and never mixes their frames", async () => {
     createRace({ name: "Demo", isDemo: true });
     await go("Capture", 200);
+    act(() => setKeepRecording(true));
     await go("CameraCheck");
+    expect(capturesOfRace(currentRace().id)).toMatchObject([{ imageHeightPx: DEMO_FRAME.height }]);
     expect([kind(), lastBand().frameWidth]).toEqual(["phone", 36]);
     await go(null, 500);
     expect([kind(), camera.running]).toEqual(["demo", null]);

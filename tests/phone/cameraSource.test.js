@@ -6,7 +6,7 @@ import { readSleptMs } from "../../src/device/uptime";
 import { cutBand } from "../../src/scan/band.js";
 import { buildSlit } from "../../src/scan/slit.js";
 import { runAtOnce } from "../../src/utils/runAtOnce.js";
-import { motion } from "../fakes/expo-sensors";
+import { Accelerometer, motion } from "../fakes/expo-sensors";
 import { speckle, uprightFrame } from "../support/bandPixels";
 import { camera } from "../support/fakeCamera";
 
@@ -78,6 +78,16 @@ test.each([
   await pass(1000);
   expect(source.clockMapping.name).toBe(name);
   expect(bands.at(-1).timestampMs - clock.fromMonotonic(filmed.at(-1))).toBeCloseTo(errorMs, 2);
+});
+
+test("the time slept is read rightly although the thread was busy as the reading began", async () => {
+  const listening = jest.spyOn(Accelerometer, "addListener");
+  const sleeping = readSleptMs();
+  for (let waitedMs = 200; !isIos && waitedMs > 20; waitedMs -= 20) {
+    listening.mock.lastCall[0]({ timestamp: (performance.now() + motion.sleptMs - waitedMs) / 1000 });
+  }
+  await pass(700);
+  expect(Math.abs((await sleeping) - motion.sleptMs)).toBeLessThan(2.01);
 });
 
 test("stamps on an unknown clock are late by the latency, and keep their spacing", async () => {

@@ -20,8 +20,9 @@ export default function CameraStage({ race }) {
           <View testID="camera-picture" pointerEvents="none" className="absolute" style={box}>
             <source.Preview />
           </View>
-          {source.focusAt && <FocusArea source={source} box={box} />}
-          <GuideLine race={race} box={box} frameWidth={frameSize.width} screenWidth={screen.width} />
+          <FocusArea source={source} box={box}>
+            <GuideLine race={race} box={box} frameWidth={frameSize.width} screenWidth={screen.width} />
+          </FocusArea>
         </>
       )}
     </View>

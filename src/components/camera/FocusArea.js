@@ -14,13 +14,14 @@ const LOOKS = {
   failed: { colour: colours.orange, icon: "warning", text: "Tap again" },
 };
 
-/** A tap sets focus and exposure on that spot and holds them. A ring shows where, and how it went. */
-export default function FocusArea({ source, box }) {
+/** Lies over the whole screen. A tap, also on a child, holds focus and exposure on that spot. A ring shows where, and how it went. */
+export default function FocusArea({ source, box, children }) {
   const isRecording = useRecordStore(selectIsWindowOpen);
   const [ring, setRing] = useState(null);
   const taps = useRef(0);
+  if (!source.focusAt) return children;
 
-  function focus({ nativeEvent: { locationX: x, locationY: y } }) {
+  function focus({ nativeEvent: { pageX: x, pageY: y } }) {
     const tap = ++taps.current;
     // A newer tap cancels this one, whose failure is then of no interest.
     const show = (look) => tap === taps.current && setRing({ x, y, ...look });
@@ -42,6 +43,7 @@ export default function FocusArea({ source, box }) {
       className="absolute inset-0"
       onPress={focus}
     >
+      {children}
       {ring && (
         <View
           pointerEvents="none"

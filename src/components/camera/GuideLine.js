@@ -11,7 +11,9 @@ import { useRecordStore } from "../../state/recordStore";
 import { colours, sizes } from "../../utils/theme.js";
 import Icon from "../common/Icon";
 
-const GRIP_PX = sizes.touch + 20;
+const GRIP_PX = sizes.touch + 24;
+/** A finger that moves less than this is tapping to focus, and must not shift the line. */
+const TAP_SLOP_PX = 6;
 const STEP_PX = 4;
 const STEPS = { increment: STEP_PX, decrement: -STEP_PX, ArrowRight: STEP_PX, ArrowLeft: -STEP_PX };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -38,7 +40,7 @@ export default function GuideLine({ race, box, frameWidth, screenWidth }) {
   const drag = Gesture.Pan()
     .withTestId("guide")
     .enabled(!isLocked)
-    .minDistance(2)
+    .activeOffsetX([-TAP_SLOP_PX, TAP_SLOP_PX])
     .onUpdate(({ translationX }) => x.set(clamp(lineX + translationX, low, high)))
     .onEnd(({ translationX }, isDone) => {
       if (isDone) scheduleOnRN(moveTo, lineX + translationX);
@@ -61,10 +63,10 @@ export default function GuideLine({ race, box, frameWidth, screenWidth }) {
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
           onKeyDown={({ key }) => step(key)}
-          className="flex-1 flex-row items-center justify-center gap-1"
+          className="flex-1 flex-row items-center justify-center gap-2"
         >
           <Grip icon={isLocked ? "lock-closed" : "chevron-back"} />
-          <View className="w-1 self-stretch border-x border-white/80 bg-red" />
+          <View className="w-1 self-stretch border-x border-black/70 bg-green" />
           <Grip icon={isLocked ? "lock-closed" : "chevron-forward"} />
         </View>
       </Animated.View>

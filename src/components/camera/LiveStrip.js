@@ -45,7 +45,7 @@ export default function LiveStrip() {
       <Canvas style={StyleSheet.absoluteFill}>
         <Image image={image} fit="fill" x={0} y={0} width={screen.width} height={height} />
       </Canvas>
-      <Pill className="py-0.5">Last 4 s</Pill>
+      {image && <Pill className="py-0.5">Last 4 s</Pill>}
     </View>
   );
 }

@@ -35,6 +35,9 @@ export async function openCameraSource({ guideX, targetFps, mayAsk, onBand, onEr
       },
     },
     setGuide: (x) => void (guideX = x),
+    ...(track.getCapabilities().torch && {
+      setTorch: (torch) => track.applyConstraints({ ...track.getConstraints(), advanced: [{ torch }] }),
+    }),
     close() {
       track.stop();
       frames.cancel();

@@ -17,10 +17,11 @@ function takeEstimate({ offsetMs, rttMs, atMs, jumpMs }) {
 }
 
 function takeRace(entry) {
-  taking = taking.then(async () => {
+  async function take() {
     await finishesStored(entry.race);
     if (useSyncStore.getState().offsetMs !== null) followRace(entry);
-  });
+  }
+  taking = taking.then(take, take);
 }
 
 function takeRefusal(refusal) {

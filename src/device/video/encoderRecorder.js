@@ -3,16 +3,19 @@ import { EXACT_TIE } from "../../media/video/tie.js";
 import { clock } from "../clock";
 
 /** H.264 baseline at level 5.2, which reaches past 720p at 240 fps. */
-const ENCODING = { codec: "avc1.420034", bitrate: 8e6, latencyMode: "realtime" };
+const ENCODING = { codec: "avc1.420034", bitrate: 8e6 };
 /** A seek decodes from the keyframe before it. */
 const KEY_EVERY_MS = 500;
-/** An encoder that falls this far behind is given no more, or it would hold every buffer that the camera has. */
-const LONGEST_QUEUE = 8;
+/**
+ * An encoder that falls this many frames behind is given no more, or it would hold every buffer that the camera has.
+ * The demo has no such limit, and after a stall it catches up in bursts.
+ */
+const LONGEST_QUEUE = { web: 8, demo: 120 };
 /** With no frame for this long the recording ends, so that a clip does not wait for ever. */
 const STALL_MS = 2000;
 const RETRY_MS = 1000;
 
-function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, fps) {
+function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, { fps, kind }) {
   const frames = [];
   const timesByStamp = new Map();
   let keyMs = -Infinity;
@@ -39,7 +42,7 @@ function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, f
       !recording.isStopping && !recording.isOver && frame.displayWidth === width && frame.displayHeight === height,
 
     add(frame, timeMs) {
-      if (encoder.encodeQueueSize >= LONGEST_QUEUE) return;
+      if (encoder.encodeQueueSize >= LONGEST_QUEUE[kind]) return;
       const keyFrame = timeMs - keyMs >= KEY_EVERY_MS;
       if (keyFrame) keyMs = timeMs;
       timesByStamp.set(frame.timestamp, timeMs);
@@ -70,17 +73,17 @@ function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, f
   return recording;
 }
 
-export function createEncoderRecorder({ subscribe }, fps) {
+export function createEncoderRecorder(source) {
   const started = [];
   let latest;
   let lastFrameMs = Infinity;
 
-  const close = subscribe((frame, timeMs) => {
+  const close = source.video.subscribe((frame, timeMs) => {
     lastFrameMs = clock.now();
     if (!latest?.accepts(frame)) {
       if (timeMs - latest?.fromMs < RETRY_MS) return;
       latest?.stop();
-      latest = startEncoding(frame, timeMs, fps);
+      latest = startEncoding(frame, timeMs, source);
       started.push(latest);
     }
     latest.add(frame, timeMs);

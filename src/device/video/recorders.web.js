@@ -1,6 +1,4 @@
-import { createEncoderRecorder } from "./encoderRecorder";
-
-export const createRecorder = (source) => createEncoderRecorder(source.video, source.fps);
+export { createEncoderRecorder as createRecorder } from "./encoderRecorder";
 
 /** A browser's recordings live in memory, and end with the page. */
 export async function clearLeftoverRecordings() {}

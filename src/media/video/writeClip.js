@@ -1,6 +1,6 @@
 import { EncodedPacket, EncodedVideoPacketSource, Mp4OutputFormat, Output, StreamTarget } from "mediabunny";
 import { createPacer } from "../../utils/slices.js";
-import { endEdit } from "./endEdit.js";
+import { fitHeaders } from "./fitHeaders.js";
 
 const CHUNK_BYTES = 2 ** 20;
 /** The unit of time in the files that mediabunny writes. */
@@ -23,7 +23,7 @@ async function mux(writer, { format, stored, times }, untilMs) {
   });
   const source = new EncodedVideoPacketSource(format.codec);
   output.addVideoTrack(source, { rotation: format.rotation });
-  // Without a date the headers keep the 32-bit form that `endEdit` changes, also after 2040.
+  // Without a date the headers keep the 32-bit form that `fitHeaders` changes, also after 2040.
   output.setMetadataTags({ creationTime: null });
   await output.start();
   for (const [index, { part, frame }] of stored.entries()) {
@@ -35,7 +35,7 @@ async function mux(writer, { format, stored, times }, untilMs) {
   }
   await output.finalize();
   if (failure) throw failure;
-  endEdit(moov.data, secondsAt(untilMs));
+  fitHeaders(moov.data, secondsAt(untilMs));
   await writer.write(moov.position, moov.data);
 }
 

@@ -29,3 +29,12 @@ export function bandOf(lumaAt, timestampMs, fps) {
   }
   return band;
 }
+
+/** A frame as a decoder gives it, with a paler tone curve. */
+export function pictureOf(lumaAt) {
+  const pixels = new Uint8Array(SCENE.width * SCENE.height * 4);
+  for (let at = 0; at < pixels.length / 4; at++) {
+    pixels[at * 4 + 1] = 240 * (lumaAt(at % SCENE.width, Math.floor(at / SCENE.width)) / 255) ** 0.85;
+  }
+  return { ...SCENE, pixels };
+}

@@ -1,22 +1,13 @@
 import fc from "fast-check";
 import { createLineLog } from "../../../src/media/video/lineLog.js";
 import { tieRecording } from "../../../src/media/video/tie.js";
-import { bandOf, crossingScene, SCENE } from "../../support/crossingScene.js";
+import { bandOf, crossingScene, pictureOf } from "../../support/crossingScene.js";
 
 const ORIGIN_MS = 1.8e12;
 const STILL = crossingScene([]);
 
 /** Up to 6 levels either way, the same on every run. */
 const noise = (...keys) => ((Math.sin(keys.reduce((sum, key) => sum * 31.7 + key, 1)) * 43758.5) % 1) * 6;
-
-/** A decoder sees the scene with its own noise and a paler tone curve. */
-function pictureOf(lumaAt) {
-  const pixels = new Uint8Array(SCENE.width * SCENE.height * 4);
-  for (let at = 0; at < pixels.length / 4; at++) {
-    pixels[at * 4 + 1] = 240 * (lumaAt(at % SCENE.width, Math.floor(at / SCENE.width)) / 255) ** 0.85;
-  }
-  return { ...SCENE, pixels };
-}
 
 /** Resolves to the tie of three seconds of `scene`, with `errorMs` for how far off it is. */
 async function tieOf({

@@ -3,6 +3,7 @@
 import { buildFineScan } from "../scan/fine/index.js";
 import { buildSlit } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
+import { FORMAT_VERSION } from "../utils/formatVersion.js";
 import { runInSlices } from "../utils/slices.js";
 import { encodeTimes } from "./timesFile.js";
 
@@ -66,4 +67,5 @@ export async function writeVideo(job, cut) {
 }
 
 /** A copy of the record beside its files, from which a lost or damaged record is restored. */
-export const writeRecordCopy = (job, capture) => write(job, RECORD_FILE, encodeJson(capture));
+export const writeRecordCopy = (job, capture) =>
+  write(job, RECORD_FILE, encodeJson({ version: FORMAT_VERSION, ...capture }));

@@ -4,3 +4,6 @@ export async function takeTemporaryFile(uri) {
   URL.revokeObjectURL(uri);
   return bytes;
 }
+
+/** Blobs end with the page. */
+export async function clearTemporaryFiles() {}

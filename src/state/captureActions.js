@@ -1,6 +1,6 @@
 // Deleting and moving captures and races.
 import { RECORD_FILE } from "../capture/writeCapture.js";
-import { captureFiles } from "./captureFiles";
+import { captureFiles, copyRecord } from "./captureFiles";
 import { captureById, capturesOfRace, folderOf, updateCapture, useCaptureStore } from "./captureStore";
 import { marksOfCapture, recalculateRace, setMarks, useMarkStore } from "./markStore";
 import { forgetRace, raceById } from "./raceStore";
@@ -45,4 +45,5 @@ export function moveCapture(id, raceId) {
     marksOfCapture(id).map((mark) => ({ ...mark, epochMs: mark.epochMs + byMs })),
   );
   recalculateRace(capture.raceId);
+  copyRecord(id);
 }

@@ -1,5 +1,7 @@
 // The files of captures. A race cannot be run again, so what does not fit on the disk waits in memory until it does.
+import { writeRecordCopy } from "../capture/writeCapture.js";
 import { files } from "../device/files";
+import { captureById, folderOf } from "./captureStore";
 
 const held = new Map();
 
@@ -32,3 +34,6 @@ export async function retryHeldFiles() {
     if (held.has(path)) return;
   }
 }
+
+/** Brings the copy of a capture's record, beside its files, up to date. */
+export const copyRecord = (id) => writeRecordCopy({ files: captureFiles, folder: folderOf(id) }, captureById(id));

@@ -1,11 +1,11 @@
 // From a closed window to a stored capture: the slit image first, then the fine scan, the video and a thumbnail.
 import { randomUUID } from "expo-crypto";
-import { scanFinely, writeFine, writeRecordCopy, writeSlit, writeVideo } from "../capture/writeCapture.js";
+import { scanFinely, writeFine, writeSlit, writeVideo } from "../capture/writeCapture.js";
 import { encodePng } from "../device/encodePng";
 import { makeThumbnail } from "../device/thumbnail";
 import { THUMBNAIL_SIZE, thumbnailCrop } from "../media/thumbnailCrop.js";
 import { ring } from "./cameraStore";
-import { captureFiles, heldBytes, isHeld, retryHeldFiles } from "./captureFiles";
+import { captureFiles, copyRecord, heldBytes, isHeld, retryHeldFiles } from "./captureFiles";
 import { captureById, folderOf, pathsOf, putCapture, updateCapture, useCaptureStore } from "./captureStore";
 import { showToast } from "./toastStore";
 
@@ -27,7 +27,7 @@ async function commit(id, changes, done) {
   const isUnsaved = isOnlyInMemory(capture);
   updateCapture(id, { ...changes, pending: pending.filter((part) => part !== done), isUnsaved });
   if (isUnsaved) retryTimer ??= setTimeout(retryUnsaved, RETRY_MS);
-  else await writeRecordCopy({ files: captureFiles, folder: folderOf(id) }, captureById(id));
+  else await copyRecord(id);
 }
 
 async function retryUnsaved() {

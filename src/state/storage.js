@@ -1,8 +1,8 @@
 // Keeps stores in AsyncStorage, one key per record, so that damage to one key touches nothing else.
 import { keyValue } from "../device/keyValue";
+import { FORMAT_VERSION } from "../utils/formatVersion.js";
 import { showToast } from "./toastStore";
 
-export const FORMAT_VERSION = 1;
 const RETRY_MS = 10000;
 
 const bindings = [];

@@ -16,6 +16,7 @@ async function tieOf({
   guessOffMs,
   timeOf = (n) => (n * 1000) / fps,
   isDropped = () => false,
+  fileTimeOf = (ms) => ms,
   decode,
 }) {
   const times = Array.from({ length: 3 * fps }, (_, n) => timeOf(n));
@@ -23,11 +24,12 @@ async function tieOf({
   for (const [n, ms] of times.entries()) {
     if (!isDropped(n)) line.push(bandOf((x, y) => scene(x, y, ms) + noise(x, y, n), ORIGIN_MS + ms, fps));
   }
+  const show = async (ms) => pictureOf((x, y) => scene(x, y, ms) + noise(y, x, ms));
   const { offsetMs, tie } = await tieRecording({
-    fileTimes: times.filter((ms) => ms > 400 && ms < 2600),
+    fileTimes: times.filter((ms) => ms > 400 && ms < 2600).map(fileTimeOf),
     steps: line.between(-Infinity, Infinity),
     guessMs: ORIGIN_MS + guessOffMs,
-    decode: decode ?? (async (ms) => pictureOf((x, y) => scene(x, y, ms) + noise(y, x, ms))),
+    decode: decode ?? ((fileMs) => show(times.find((ms) => fileTimeOf(ms) === fileMs))),
   });
   return { ...tie, errorMs: Math.abs(offsetMs - ORIGIN_MS) };
 }
@@ -49,6 +51,14 @@ test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is tied to t
     { seed: 7, numRuns: 6 },
   ),
 );
+
+test("a file that rounds its times to 1/600 s is still tied to the frame at 240 fps", async () => {
+  const fileTimeOf = (ms) => Math.round(ms * 0.6) / 0.6;
+  const timeOf = (n) => n * 4.1702 + noise(n) / 100;
+  const tie = await tieOf({ scene: crossingScene([1300]), fps: 240, guessOffMs: -120, timeOf, fileTimeOf });
+  expect(tie.errorMs).toBeLessThan(1);
+  expect(tie.withinMs).toBeLessThanOrEqual(2);
+});
 
 test("a flash of two frames is enough", async () => {
   const scene = (x, y, ms) => STILL(x, y) + (ms >= 1500 && ms < 1560 ? 80 : 0);

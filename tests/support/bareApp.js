@@ -39,8 +39,8 @@ export function sleep(ms) {
 export function kill({ rebootMs } = {}) {
   const [wallMs, monotonicMs] = [Date.now(), performance.now()];
   camera.stopStream?.();
-  // This also sets both clocks back to where the test began.
-  jest.clearAllTimers();
+  // New fake timers have nothing pending, and a monotonic clock at zero.
+  jest.useFakeTimers();
   if (rebootMs) {
     hiddenMs += monotonicMs + rebootMs;
     motion.sleptMs = 0;

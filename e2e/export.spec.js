@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
-import { button, expect, openDemo, recordFinish, stored, storedFile, test } from "./support/app.js";
+import { button, expect, openDemo, stored, storedFile, test } from "./support/app.js";
 
 const NAMES = ["محمد بن عبد الله", "欧阳娜娜 🏃‍♀️", "=SUM(A1)", "Zoë Łukasiewicz-Featherstoneha", "प्रिया शर्मा", "007"];
 const STEM = /^Demo-race_\d{4}-\d\d-\d\d_\d\d-\d\d-\d\d/;
@@ -24,6 +24,16 @@ function countPixels(path, hex) {
     if (Math.abs(pixels[at] - red) + Math.abs(pixels[at + 1] - green) + Math.abs(pixels[at + 2] - blue) < 16) count++;
   }
   return count;
+}
+
+/** The pointer waits on the button, since on a busy machine a locator's checks can outlast the cue. */
+async function recordOnCue(page) {
+  await button(page, "Record").hover();
+  await page.waitForFunction(() => document.body.textContent.includes("Press Record now"), null, { polling: 50 });
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect.poll(async () => (await stored(page, "capture:"))[0]?.pending, { timeout: 60000 }).toEqual([]);
+  return (await stored(page, "capture:"))[0];
 }
 
 /** Stores a mark for each runner, and comes back to the capture after a restart. */
@@ -53,8 +63,7 @@ test("a demo finish downloads as picture, slit image, video and text", async ({ 
   await openDemo(page);
   await expect(page.getByText("Press Start to send the runners off")).toBeVisible();
   await button(page, "Start").click();
-  await page.getByText("Press Record now").waitFor();
-  const capture = await recordFinish(page);
+  const capture = await recordOnCue(page);
   await markRunners(page, capture);
 
   const video = await downloadBy(page, "Save video");

@@ -37,6 +37,15 @@ test("it runs at 30 fps through a start, with a frame at time zero, until it is 
   expect(source.video.getOriginMs()).toBe(startMs);
 });
 
+test("one late timer brings every frame that is due, so that a stall shortens no capture", () => {
+  pass(100);
+  const ahead = jest.spyOn(clock, "now").mockReturnValue(clock.now() + 3000);
+  pass(17);
+  ahead.mockRestore();
+  expect(bands.length).toBeGreaterThanOrEqual(90);
+  expect(findGaps(stamps())).toEqual([]);
+});
+
 test.each([0, 0.37, 1])("with the guide at %d its bands are those of the whole frame", (guideX) => {
   const paint = createFramePainter();
   startMs = clock.now() - 14300;

@@ -6,8 +6,8 @@ import { createRaster } from "../../src/scan/colour.js";
 import { disk } from "../support/disk";
 import { recorders } from "../support/fakeRecorder";
 
-/** The players that have not been released, and how many pictures all of them have decoded. */
-export const videoPlayers = { open: new Set(), decoded: 0 };
+/** The players that have not been released. */
+export const videoPlayers = { open: new Set() };
 
 /** iOS takes the frame that is running at the time, and Android the closest. */
 function frameAt(frames, ms) {
@@ -55,7 +55,6 @@ export function createVideoPlayer(uri) {
     async generateThumbnailsAsync(times) {
       // iOS loads its item apart from the constructor, and until then answers with nothing.
       if (Platform.OS === "ios" && player.status !== "readyToPlay") return [];
-      videoPlayers.decoded += times.length;
       return times.map((time) => thumbnailOf(frameAt(recorders.recorded.get(uri), time * 1000)));
     },
   };

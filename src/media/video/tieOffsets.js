@@ -9,7 +9,7 @@ const RHYTHM_SAMPLES = 31;
 const RHYTHM_NOISE_MS = 0.1;
 
 /** Up to `count` indices from 0 to `length`, evenly spread. */
-export const spread = (length, count) => [
+const spread = (length, count) => [
   ...new Set(Array.from({ length: count }, (_, n) => Math.floor(((n + 0.5) * length) / count))),
 ];
 

@@ -166,10 +166,10 @@ describe("the frame rate", () => {
   test("steps down while frames drop, and the banner names the rate and its accuracy", async () => {
     Object.assign(camera, { maxFps: 240, drops: dropAbove(60) });
     await go("Capture", 4000);
-    expect(screen.getByText("The camera reaches 160 fps, not 240: accurate to 0.006 s.")).toBeTruthy();
+    expect(screen.getByText("Reaching 160 fps, not 240: accurate to 0.006 s.")).toBeTruthy();
     await pass(15000);
     expect(camera.starts).toEqual([240, 120, 60]);
-    expect(screen.getByText("The camera reaches 60 fps, not 240: accurate to 0.017 s.")).toBeTruthy();
+    expect(screen.getByText("Reaching 60 fps, not 240: accurate to 0.017 s.")).toBeTruthy();
   });
 
   test("is not lowered for one burst of drops", async () => {

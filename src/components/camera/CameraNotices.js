@@ -19,7 +19,7 @@ function RateNotice({ fps, wantedFps, isDemo }) {
   if (!isDemo && fallsShort(fps, wantedFps))
     return (
       <Pill tone="orange" icon="warning">
-        {`The camera reaches ${fps} fps, not ${wantedFps}: accurate to ${accuracy}.`}
+        {`Reaching ${fps} fps, not ${wantedFps}: accurate to ${accuracy}.`}
       </Pill>
     );
   return <Pill icon="speedometer-outline">{`${fps} fps · ${accuracy}`}</Pill>;

@@ -24,7 +24,7 @@ export default function CaptureControls({ race }) {
     <View className="w-full max-w-page gap-2 self-center px-3 py-2">
       <View className="flex-row items-center justify-between gap-2">
         <SwitchRow label="Keep recording" value={keepRecording} onChange={setKeepRecording} className="shrink gap-2" />
-        <MarkStartButton race={race} />
+        <MarkStartButton />
       </View>
       <View className="flex-row items-center gap-3">
         <Button {...(race.state === "running" ? STOP : START)} className="flex-1 px-1 py-5" onInstant={startOrStop} />

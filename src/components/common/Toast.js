@@ -3,10 +3,12 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hideToast, useToastStore } from "../../state/toastStore";
 import { classNames } from "../../utils/classNames.js";
-import { sizes } from "../../utils/theme.js";
 import Icon from "./Icon";
 import Label from "./Label";
 import { TONES } from "./tones";
+import { useScale } from "./useScale";
+
+const BELOW_STOPWATCH = 136;
 
 const LOOKS = {
   info: { ...TONES.blue, icon: "information-circle", ms: 3000 },
@@ -19,6 +21,7 @@ const LOOKS = {
 export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   const { top } = useSafeAreaInsets();
+  const scale = useScale();
 
   useEffect(() => {
     if (!toast) return;
@@ -31,7 +34,7 @@ export default function Toast() {
   return (
     <View
       className="absolute inset-x-0 items-center px-4"
-      style={{ top: top + sizes.touch + 12, pointerEvents: "none" }}
+      style={{ top: top + BELOW_STOPWATCH * scale, pointerEvents: "none" }}
     >
       <View
         role="alert"

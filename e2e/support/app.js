@@ -1,19 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
-
-const chromium = () =>
-  process.env.CHROMIUM ??
-  process.env.PATH.split(delimiter)
-    .map((folder) => join(folder, "chromium"))
-    .find(existsSync);
-
-const FLAGS = [
-  "--use-angle=swiftshader",
-  "--enable-unsafe-swiftshader",
-  "--disable-quic",
-  "--use-fake-device-for-media-stream",
-];
+import { launchChromium } from "./chromium.js";
 
 /**
  * `test.use({ cameraFile, microphoneFile })` feeds a .y4m or .wav file to the browser's camera or microphone, and
@@ -24,13 +10,12 @@ export const test = base.extend({
   microphoneFile: [null, { option: true }],
   granted: [["camera", "microphone"], { option: true }],
 
-  async page({ playwright, cameraFile, microphoneFile, granted, baseURL, viewport, hasTouch }, run) {
+  async page({ cameraFile, microphoneFile, granted, baseURL, viewport, hasTouch }, run) {
     const args = [
-      ...FLAGS,
       ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
       ...(microphoneFile ? [`--use-file-for-fake-audio-capture=${microphoneFile}`] : []),
     ];
-    const browser = await playwright.chromium.launch({ executablePath: chromium(), args });
+    const browser = await launchChromium(args);
     const context = await browser.newContext({ baseURL, viewport, hasTouch, permissions: granted });
     const page = await context.newPage();
     const faults = [];

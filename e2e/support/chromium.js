@@ -1,0 +1,20 @@
+import { chromium } from "@playwright/test";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const findChromium = () =>
+  process.env.CHROMIUM ??
+  process.env.PATH.split(delimiter)
+    .map((folder) => join(folder, "chromium"))
+    .find(existsSync);
+
+const FLAGS = [
+  "--use-angle=swiftshader",
+  "--enable-unsafe-swiftshader",
+  "--disable-quic",
+  "--use-fake-device-for-media-stream",
+];
+
+/** Starts the Chromium that is on the PATH, or named by the variable CHROMIUM, with a fake camera. */
+export const launchChromium = (args = []) =>
+  chromium.launch({ executablePath: findChromium(), args: [...FLAGS, ...args] });

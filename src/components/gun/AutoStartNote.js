@@ -9,9 +9,7 @@ export default function AutoStartNote() {
   return (
     !autoStartWithGun && (
       <View className="min-h-12 flex-row items-center justify-center gap-2">
-        <Pill tone="orange" icon="alert-circle">
-          Auto start is off
-        </Pill>
+        <Pill icon="alert-circle">Auto start is off</Pill>
         <RecallButton />
       </View>
     )

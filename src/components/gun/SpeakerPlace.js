@@ -15,7 +15,7 @@ const PLACES = [
 
 function describePlace(metres) {
   if (metres === null) return "Where is the speaker?";
-  return metres === 0 ? "Speaker beside the start" : `Speaker ${metres} m from the start`;
+  return metres === 0 ? "Speaker beside the start" : `Speaker ${metres} m away`;
 }
 
 function describeZero(metres, gunDelayMs) {

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { holdCamera } from "../../state/camera";
 import { armGun } from "../../state/gun";
 import { useGunStore } from "../../state/gunStore";
 import { useIsAppActive } from "../common/useIsAppActive";
@@ -9,8 +10,11 @@ export function useArmedGun() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isBusy = useGunStore(({ stage }) => stage !== "ready");
 
   useEffect(() => (isFocused && isAppActive ? armGun() : undefined), [isFocused, isAppActive]);
+  // A camera that restarted to change its rate would have no torch for the shot.
+  useEffect(() => (isBusy ? holdCamera({ steady: true }) : undefined), [isBusy]);
 
   useEffect(
     () =>

@@ -9,6 +9,9 @@ import { createRace, currentRace } from "../../../src/state/raceStore";
 import { changeSettings, useSettingsStore } from "../../../src/state/settingsStore";
 import { speaker } from "../../support/fakeSpeaker";
 
+// The rig stands in for the camera, whose own session would replace it.
+jest.mock("../../../src/state/camera", () => ({ holdCamera: () => () => {} }));
+
 const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 const route = () => navigation.getCurrentRoute().name;
@@ -67,7 +70,7 @@ test("the distance is asked before the first shot, checked, used and shown", asy
   expect(screen.getByText("The distance can be at most 200 m.")).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText("Distance in metres"), " 68,6 m");
   press("Use this distance");
-  expect(screen.getByText("Speaker 68.6 m from the start")).toBeTruthy();
+  expect(screen.getByText("Speaker 68.6 m away")).toBeTruthy();
   expect(screen.getByText("Time zero is 0.20 s after the shot.")).toBeTruthy();
   press("Fire");
   await pass(2000);

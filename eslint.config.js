@@ -48,6 +48,12 @@ module.exports = defineConfig([
   },
   { files: ["src/**"], rules: { "no-console": "error" } },
   {
+    // The app calls no one. A web twin may fetch its own blobs.
+    files: ["App.js", "src/**"],
+    ignores: ["**/*.web.js"],
+    rules: { "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket", "EventSource"] },
+  },
+  {
     files: ["App.js", "src/{screens,components,state}/**"],
     rules: forbid(DEVICE_PACKAGES, "Reach the device through src/device."),
   },

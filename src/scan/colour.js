@@ -62,6 +62,8 @@ export function createRaster(width, height) {
   return { width, height, words, pixels: new Uint8Array(words.buffer) };
 }
 
+export const toByte = (level) => (level < 0 ? 0 : level > 255 ? 255 : (level + 0.5) | 0);
+
 /** Returns a function from one pixel's Y, U and V to its RGBA word, for pixels that lie in no straight run. */
 export function pixelConverter(colour) {
   const { luma, redV, greenU, greenV, blueU } = tablesFor(colour);

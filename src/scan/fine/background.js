@@ -1,5 +1,7 @@
+import { pixelConverter, toByte } from "../colour.js";
 import { lightChange } from "./light.js";
 import { median } from "./median.js";
+import { toShade } from "./shades.js";
 
 const SAMPLES = 11;
 
@@ -7,6 +9,16 @@ const SAMPLES = 11;
 const LEAST_TOLERANCE = 18;
 const NOISE_FACTOR = 3.5;
 const FLUTTER_FACTOR = 3;
+
+/** Sharp edges ring and shimmer by this part of their contrast. */
+const EDGE_FACTOR = 0.15;
+
+const typicalOf = (values) => median(values.filter((_, column) => column % 4 === 0));
+
+function contrastAt(levels, column) {
+  const level = levels[column];
+  return Math.max(Math.abs(level - (levels[column - 1] ?? level)), Math.abs(level - (levels[column + 1] ?? level)));
+}
 
 /** Frames spread evenly over the take, and for each the factor that brings it to their middle brightness. */
 function pickSamples(grid, bands) {
@@ -59,7 +71,7 @@ function studyRow(grid, row, frames, scales) {
 
 /**
  * Learns the empty scene. Each grid row gets its median colours `y`, `u` and `v` (the last two about zero), a
- * `tolerance` for each cell, which is wider where leaves or a shaking camera stir it, the row's `leastTolerance`, and
+ * `tolerance` for each cell, which is wider where leaves or a shaking camera stir it, `grounds`, the shades of the track and of the line, and
  * `plate`: the band that shows these rows emptiest, and so stands for the background at full resolution.
  */
 export function* learnBackground(grid, bands) {
@@ -71,15 +83,21 @@ export function* learnBackground(grid, bands) {
     yield;
   }
 
+  const toWord = pixelConverter(bands[0].colour);
   const background = [];
   for (let row = 0; row < grid.rows; row++) {
     const { y, u, v, strays } = studies[row];
     const around = studies.slice(Math.max(row - 1, 0), row + 2);
     const misfits = samples.map((_, n) => around.reduce((sum, study) => sum + study.misfits[n], 0));
-    const noise = median(strays.filter((_, column) => column % 4 === 0));
+    const noise = typicalOf(strays);
+    const grounds = [typicalOf, (values) => values[grid.guideColumn]].map((pick) =>
+      toShade(toWord(toByte(pick(y)), toByte(pick(u) + 128), toByte(pick(v) + 128))),
+    );
     const leastTolerance = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * noise);
-    const tolerance = strays.map((stray) => Math.max(leastTolerance, FLUTTER_FACTOR * stray));
-    background.push({ y, u, v, tolerance, leastTolerance, plate: samples[misfits.indexOf(Math.min(...misfits))] });
+    const tolerance = strays.map(
+      (stray, column) => Math.max(leastTolerance, FLUTTER_FACTOR * stray) + EDGE_FACTOR * contrastAt(y, column),
+    );
+    background.push({ y, u, v, tolerance, grounds, plate: samples[misfits.indexOf(Math.min(...misfits))] });
     yield;
   }
   return background;

@@ -1,4 +1,5 @@
 // A cell that differs from the background is one integer: column << 24 | Y << 16 | U << 8 | V.
+import { STRIP_ROWS } from "./grid.js";
 import { lightChange } from "./light.js";
 
 /** Most rows are empty, so each is first tried at every third cell. */
@@ -7,6 +8,9 @@ const PROBE_STEP = 3;
 const LIGHT_LAG_MS = 60;
 /** How quickly a row that shows no background at all gives up its gain, which may be what hides it. */
 const FORGET_MS = 1500;
+
+/** An outline may reach this many cells past those at which it is seen. */
+const OUTLINE_CELLS = 2;
 
 const NO_CELLS = [];
 
@@ -36,8 +40,27 @@ function readRow(grid, row, data, scene, gain, step, cells) {
   return seen > 0 ? excess / seen : undefined;
 }
 
+/** For each strip with foreground in or near it, a flag for each grid column at which that may be. */
+function occupiedColumns({ rows, columns, strips }, cells) {
+  const occupied = [];
+  for (let row = 0; row < rows; row++) {
+    const found = cells[row];
+    const lowest = Math.min(((row + OUTLINE_CELLS) / STRIP_ROWS) | 0, strips - 1);
+    for (let index = 0; index < found.length; index++) {
+      const first = found[index] >> 24;
+      let last = first;
+      while (index + 1 < found.length && found[index + 1] >> 24 <= last + OUTLINE_CELLS) last = found[++index] >> 24;
+      for (let strip = Math.max(((row - OUTLINE_CELLS) / STRIP_ROWS) | 0, 0); strip <= lowest; strip++) {
+        occupied[strip] ??= new Uint8Array(columns);
+        occupied[strip].fill(1, Math.max(first - OUTLINE_CELLS, 0), last + OUTLINE_CELLS + 1);
+      }
+    }
+  }
+  return occupied;
+}
+
 /**
- * Returns a function to call with each key band in turn. It gives `{ band, cells, gains }`: for each grid row, the
+ * Returns a function to call with each key band in turn. It gives `{ band, cells, gains, occupied }`: for each grid row, the
  * cells that stand out from the background, and the light on that row as a factor of the background's.
  */
 export function createForegroundReader(grid, background) {
@@ -63,6 +86,6 @@ export function createForegroundReader(grid, background) {
       key.gains.push(excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow));
       if (found.length > 0) found = [];
     }
-    return (before = key);
+    return (before = { ...key, occupied: occupiedColumns(grid, key.cells) });
   };
 }

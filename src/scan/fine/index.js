@@ -34,7 +34,8 @@ export function* buildFineScan(bands, settings) {
   const takes = splitTakes(bands);
   const plans = [];
   for (const take of takes) plans.push(take.length >= LEAST_TAKE_BANDS ? yield* planTake(take) : null);
-  const { direction, speedPxPerS } = measureHeading(plans.filter(Boolean), settings.direction, bands[0].height);
+  const planned = plans.filter(Boolean);
+  const { direction, speedPxPerS } = measureHeading(planned, settings.direction, bands[0].height);
   yield;
 
   const sheet = createSheet(bands, direction);
@@ -58,7 +59,13 @@ export function* buildFineScan(bands, settings) {
   }
   holdSlit(sheet, previous, 0, previous.height, sheet.lineAt(previous.timestampMs), sheet.lines);
 
-  const suggestions = yield* suggestTorsos(sheet);
+  const [longest] = planned.sort((a, b) => b.pairs.length - a.pairs.length);
+  const suggestions = longest
+    ? yield* suggestTorsos(
+        sheet,
+        longest.background.map((row) => row.grounds),
+      )
+    : [];
   const times = new Float64Array(sheet.lines).map((_, line) => sheet.startMs + line);
   return { raster: sheet.raster, times, direction, speedPxPerS, coarse, suggestions };
 }

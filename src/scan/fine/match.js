@@ -5,8 +5,8 @@
 const UNLIKE = 56;
 /** A crowded row is sampled, so that it costs no more than this many comparisons. */
 const MOST_COMPARISONS = 500;
-/** A cell that a shift takes out of the band is neither matched nor refuted. A match is worth 1 to each of its cells. */
-const UNSEEN_WORTH = 0.4;
+/** A perfect match is worth 1 to each of its cells, and one of unlike colours this much: the outline still fits. */
+const OUTLINE_WORTH = 0.3;
 
 function difference(a, b) {
   const dy = ((a >> 16) & 255) - ((b >> 16) & 255);
@@ -34,7 +34,8 @@ export function unmatched(cells, others, shift, slack) {
 function addVotes(votes, { from, to }, columns, phase) {
   const count = to.length;
   const step = Math.ceil((from.length * count) / MOST_COMPARISONS);
-  const worth = (2 * step) / UNLIKE;
+  const least = 2 * step * OUTLINE_WORTH;
+  const worth = (2 * step * (1 - OUTLINE_WORTH)) / UNLIKE;
   for (let index = phase % step; index < from.length; index += step) {
     const cell = from[index];
     const zero = columns - (cell >> 24);
@@ -47,7 +48,7 @@ function addVotes(votes, { from, to }, columns, phase) {
       const du = ((other >> 8) & 255) - u;
       const dv = (other & 255) - v;
       const likeness = UNLIKE - (dy < 0 ? -dy : dy) - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
-      if (likeness > 0) votes[zero + (other >> 24)] += likeness * worth;
+      votes[zero + (other >> 24)] += likeness > 0 ? least + likeness * worth : least;
     }
   }
 }
@@ -80,26 +81,4 @@ export function tally(rows, columns) {
     unseen[columns - shift] += unseen[columns - shift + 1];
   }
   return { votes, unseen, cells };
-}
-
-/**
- * The best shift for a strip, up to `reach`, from its own tally and its neighbours', since a body moves as one.
- * `matched` is the number of cells that it explains, and `share` their part of those that stay in the band.
- */
-export function bestShift(tallies, columns, reach) {
-  const scores = new Array(2 * columns + 1).fill(0);
-  for (const { votes, unseen } of tallies) {
-    for (let at = columns - reach - 1; at <= columns + reach + 1; at++) {
-      scores[at] += votes[at] + UNSEEN_WORTH * unseen[at];
-    }
-  }
-  let best = columns;
-  for (let at = columns - reach; at <= columns + reach; at++) if (scores[at] > scores[best]) best = at;
-
-  // Overlap falls off in a straight line on either side of the true shift, which places it between two columns.
-  const drop = scores[best] - Math.min(scores[best - 1], scores[best + 1]);
-  const fraction = drop > 0 ? (scores[best + 1] - scores[best - 1]) / (2 * drop) : 0;
-  const matched = tallies.reduce((sum, { votes }) => sum + votes[best], 0);
-  const seen = tallies.reduce((sum, { cells, unseen }) => sum + cells - unseen[best], 0);
-  return { shift: best - columns + Math.min(Math.max(fraction, -0.5), 0.5), matched, share: matched / (seen || 1) };
 }

@@ -1,15 +1,19 @@
 import { STRIP_ROWS } from "./grid.js";
-import { bestShift, tally, unmatched } from "./match.js";
+import { tally, unmatched } from "./match.js";
+import { chooseShifts } from "./shifts.js";
 
 /** Over a longer gap between frames, limbs and speeds change too much for a match to mean anything. */
 export const LONGEST_PAIR_MS = 135;
 /** Nothing that can be timed crosses more than this many frame widths in a second. */
 const FASTEST_WIDTHS_PER_S = 6;
-const POOLED_STRIPS = 2;
-const LEAST_MATCHED_CELLS = 10;
+/** A match needs this many strips and cells that agree, and this share of the cells in view. */
+const LEAST_STRIPS = 2;
+const LEAST_SUPPORT = 12;
 const LEAST_SHARE = 0.3;
 /** A second speed in a strip must be plain to see, or it would only tear the first one's body. */
-const LEAST_SECOND_SHARE = 0.4;
+const LEAST_SECOND_SHARE = 0.5;
+/** Fewer changed cells than this in a strip are the shimmer of a painted line. */
+const LEAST_CHANGED_CELLS = 5;
 
 /** A row that changes from edge to edge in one frame is a flash or a sign: nothing moves that fast. */
 const isFlicker = (changed, columns) => changed.length > 0.9 * columns;
@@ -28,7 +32,9 @@ function changesIn(grid, strip, earlier, later) {
     rows.push({ from, to });
     if (gone.length + come.length === 0) continue;
     change ??= { rows, isAtLine: false };
-    change.isAtLine ||= gone.concat(come).some((cell) => Math.abs((cell >> 24) - grid.guideColumn) <= 1);
+    change.isAtLine ||=
+      gone.length + come.length >= LEAST_CHANGED_CELLS &&
+      gone.concat(come).some((cell) => Math.abs((cell >> 24) - grid.guideColumn) <= 1);
   }
   return change;
 }
@@ -40,15 +46,10 @@ function* matchStrips(rowsByStrip, columns, reach, leastShare) {
     tallies.push(rows && tally(rows, columns));
     if (rows) yield;
   }
-  const matches = [];
-  for (let strip = 0; strip < tallies.length; strip++) {
-    if (!tallies[strip]) continue;
-    const pool = tallies.slice(Math.max(strip - POOLED_STRIPS, 0), strip + POOLED_STRIPS + 1).filter(Boolean);
-    const match = bestShift(pool, columns, reach);
-    if (match.matched >= LEAST_MATCHED_CELLS && match.share >= leastShare) matches[strip] = match;
-    yield;
-  }
-  return matches;
+  const matches = yield* chooseShifts(tallies, columns, reach);
+  return matches.map((match) =>
+    match.strips >= LEAST_STRIPS && match.support >= LEAST_SUPPORT && match.share >= leastShare ? match : undefined,
+  );
 }
 
 function leftOver(rows, { shift }) {

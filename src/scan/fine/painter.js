@@ -1,16 +1,17 @@
-import { pixelConverter } from "../colour.js";
+import { pixelConverter, toByte } from "../colour.js";
 import { NO_SPEED } from "./sheet.js";
 
-/** The line is left as the plate shows it, free of noise, while it is within this part of the tolerance. */
-const SAME_AS_PLATE = 0.6;
+/** The line is left as the plate shows it, free of noise, while it is within this difference of it. */
+const SAME_AS_PLATE = 7;
 const SAME_LIGHT = 0.03;
 
-const toByte = (level) => (level < 0 ? 0 : level > 255 ? 255 : level | 0);
+/** Cameras put a chroma sample on the first of its two pixels or between them, and do not say which. */
+const CHROMA_SITE = 0.25;
 
 /** The two pixel loops that draw one take. Each draws one grid row's pixels from a band's `data`, lit by `gain`. */
 export function createPainter(sheet, { grid, background }, layout) {
-  const { height, guide, yOffset, yStepX, yStepY, uOffset, cStepX, cStepY } = layout;
-  const { rowPitch, pitch, toV, guideColumn } = grid;
+  const { width, height, guide, yOffset, yStepX, yStepY, uOffset, cStepX, cStepY } = layout;
+  const { rowPitch, pitch, toV, guideColumn, ys } = grid;
   const { lines, origin, step, speeds, streak } = sheet;
   const { words } = sheet.raster;
   const toWord = pixelConverter(layout.colour);
@@ -24,10 +25,10 @@ export function createPainter(sheet, { grid, background }, layout) {
     const plate = scene.plate.data;
     const tolerance = scene.tolerance[guideColumn];
     const isSameLight = gain > 1 - SAME_LIGHT && gain < 1 + SAME_LIGHT;
-    const unchanged = isSameLight ? SAME_AS_PLATE * scene.leastTolerance : -1;
+    const unchanged = isSameLight ? SAME_AS_PLATE : -1;
     const top = row * rowPitch;
     const bottom = top + rowPitch < height ? top + rowPitch : height;
-    const middle = top + (rowPitch >> 1);
+    const middle = ys[row];
     for (let y = top; y < bottom; y++) {
       const luma = yOffset + guide * yStepX + y * yStepY;
       const chroma = uOffset + (guide >> 1) * cStepX + (y >> 1) * cStepY;
@@ -48,37 +49,49 @@ export function createPainter(sheet, { grid, background }, layout) {
     }
   }
 
-  /** Draws on `line` whatever stands out in the band's column `x`, and notes its speed. */
+  /**
+   * Draws on `line` whatever stands out at `x` in the band, and notes its speed. `x` falls between pixels, and is read
+   * between them: a walker takes 5 ms to cover one, and twice that to cover one of chroma.
+   */
   function drawLine(data, row, gain, x, line, speedPxPerS) {
     const scene = background[row];
     const plate = scene.plate.data;
-    const tolerance = scene.tolerance[(x / pitch) | 0];
+    const column = x | 0;
+    const tolerance = scene.tolerance[(column / pitch) | 0];
     const top = row * rowPitch;
     const bottom = top + rowPitch < height ? top + rowPitch : height;
-    const middle = (top + (rowPitch >> 1)) & ~1;
+    const middle = ys[row];
+    const nextLuma = column + 1 < width ? yStepX : 0;
+    const chromaX = x > CHROMA_SITE ? (x - CHROMA_SITE) / 2 : 0;
+    const ownChroma = ((column + (x - column < 0.5 || nextLuma === 0 ? 0 : 1)) >> 1) * cStepX - (chromaX | 0) * cStepX;
+    const nextChroma = 2 * (chromaX | 0) + 2 < width ? cStepX : 0;
+    const lumaShare = x - column;
+    const chromaShare = chromaX - (chromaX | 0);
+    const nearest = lumaShare < 0.5 ? 0 : nextLuma;
     const stepY = yStepY;
-    const width = lines;
-    let luma = yOffset + x * yStepX + top * stepY;
-    let chroma = uOffset + (x >> 1) * cStepX + (top >> 1) * cStepY;
-    let at = top * width + origin + line * step;
-    for (let y = top; y < bottom; y += 2) {
-      const u = data[chroma];
-      const v = data[chroma + toV];
-      const du = u - 128 - (plate[chroma] - 128) * gain;
-      const dv = v - 128 - (plate[chroma + toV] - 128) * gain;
+    let luma = yOffset + column * yStepX + top * stepY;
+    let chroma = uOffset + (chromaX | 0) * cStepX + (top >> 1) * cStepY;
+    let at = top * lines + origin + line * step;
+    for (let y = top; y < bottom; y += 2, chroma += cStepY) {
+      const own = chroma + ownChroma;
+      const du = data[own] - 128 - (plate[own] - 128) * gain;
+      const dv = data[own + toV] - 128 - (plate[own + toV] - 128) * gain;
       const slack = tolerance - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
-      const upper = data[luma];
-      const lower = data[luma + stepY];
-      const upperChange = upper - plate[luma] * gain;
-      const lowerChange = lower - plate[luma + stepY] * gain;
-      if (upperChange > slack || -upperChange > slack) {
-        words[at] = toWord(upper, u, v);
-        if (y === middle) speeds[row * width + line] = speedPxPerS || NO_SPEED;
+      let blendedU = -1;
+      let blendedV = -1;
+      for (let half = 0; half < 2; half++, luma += stepY, at += lines) {
+        const change = data[luma + nearest] - plate[luma + nearest] * gain;
+        if (change <= slack && -change <= slack) continue;
+        if (blendedU < 0) {
+          const u = data[chroma];
+          const v = data[chroma + toV];
+          blendedU = (u + (data[chroma + nextChroma] - u) * chromaShare + 0.5) | 0;
+          blendedV = (v + (data[chroma + toV + nextChroma] - v) * chromaShare + 0.5) | 0;
+        }
+        const level = data[luma];
+        words[at] = toWord((level + (data[luma + nextLuma] - level) * lumaShare + 0.5) | 0, blendedU, blendedV);
+        if (y + half === middle) speeds[row * lines + line] = speedPxPerS || NO_SPEED;
       }
-      if (lowerChange > slack || -lowerChange > slack) words[at + width] = toWord(lower, u, v);
-      luma += 2 * stepY;
-      chroma += cStepY;
-      at += 2 * width;
     }
   }
 

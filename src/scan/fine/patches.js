@@ -1,103 +1,76 @@
-// Cuts what stands out in the fine scan into patches of one colour: a vest, a pair of shorts, a face.
-// A run is one grid row's part of a patch: `{ row, from, to, red, green, blue, speed }`, from line `from` up to `to`.
+// A patch is a part of the fine scan that stands out in one colour: a vest, a leg, a face. It has its `runs`, mean
+// `shade`, `area` in lines times rows, `speed` in px per ms, and bounds: rows `top` to `bottom`, lines `from` to `to`.
+import { weightedMedian } from "./median.js";
+import { lengthOf, overlapOf, runsIn } from "./runs.js";
+import { blendInto, isAlike } from "./shades.js";
 import { NO_SPEED } from "./sheet.js";
 
-/** Folds and shade change brightness more than hue, so brightness counts for less. */
-const UNLIKE = 48;
-/** An arm or a number may cut a vest in two. Its parts are joined across this many grid rows. */
-const BRIDGED_ROWS = 3;
+const LEAST_OVERLAP = 0.3;
+const LEAST_ROWS = 2;
+/** An arm or a number may cut a vest into parts this far apart, in roots of the larger one's area. */
+const BRIDGED_GAP = 0.5;
 
-function isAlike(red, green, blue, run) {
-  const brighter = (red + green + blue - run.red - run.green - run.blue) / 3;
-  const tint =
-    Math.abs(red - run.red - brighter) + Math.abs(green - run.green - brighter) + Math.abs(blue - run.blue - brighter);
-  return tint + 0.9 * Math.abs(brighter) < UNLIKE;
+function absorb(patch, other) {
+  patch.area += other.area;
+  blendInto(patch.shade, other.shade, other.area / patch.area);
+  patch.runs.push(...other.runs);
+  patch.top = Math.min(patch.top, other.top);
+  patch.bottom = Math.max(patch.bottom, other.bottom);
+  patch.from = Math.min(patch.from, other.from);
+  patch.to = Math.max(patch.to, other.to);
 }
 
-function runsIn({ raster, lines, origin, step, speeds, rowPitch }, row) {
-  const { words } = raster;
-  const start = Math.min((row * rowPitch + (rowPitch >> 1)) & ~1, raster.height - 1) * lines + origin;
-  const offset = row * lines;
-  const runs = [];
-  let run = null;
-  for (let line = 0; line < lines; line++) {
-    const speed = speeds[offset + line];
-    if (speed === 0) continue;
-    const word = words[start + line * step];
-    const red = word & 255;
-    const green = (word >> 8) & 255;
-    const blue = (word >> 16) & 255;
-    if (run !== null && run.to === line && isAlike(red, green, blue, run)) {
-      const length = ++run.to - run.from;
-      run.red += (red - run.red) / length;
-      run.green += (green - run.green) / length;
-      run.blue += (blue - run.blue) / length;
-    } else {
-      runs.push((run = { row, from: line, to: line + 1, red, green, blue, speed: NO_SPEED, parent: null }));
-    }
+/** Adds a run to the patch that it continues best from the row above, or starts one. Returns that patch. */
+function place(run, above, patches) {
+  const { row, from, to } = run;
+  const alone = { runs: [run], shade: { ...run.shade }, area: to - from, top: row, bottom: row, from, to };
+  let best = null;
+  let most = 0;
+  for (const other of above) {
+    if (other.run.to <= from || other.run.from >= to) continue;
+    const overlap = overlapOf(run, other.run);
+    const isBetter = overlap > most && overlap >= LEAST_OVERLAP * Math.min(lengthOf(run), lengthOf(other.run));
+    if (isBetter && isAlike(run.shade, other.patch.shade)) [best, most] = [other.patch, overlap];
   }
-  for (const found of runs) found.speed = speeds[offset + ((found.from + found.to) >> 1)];
-  return runs;
+  if (best) absorb(best, alone);
+  else patches.push(alone);
+  return best ?? alone;
 }
 
-/** Joins runs of one colour that have something narrower than the two of them in between. */
-function bridgeGaps(runs) {
-  const joined = [];
-  for (const run of runs) {
-    let index = joined.length - 1;
-    const isNear = (other) => run.from - other.to <= 0.6 * (run.to - run.from + other.to - other.from);
-    const isSame = (other) => isNear(other) && isAlike(run.red, run.green, run.blue, other);
-    const earliest = Math.max(index - 4, 0);
-    const isCovered = (at) => (joined[at + 1] ?? run).from - joined[at].to <= 1;
-    while (index >= earliest && isCovered(index) && !isSame(joined[index])) index--;
-    if (index >= earliest && isCovered(index))
-      joined.splice(index, Infinity, { ...longer(joined[index], run), from: joined[index].from, to: run.to });
-    else joined.push(run);
-  }
-  return joined;
+/** The speed of a patch's runs in px per ms, or 0 unless it was measured and they mostly agree. */
+function speedOf({ runs, area }) {
+  const measured = runs.filter((run) => run.speed !== NO_SPEED);
+  const speed = weightedMedian(measured.map((run) => ({ value: run.speed, weight: lengthOf(run) }))) ?? 0;
+  const agreeing = measured.filter((run) => run.speed / speed > 0.5 && run.speed / speed < 2);
+  return agreeing.reduce((sum, run) => sum + lengthOf(run), 0) > 0.4 * area ? Math.abs(speed) / 1000 : 0;
 }
 
-const longer = (a, b) => (a.to - a.from >= b.to - b.from ? a : b);
-
-function rootOf(run) {
-  let root = run;
-  while (root.parent) root = root.parent;
-  if (root !== run) run.parent = root;
-  return root;
+function isPartOf(part, patch, rowPitch) {
+  const gap = BRIDGED_GAP * Math.sqrt(patch.area * patch.speed * rowPitch);
+  const isNear = (a, b) => -overlapOf(a, b) * patch.speed < gap;
+  if (!isNear(part, patch) || (Math.max(part.top - patch.bottom, patch.top - part.bottom) - 1) * rowPitch > gap)
+    return false;
+  if (!isAlike(part.shade, patch.shade)) return false;
+  const touches = (a, b) => (a.row === b.row ? a.outline === b.outline && isNear(a, b) : overlapOf(a, b) > 0);
+  return part.runs.some((a) =>
+    patch.runs.some((b) => (Math.abs(a.row - b.row) - 1) * rowPitch <= gap && touches(a, b)),
+  );
 }
 
-function link(runs, above) {
-  let first = 0;
-  for (const run of runs) {
-    while (first < above.length && above[first].to <= run.from) first++;
-    for (let index = first; index < above.length && above[index].from < run.to; index++) {
-      const other = above[index];
-      const overlap = Math.min(run.to, other.to) - Math.max(run.from, other.from);
-      if (overlap < 0.4 * Math.min(run.to - run.from, other.to - other.from)) continue;
-      if (isAlike(run.red, run.green, run.blue, other) && rootOf(run) !== rootOf(other))
-        rootOf(run).parent = rootOf(other);
-    }
-  }
-}
-
-/** Returns the patches, each as its runs from the top down. */
+/** Finds the patches that move, the largest first. */
 export function* findPatches(sheet) {
-  const rows = [];
+  const pieces = [];
+  let above = [];
   for (let row = 0; row < sheet.rows; row++) {
-    // Slivers are the blend at an edge, and would chain unlike colours together.
-    const runs = bridgeGaps(runsIn(sheet, row)).filter((run) => run.to - run.from > 2);
-    for (const above of rows.slice(-BRIDGED_ROWS)) link(runs, above);
-    rows.push(runs);
+    above = runsIn(sheet, row).map((run) => ({ run, patch: place(run, above, pieces) }));
     yield;
   }
-  const patches = new Map();
-  for (const runs of rows) {
-    for (const run of runs) {
-      const root = rootOf(run);
-      if (patches.has(root)) patches.get(root).push(run);
-      else patches.set(root, [run]);
-    }
+  const patches = [];
+  for (const piece of pieces.filter(({ runs }) => runs.length >= LEAST_ROWS).sort((a, b) => b.area - a.area)) {
+    const whole = patches.find((patch) => isPartOf(piece, patch, sheet.rowPitch));
+    if (whole) absorb(whole, piece);
+    else if ((piece.speed = speedOf(piece)) > 0) patches.push(piece);
     yield;
   }
-  return [...patches.values()];
+  return patches;
 }

@@ -1,6 +1,6 @@
 import { learnBackground } from "./background.js";
 import { createForegroundReader } from "./foreground.js";
-import { createGrid, STRIP_ROWS } from "./grid.js";
+import { createGrid } from "./grid.js";
 import { LONGEST_PAIR_MS, measurePair } from "./motion.js";
 import { ownersOf } from "./owners.js";
 import { keyIndices } from "./takes.js";
@@ -17,26 +17,6 @@ const NEIGHBOURS = [
 /** Fewer strips than this are a hand or a foot, which no one times. */
 const LEAST_COARSE_STRIPS = 3;
 
-/** For each strip, the first and last grid column at which either key has foreground in or beside it. */
-function spansOf(grid, keys) {
-  const spans = [];
-  for (const { cells } of keys) {
-    for (let row = 0; row < grid.rows; row++) {
-      const found = cells[row];
-      if (found.length === 0) continue;
-      const first = found[0] >> 24;
-      const last = found[found.length - 1] >> 24;
-      const lowest = Math.min(((row + 2) / STRIP_ROWS) | 0, grid.strips - 1);
-      for (let strip = Math.max(((row - 2) / STRIP_ROWS) | 0, 0); strip <= lowest; strip++) {
-        const span = (spans[strip] ??= { first, last });
-        if (first < span.first) span.first = first;
-        if (last > span.last) span.last = last;
-      }
-    }
-  }
-  return spans;
-}
-
 function borrowedLayers(measured, pair, strip) {
   for (const [pairs, strips] of NEIGHBOURS) {
     const layer = measured[pair + pairs]?.[strip + strips]?.layers[0];
@@ -45,26 +25,29 @@ function borrowedLayers(measured, pair, strip) {
   return [];
 }
 
-function planPair(grid, keys, measured, pair) {
-  const isGap = keys[pair + 1].band.timestampMs - keys[pair].band.timestampMs > LONGEST_PAIR_MS;
+function planPair(grid, bands, [earlier, later], measured, pair) {
+  const isGap = later.band.timestampMs - earlier.band.timestampMs > LONGEST_PAIR_MS;
+  const strips = [];
   let unmeasured = 0;
-  const strips = spansOf(grid, [keys[pair], keys[pair + 1]]).map((span, strip) => {
+  for (let strip = 0; strip < grid.strips; strip++) {
+    const occupied = [earlier.occupied[strip], later.occupied[strip]];
+    if (!occupied[0] && !occupied[1]) continue;
     const change = measured[pair][strip];
     let layers = change?.layers ?? [];
     if (layers.length === 0 && !isGap) layers = borrowedLayers(measured, pair, strip);
     if (layers.length === 0 && change?.isAtLine) unmeasured++;
-    return { span, layers, owners: layers.length > 1 ? ownersOf(change.rows, layers, grid.columns) : null };
-  });
-  return {
-    strips,
-    gains: [keys[pair].gains, keys[pair + 1].gains],
-    isCoarse: isGap || unmeasured >= LEAST_COARSE_STRIPS,
-  };
+    strips[strip] = {
+      layers,
+      occupied,
+      owners: layers.length > 1 ? ownersOf(change.rows, layers, grid.columns) : null,
+    };
+  }
+  return { bands, strips, gains: [earlier.gains, later.gains], isCoarse: isGap || unmeasured >= LEAST_COARSE_STRIPS };
 }
 
 /**
  * Works out how to draw one take: `{ grid, background, pairs }`. A pair spans the `bands` from one key to the next, and
- * has `isCoarse`, both keys' `gains`, and `strips`: `{ span, layers, owners }` for each strip that is not empty.
+ * has `isCoarse`, both keys' `gains`, and `strips`: `{ layers, occupied, owners }` for each strip that is not empty.
  */
 export function* planTake(bands) {
   const grid = createGrid(bands[0]);
@@ -80,7 +63,8 @@ export function* planTake(bands) {
   }
   const pairs = [];
   for (let pair = 0; pair < measured.length; pair++) {
-    pairs.push({ bands: bands.slice(indices[pair], indices[pair + 1] + 1), ...planPair(grid, keys, measured, pair) });
+    const pairBands = bands.slice(indices[pair], indices[pair + 1] + 1);
+    pairs.push(planPair(grid, pairBands, keys.slice(pair, pair + 2), measured, pair));
     yield;
   }
   return { grid, background, pairs };

@@ -4,16 +4,15 @@ import { holdSlit } from "./sheet.js";
 
 /** An empty strip shows only the light, for which one frame in this long is enough. */
 const EMPTY_REFRESH_MS = 30;
-/** Foreground may reach this many grid columns past the cells at which it was seen. */
-const SPAN_MARGIN = 3;
 
 /** Draws what crosses the line in one strip between two bands, reading each instant from the nearer one. */
-function drawLayers(sheet, grid, painter, { span, layers, owners }, rows, bands, gains) {
+function drawLayers(sheet, { pitch }, { drawLine }, { layers, occupied, owners }, rows, pair, index) {
+  const bands = pair.bands.slice(index, index + 2);
   const { guide, width } = bands[0];
-  const { pitch } = grid;
-  const { drawLine } = painter;
-  const first = (span.first - SPAN_MARGIN) * pitch;
-  const last = (span.last + SPAN_MARGIN + 1) * pitch;
+  // The line runs along the left edge of the guide's column, where the slit is centred too.
+  const lineX = guide - 0.5;
+  // Which columns hold what is known only for keys.
+  const isKey = [index === 0, index + 2 === pair.bands.length];
   const ages = bands.map((band) => sheet.startMs - band.timestampMs);
   const [from, to] = bands.map((band) => sheet.lineAt(band.timestampMs));
   const halfway = -(ages[0] + ages[1]) / 2;
@@ -22,25 +21,28 @@ function drawLayers(sheet, grid, painter, { span, layers, owners }, rows, bands,
     const speedPxPerS = Math.round(speed * 1000);
     for (let line = from; line < to; line++) {
       let side = line < halfway ? 0 : 1;
-      let x = Math.round(guide - speed * (ages[side] + line));
-      if (x < 0 || x >= width) {
+      let x = lineX - speed * (ages[side] + line);
+      if (x < 0 || x > width - 1) {
         side = 1 - side;
-        x = Math.round(guide - speed * (ages[side] + line));
+        x = lineX - speed * (ages[side] + line);
       }
-      if (x < 0 || x >= width || x < first || x > last) continue;
-      if (owners && !(owners[side][(x / pitch) | 0] & (1 << layer))) continue;
+      if (x < 0 || x > width - 1) continue;
+      const column = (x / pitch) | 0;
+      const isOwned = !owners || owners[side][column] & (1 << layer);
+      if (isKey[side] ? !occupied[side]?.[column] || !isOwned : layer > 0) continue;
       for (let row = rows.first; row < rows.end; row++) {
-        drawLine(bands[side].data, row, gains[side][row], x, line, speedPxPerS);
+        drawLine(bands[side].data, row, pair.gains[side][row], x, line, speedPxPerS);
       }
     }
   }
 }
 
-function drawStrip(sheet, grid, painter, plan, rows, { bands, gains }) {
+function drawStrip(sheet, grid, painter, plan, rows, pair) {
+  const { bands, gains } = pair;
   const isMoving = plan.layers.length > 0;
-  for (let index = 1; index < bands.length; index++) {
-    const earlier = bands[index - 1];
-    const later = bands[index];
+  for (let index = 0; index + 1 < bands.length; index++) {
+    const earlier = bands[index];
+    const later = bands[index + 1];
     const from = sheet.lineAt(earlier.timestampMs);
     const halfway = sheet.lineAt((earlier.timestampMs + later.timestampMs) / 2);
     const to = sheet.lineAt(later.timestampMs);
@@ -48,7 +50,7 @@ function drawStrip(sheet, grid, painter, plan, rows, { bands, gains }) {
       painter.drawBackdrop(earlier.data, row, gains[0][row], from, halfway, isMoving);
       painter.drawBackdrop(later.data, row, gains[1][row], halfway, to, isMoving);
     }
-    if (isMoving) drawLayers(sheet, grid, painter, plan, rows, [earlier, later], gains);
+    if (isMoving) drawLayers(sheet, grid, painter, plan, rows, pair, index);
   }
 }
 

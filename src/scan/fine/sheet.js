@@ -1,5 +1,5 @@
 import { convertColumn, createRaster } from "../colour.js";
-import { rowPitchFor } from "./grid.js";
+import { middleOfRow, rowPitchFor } from "./grid.js";
 
 /** In `speeds`: something stands out here, at a speed that is unknown or nil. */
 export const NO_SPEED = 1;
@@ -15,17 +15,21 @@ export function createSheet(bands, direction) {
   const raster = createRaster(lines, height);
   const { words } = raster;
   const isMirrored = direction === "ltr";
+  const [origin, step] = isMirrored ? [lines - 1, -1] : [0, 1];
   const rowPitch = rowPitchFor(height);
   const rows = Math.ceil(height / rowPitch);
+  const rowStarts = Array.from({ length: rows }, (_, row) => middleOfRow(row, rowPitch, height) * lines + origin);
   return {
     raster,
     startMs,
     lines,
     rows,
     rowPitch,
-    origin: isMirrored ? lines - 1 : 0,
-    step: isMirrored ? -1 : 1,
+    origin,
+    step,
     speeds: new Int16Array(rows * lines),
+    /** The RGBA word at the place of an entry of `speeds`. */
+    colourAt: (row, line) => words[rowStarts[row] + line * step],
     /** The first line at or after an instant. */
     lineAt: (timeMs) => Math.min(Math.max(Math.ceil(timeMs - startMs), 0), lines),
     /** Paints row `y` from line `from` up to line `to`. */

@@ -1,0 +1,26 @@
+import { createRandom } from "./random.js";
+
+export const RATES = [24, 30, 60, 120, 240];
+/** From a walk to a track cyclist, in m/s. */
+export const PACES = [1.5, 4, 10, 17];
+
+/** Options for `filmRace`: four lanes at about one pace, with uneven frames of which one in twenty is lost. */
+export function roughHeat({ fps, metresPerS, way, seed }) {
+  const random = createRandom(seed);
+  const durationMs = metresPerS < 3 ? 3000 : 1500;
+  const athletes = [1, 3, 5, 7].map((lane) => ({
+    lane,
+    way,
+    metresPerS: Math.min(Math.max(metresPerS * random(0.9, 1.1), 1.5), 17),
+    crossingMs: durationMs * random(0.25, 0.7),
+  }));
+  const layout = ["upright", "ios", "android"][seed % 3];
+  return { fps, seed, layout, durationMs, athletes, guideX: random(0.3, 0.7), jitterMs: 150 / fps, dropped: 0.05 };
+}
+
+/** Options for `filmRace`: a sprint final, with all eight lanes in within half a second. */
+export function sprintFinal(seed) {
+  const random = createRandom(seed);
+  const lanes = [1, 2, 3, 4, 5, 6, 7, 8];
+  return { seed, athletes: lanes.map((lane) => ({ lane, metresPerS: random(9, 11), crossingMs: random(1750, 2250) })) };
+}

@@ -1,0 +1,27 @@
+const VEST_LIKENESS = 110;
+
+/** A raster with its times as `{ height, times, wordAt(line, y) }`, whichever way it is laid out. */
+export function asScan({ raster: { words, width, height }, times, direction }) {
+  return { height, times, wordAt: (line, y) => words[y * width + (direction === "ltr" ? width - 1 - line : line)] };
+}
+
+export const colourDistance = (word, [red, green, blue]) =>
+  Math.abs((word & 255) - red) + Math.abs(((word >> 8) & 255) - green) + Math.abs(((word >> 16) & 255) - blue);
+
+/** Reads a time as a judge would: that of the first line that shows the vest at chest height. Infinity if none does. */
+export function readTime({ height, times, wordAt }, { vest, chestY, pxPerM }, likeness = VEST_LIKENESS) {
+  const chest = Math.round(chestY * height);
+  const reach = Math.round(0.1 * pxPerM);
+  for (let line = 0; line < times.length; line++) {
+    let hits = 0;
+    for (let y = chest - reach; y <= chest + reach; y++) if (colourDistance(wordAt(line, y), vest) < likeness) hits++;
+    if (hits >= 3) return times[line];
+  }
+  return Infinity;
+}
+
+export const readingError = (scan, athlete) => Math.abs(readTime(scan, athlete) - athlete.crossingMs);
+
+/** The suggestion, if any, that is within `withinMs` of an athlete's crossing and at the height of the torso. */
+export const suggestionFor = (suggestions, { crossingMs, chestY }, withinMs = 10) =>
+  suggestions.find(({ epochMs, y }) => Math.abs(epochMs - crossingMs) <= withinMs && Math.abs(y - chestY) <= 0.06);

@@ -6,15 +6,23 @@ const SENSOR_SAMPLES = 6;
 const SENSOR_INTERVAL_MS = 20;
 const SENSOR_PATIENCE_MS = 1000;
 const AGREE_MS = 2;
+const WORKLET_READINGS = 5;
 
 /** A worklet's `performance.now()` is C++'s steady clock, which on iOS runs through sleep. */
-function fromWorkletClock() {
+function readWorkletClock() {
   const beforeMs = performance.now();
   const uptimeMs = runOnUISync(() => {
     "worklet";
     return performance.now();
   });
-  return uptimeMs - (beforeMs + performance.now()) / 2;
+  const tookMs = performance.now() - beforeMs;
+  return { sleptMs: uptimeMs - beforeMs - tookMs / 2, tookMs };
+}
+
+/** A reading waits for the UI thread, which is busy as the app comes to the front, and is off by half of that wait. */
+function fromWorkletClock() {
+  const readings = Array.from({ length: WORKLET_READINGS }, readWorkletClock);
+  return readings.sort((a, b) => a.tookMs - b.tookMs)[0].sleptMs;
 }
 
 /**

@@ -16,6 +16,9 @@ module.exports = {
   runOnRuntimeAsync: async (runtime, worklet, ...args) => mustBeWorklet(worklet)(...args),
   /** A worklet's `performance.now()` is the steady clock, which on iOS runs through sleep. */
   runOnUISync(worklet, ...args) {
+    // The call waits until the UI thread lets go of its runtime.
+    if (motion.uiBusyMs) jest.advanceTimersByTime(motion.uiBusyMs);
+    motion.uiBusyMs = 0;
     const { now } = performance;
     const uptimeMs = performance.now() + (Platform.OS === "ios" ? motion.sleptMs : 0);
     performance.now = () => uptimeMs;

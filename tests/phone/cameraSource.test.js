@@ -82,6 +82,7 @@ test.each([
 
 test("the time slept is read rightly although the thread was busy as the reading began", async () => {
   const listening = jest.spyOn(Accelerometer, "addListener");
+  motion.uiBusyMs = isIos ? 200 : 0;
   const sleeping = readSleptMs();
   for (let waitedMs = 200; !isIos && waitedMs > 20; waitedMs -= 20) {
     listening.mock.lastCall[0]({ timestamp: (performance.now() + motion.sleptMs - waitedMs) / 1000 });

@@ -3,15 +3,10 @@ import { clock } from "../../../src/device/clock";
 import { timesOf } from "../../../src/media/video/planCut.js";
 import { useCameraStore } from "../../../src/state/cameraStore";
 import { watchVideo } from "../../../src/state/video";
-import { disk } from "../../support/disk";
 import { readWhole } from "../../support/recordedClips";
 import { pass, press, readClip } from "../../support/videoRig";
 
-jest.mock("expo-asset", () => ({
-  Asset: { fromModule: (localUri) => ({ downloadAsync: async () => ({ localUri }) }) },
-}));
-
-const ASSET = "file:///app/cache/demo-race.mp4";
+const ASSET = require("../../../assets/demo-race.mp4");
 const LOOP_MS = 10000;
 let loop;
 let originMs;
@@ -27,8 +22,7 @@ async function expectLoopFrames(pressed, originAt) {
 }
 
 beforeAll(async () => {
-  disk.files.set(ASSET, Uint8Array.from(readFileSync("assets/demo-race.mp4")));
-  loop = await readWhole(disk.files.get(ASSET));
+  loop = await readWhole(Uint8Array.from(readFileSync("assets/demo-race.mp4")));
   jest.useFakeTimers();
   watchVideo();
 });

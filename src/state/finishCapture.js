@@ -1,5 +1,6 @@
 // From a closed window to a stored capture: the slit image first, then the fine scan, the video and a thumbnail.
 import { randomUUID } from "expo-crypto";
+import { createAllowance } from "../capture/allowance.js";
 import { scanFinely, writeFine, writeSlit, writeVideo } from "../capture/writeCapture.js";
 import { encodePng } from "../device/encodePng";
 import { makeThumbnail } from "../device/thumbnail";
@@ -55,7 +56,7 @@ function scanInTurn(bands, settings) {
   return scan;
 }
 
-async function addThumbnail(job, capture, fine) {
+async function writeThumbnail(job, capture, fine) {
   const { path, crop } = thumbnailCrop(capture, fine);
   const thumbnailPath = `${job.folder}/thumbnail.jpg`;
   await job.files.writeBytes(thumbnailPath, await makeThumbnail(path, crop, THUMBNAIL_SIZE));
@@ -68,17 +69,27 @@ const orNothing = (step) => step.catch(() => ({}));
 async function addFine(job, id, scan) {
   const fine = await scan.catch(() => null);
   await commit(id, fine ? await orNothing(writeFine(job, fine)) : {}, "fine");
-  if (captureById(id)) await commit(id, await orNothing(addThumbnail(job, captureById(id), fine)));
+  return fine;
 }
 
-async function addVideo(job, id, video, endMs) {
-  await commit(id, await orNothing(writeVideo(job, (path) => video.cut({ endMs, path }))), "video");
+async function addThumbnail(job, id, fine) {
+  if (captureById(id)) await commit(id, await orNothing(writeThumbnail(job, captureById(id), fine)));
+}
+
+async function addVideo(job, id, video, options) {
+  await commit(id, await orNothing(writeVideo(job, (path) => video.cut({ ...options, path }))), "video");
 }
 
 /** Resolves to the capture's id as soon as its slit image can be shown. The rest follows by itself. */
 export async function finishCapture({ window, bands, race, settings, video }) {
   const id = randomUUID();
-  const job = { files: captureFiles, encodePng, folder: folderOf(id), offsetMs: race.clockOffsetMs };
+  const allowance = createAllowance(encodePng);
+  const job = {
+    files: captureFiles,
+    encodePng: allowance.encodePng,
+    folder: folderOf(id),
+    offsetMs: race.clockOffsetMs,
+  };
   const capture = {
     id,
     raceId: race.id,
@@ -94,7 +105,9 @@ export async function finishCapture({ window, bands, race, settings, video }) {
   if (isOnlyInMemory(capture))
     showToast("The phone is full. Keep the app open and free some space to save this finish.", "error");
   await commit(id, {});
-  addFine(job, id, scanInTurn(bands, settings));
-  addVideo(job, id, video, window.endMs);
+  const fineAdded = addFine(job, id, scanInTurn(bands, settings));
+  fineAdded.then((fine) => addThumbnail(job, id, fine));
+  // The cut is asked for at once, so that the recorder can close its file. Only the writing waits for the fine scan.
+  addVideo(job, id, video, { endMs: window.endMs, limitBytes: fineAdded.then(allowance.leftBytes) });
   return id;
 }

@@ -18,7 +18,8 @@ const deck = createDeck({
 /**
  * Keeps the recording from `fromMs` on (device clock, up to 2 s ago) for 65 s, and returns `{ cut, release }`.
  * `cut({ startMs = fromMs, endMs, path })` waits for those frames, writes them as an MP4, and ends the hold. It resolves
- * to `{ times, gaps, tie }`, or to null where there is no video; it never rejects.
+ * to `{ times, gaps, tie }`, or to null where there is no video; it never rejects. Its option `limitBytes`, a number or
+ * the promise of one, bounds the file's frames.
  */
 export const holdVideo = deck.hold;
 

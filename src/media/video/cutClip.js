@@ -2,14 +2,15 @@ import { findGaps, frameIntervalMs } from "../../timing/frameRate.js";
 import { planCut } from "./planCut.js";
 import { writeClip } from "./writeClip.js";
 
-/** 20 MB for up to four seconds, which leaves a capture's images room within 30 MB; more for a longer start clip. */
+/** Unless the caller sets a limit: 20 MB for up to four seconds, and more for a longer start clip. */
 const BYTES_PER_MS = 5000;
 const LEAST_LIMIT_BYTES = 20e6;
 const TRIM_STEPS = 20;
 
+const usualLimit = ({ startMs, endMs }) => Math.max((endMs - startMs) * BYTES_PER_MS, LEAST_LIMIT_BYTES);
+
 /** iOS chooses its own bit rate. A clip that would be too large loses its two ends, and keeps the press. */
-function planWithinLimit(parts, { startMs, endMs }) {
-  const limitBytes = Math.max((endMs - startMs) * BYTES_PER_MS, LEAST_LIMIT_BYTES);
+function planWithinLimit(parts, { startMs, endMs }, limitBytes) {
   for (let step = 0; step < TRIM_STEPS; step++) {
     const trimMs = ((endMs - startMs) / 2) * (step / TRIM_STEPS);
     const plan = planCut(parts, { startMs: startMs + trimMs, endMs: endMs - trimMs });
@@ -29,9 +30,10 @@ function gapsIn({ startMs, endMs }, times, intervalMs) {
 /**
  * Writes the window `{ startMs, endMs }` of `parts` (see planCut.js; each also has `read(frame)`) to `path`, without
  * decoding. Resolves to `{ times, gaps, parts }` (those that were used), or to null where there is nothing to show.
+ * The frames take at most `limitBytes`.
  */
-export async function cutClip(files, path, parts, window) {
-  const plan = planWithinLimit(parts, window);
+export async function cutClip(files, path, parts, window, limitBytes = usualLimit(window)) {
+  const plan = planWithinLimit(parts, window, limitBytes);
   if (!plan) return null;
   const { times, stored } = plan;
   const intervalMs = frameIntervalMs(times);

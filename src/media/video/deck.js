@@ -37,7 +37,7 @@ export function createDeck({ files, now, readCamera }) {
     return noMoreComes || begun.some(({ reachedMs }) => reachedMs >= endMs);
   }
 
-  async function cut({ window, path }) {
+  async function cut({ window, path, limitBytes }) {
     const parts = [];
     try {
       for (const recording of recordings) {
@@ -45,7 +45,7 @@ export function createDeck({ files, now, readCamera }) {
         // One damaged recording costs only its own frames.
         parts.push(...(await recording.partsOf(window, line).catch(() => [])));
       }
-      const clip = await cutClip(files, path, parts, window);
+      const clip = await cutClip(files, path, parts, window, await limitBytes);
       if (!clip) return null;
       const [tie] = clip.parts.map((part) => part.tie).sort((a, b) => b.withinMs - a.withinMs);
       return { times: clip.times, gaps: clip.gaps, tie };
@@ -100,8 +100,8 @@ export function createDeck({ files, now, readCamera }) {
   }
 
   return {
-    /** Takes each band of the running source. */
-    push: line.push,
+    /** Takes each band of the running source. Without a recorder nothing needs them, and nothing would forget them. */
+    push: (band) => recorder && line.push(band),
 
     /** Goes on with another source's recorder, or with none. `create(onChange)` makes it. */
     use(create) {
@@ -116,10 +116,10 @@ export function createDeck({ files, now, readCamera }) {
       holds.add(hold);
       tend();
       return {
-        cut: ({ startMs = fromMs, endMs, path }) =>
+        cut: ({ startMs = fromMs, endMs, path, limitBytes }) =>
           new Promise((resolve) => {
             if (!holds.has(hold) || hold.window) return resolve(null);
-            Object.assign(hold, { window: { startMs: Math.max(startMs, fromMs), endMs }, path, resolve });
+            Object.assign(hold, { window: { startMs: Math.max(startMs, fromMs), endMs }, path, limitBytes, resolve });
             tend();
           }),
         release() {

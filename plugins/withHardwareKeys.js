@@ -1,8 +1,10 @@
 // Sends Android's volume, headset and Enter keys to src/device/keys, through react-native-keyevent.
+// The library gives JavaScript no way to keep a key from the system, so a view of src/components/keys says when to.
 const { CodeGenerator, withMainActivity, withProjectBuildGradle } = require("expo/config-plugins");
 
 const IMPORTS = `import android.view.KeyEvent
 import android.widget.EditText
+import com.facebook.react.uimanager.util.ReactFindViewUtil
 import com.github.kevinejohn.keyevent.KeyEventModule`;
 
 // Before the views see it: a focused button would take Enter, and the window would change the volume.
@@ -19,7 +21,7 @@ const OVERRIDE = `  override fun dispatchKeyEvent(event: KeyEvent): Boolean {
     if (!isTimingKey || keys == null) return super.dispatchKeyEvent(event)
     // Only this call carries a number to JavaScript. It is given the time at which the key went down.
     keys.onKeyMultipleEvent(event.keyCode, event.downTime.toInt(), event)
-    return true
+    return ReactFindViewUtil.findView(window.decorView, "timing-keys") != null || super.dispatchKeyEvent(event)
   }
 `;
 

@@ -6,8 +6,6 @@ import { VolumeManager } from "react-native-volume-manager";
 const KEY_STEP = 1 / 16;
 /** Android cuts a level down to a whole step, and a level that it reported may lie a hair below its own. */
 const HAIR = Platform.OS === "android" ? 0.001 : 0;
-/** Less than one step of any phone's scale. */
-const NUDGE = 1 / 31;
 
 const claims = { loud: 0, keys: 0 };
 /** The user's own level, while it is borrowed. */
@@ -15,7 +13,7 @@ let ownLevel = null;
 let queue = Promise.resolve();
 
 const readLevel = async () => (await VolumeManager.getVolume()).volume;
-const writeLevel = (level, showUI = false) => VolumeManager.setVolume(Math.min(level + HAIR, 1), { showUI });
+const writeLevel = (level) => VolumeManager.setVolume(Math.min(level + HAIR, 1), { showUI: false });
 
 function inTurn(change) {
   const result = queue.then(change);
@@ -60,17 +58,4 @@ export const holdVolume = () => claim("keys");
 export function adoptVolume(level) {
   ownLevel = level;
   settleVolume();
-}
-
-/** Does what a volume key does on Android: one step up (1) or down (-1), shown on the screen. */
-export function stepVolume(direction) {
-  const step = async () => {
-    const before = await readLevel();
-    // The library does not tell how many steps there are, so this reaches further until one is taken.
-    for (let nudges = 1; nudges * NUDGE < 0.25 && (await readLevel()) === before; nudges++) {
-      await writeLevel(Math.max(before + direction * nudges * NUDGE, 0), true);
-    }
-  };
-  // While the gun has the volume, a step would be undone anyway.
-  return inTurn(() => claims.loud === 0 && step()).catch(() => {});
 }

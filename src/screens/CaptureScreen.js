@@ -16,7 +16,7 @@ import Stopwatch from "../components/common/Stopwatch";
 import { useSafePadding } from "../components/common/useSafePadding";
 import DemoHint from "../components/demo/DemoHint";
 import RecallButton from "../components/gun/RecallButton";
-import { useKeyActions } from "../components/keys/useKeyActions";
+import KeyActions from "../components/keys/KeyActions";
 import { selectCurrentRace, useRaceStore } from "../state/raceStore";
 import { pressRecord } from "../state/record";
 import { pressStartStop } from "../state/stopwatch";
@@ -26,11 +26,11 @@ const KEY_ACTIONS = { startStop: pressStartStop, record: pressRecord };
 function Viewfinder({ race, navigation }) {
   const { paddingTop, paddingBottom } = useSafePadding();
   useCameraSession();
-  useKeyActions(KEY_ACTIONS);
   useOpenResult();
 
   return (
     <Screen dark>
+      <KeyActions actions={KEY_ACTIONS} />
       <CameraStage race={race} />
       <View className="bg-scrim" style={{ paddingTop }}>
         <Header title={race.name}>

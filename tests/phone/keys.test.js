@@ -3,8 +3,8 @@ import { createNavigationContainerRef, NavigationContainer } from "@react-naviga
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import KeyActions from "../../src/components/keys/KeyActions";
 import KeySettings from "../../src/components/keys/KeySettings";
-import { useKeyActions } from "../../src/components/keys/useKeyActions";
 import { setMicrophoneOpen } from "../../src/device/audioSession";
 import { clock } from "../../src/device/clock";
 import { raiseVolume } from "../../src/device/systemVolume";
@@ -21,10 +21,7 @@ const onlyOn = (platform) => (Platform.OS === platform ? describe : () => {});
 const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 const Blank = () => null;
-function Capture() {
-  useKeyActions(actions);
-  return null;
-}
+const Capture = () => <KeyActions actions={actions} />;
 
 async function go(name) {
   act(() => navigation.navigate(name, undefined, { pop: true }));
@@ -44,6 +41,7 @@ beforeEach(() => {
         <Stack.Screen name="Home" component={Blank} />
         <Stack.Screen name="Capture" component={Capture} />
         <Stack.Screen name="Result" component={Blank} />
+        <Stack.Screen name="Gun" component={Blank} />
         <Stack.Screen name="Settings" component={KeySettings} />
       </Stack.Navigator>
     </NavigationContainer>,
@@ -205,14 +203,21 @@ onlyOn("android")("on Android", () => {
     expect(actions.startStop.mock.calls).toEqual([[expect.closeTo(clock.now() - 400, -0.5)]]);
   });
 
-  test.each([7, 15, 25, 30])("elsewhere each press is one of %d steps, from end to end", async (steps) => {
-    Object.assign(speaker, { volumeSteps: steps, volume: 0 });
-    for (const [key, direction] of Object.entries({ volumeUp: 1, volumeDown: -1 })) {
-      for (let presses = 0; presses <= steps; presses++) {
-        const step = Math.round(speaker.volume * steps);
-        await press(key);
-        expect(Math.round(speaker.volume * steps)).toBe(Math.min(Math.max(step + direction, 0), steps));
-      }
-    }
+  test.each([
+    [["Home"], true],
+    [["Capture", "Settings"], true],
+    [["Capture"], false],
+    [["Capture", "Result"], false],
+    [["Capture", "Gun"], false],
+  ])("after %j it is %s that the system gets a headset's button and Enter", async (route, isSystems) => {
+    for (const name of route) await go(name);
+    expect([pressKey("headset"), pressKey("enter")]).toEqual([isSystems, isSystems]);
+  });
+
+  test("a key that is held while Capture opens starts no race", async () => {
+    pressKey("volumeUp", 1500);
+    await go("Capture");
+    await pass(1000);
+    expect(counts()).toEqual([0, 0]);
   });
 });

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native/pure";
 import { Platform } from "react-native";
 import { sendKeyEvent } from "../fakes/react-native-keyevent";
 import { changeSystemVolume } from "../fakes/react-native-volume-manager";
@@ -8,14 +9,19 @@ const VOLUME_STEPS = { volumeUp: 1, volumeDown: -1 };
 const FIRST_REPEAT_MS = 500;
 const REPEAT_MS = 100;
 
-/** Presses a hardware key and holds it. On Android the app gets the key, and on iOS the volume changes. */
+/** MainActivity looks for this view at each key. */
+const isKeptByApp = () => screen.UNSAFE_queryAllByProps({ nativeID: "timing-keys" }).length > 0;
+
+/** Presses a hardware key and holds it. Returns whether the system got it, which on iOS it always does. */
 export function pressKey(key, heldMs = 80) {
   const downMs = performance.now();
-  const strike =
-    Platform.OS === "android"
-      ? () => sendKeyEvent(ANDROID_CODES[key], 0, downMs)
-      : () => changeSystemVolume(speaker.volume + (VOLUME_STEPS[key] ?? 0) / speaker.volumeSteps);
-  strike();
+  function strike() {
+    const isSystems = Platform.OS === "ios" || !isKeptByApp();
+    if (Platform.OS === "android") sendKeyEvent(ANDROID_CODES[key], 0, downMs);
+    if (isSystems) changeSystemVolume(speaker.volume + (VOLUME_STEPS[key] ?? 0) / speaker.volumeSteps);
+    return isSystems;
+  }
   for (let ms = FIRST_REPEAT_MS; ms < heldMs; ms += REPEAT_MS) setTimeout(strike, ms);
   setTimeout(() => sendKeyEvent(ANDROID_CODES[key], 1, downMs), heldMs);
+  return strike();
 }

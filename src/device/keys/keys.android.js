@@ -1,14 +1,12 @@
-// MainActivity keeps these keys from the system on every screen, and sends them here (plugins/withHardwareKeys.js).
+// MainActivity sends these keys here on every screen, so one that is held from before is known (plugins/withHardwareKeys.js).
 import KeyEvent from "react-native-keyevent";
 import { timeOfEvent } from "../clock";
-import { stepVolume } from "../systemVolume";
 
 export const KEYS = ["volumeUp", "volumeDown", "headset", "enter"];
 export const KEYS_NOTE =
   "A shutter remote sends Volume up or Enter. The button of a Bluetooth headset may go to a music app instead.";
 
 const NAMES = { 24: "volumeUp", 25: "volumeDown", 66: "enter", 79: "headset", 85: "headset" };
-const VOLUME_STEPS = { volumeUp: 1, volumeDown: -1 };
 const ACTION_DOWN = 0;
 
 let taker = null;
@@ -30,9 +28,7 @@ KeyEvent.onKeyMultipleListener(({ keyCode, action, repeatcount: stamp }) => {
   if (isDown) held.set(keyCode, stamp);
   else held.delete(keyCode);
 
-  if (!taker) {
-    if (isDown && VOLUME_STEPS[key]) stepVolume(VOLUME_STEPS[key]);
-  } else if (isNewPress && taker.keys.includes(key)) taker.onPress(key, timeOfStamp(stamp));
+  if (isNewPress && taker?.keys.includes(key)) taker.onPress(key, timeOfStamp(stamp));
 });
 
 /** Gives each press of one of `keys` to `onPress(key, atMs)`, until the returned function is called. */

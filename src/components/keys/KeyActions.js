@@ -1,5 +1,6 @@
 import { useNavigationState } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
+import { View } from "react-native";
 import { takeKeys } from "../../device/keys/keys";
 import { useSettingsStore } from "../../state/settingsStore";
 import { useIsAppActive } from "../common/useIsAppActive";
@@ -7,15 +8,22 @@ import { useIsAppActive } from "../common/useIsAppActive";
 const ACTIONS_BY_SCREEN = { Capture: ["startStop", "record"], Result: ["record"] };
 
 /** For Capture: runs `actions.startStop` and `actions.record` on their keys, each with the time of the press. */
-export function useKeyActions(actions) {
+export default function KeyActions({ actions }) {
   const screen = useNavigationState(({ routes }) => routes.at(-1).name);
   const keyMap = useSettingsStore((state) => state.keyMap);
   const isAppActive = useIsAppActive();
+  const names = useMemo(
+    () => (ACTIONS_BY_SCREEN[screen] ?? []).filter((name) => keyMap[name] !== "none"),
+    [screen, keyMap],
+  );
 
   useEffect(() => {
-    const names = (ACTIONS_BY_SCREEN[screen] ?? []).filter((name) => keyMap[name] !== "none");
     if (!isAppActive || names.length === 0) return;
     const actionByKey = Object.fromEntries(names.map((name) => [keyMap[name], actions[name]]));
     return takeKeys(Object.keys(actionByKey), (key, atMs) => actionByKey[key](atMs));
-  }, [actions, screen, keyMap, isAppActive]);
+  }, [actions, names, keyMap, isAppActive]);
+
+  // Android keeps the keys from the system while this view exists (plugins/withHardwareKeys.js). On Gun a headset's
+  // button would otherwise reach the media session of a loaded sound, and play it.
+  return (names.length > 0 || screen === "Gun") && <View nativeID="timing-keys" />;
 }

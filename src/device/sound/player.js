@@ -79,6 +79,8 @@ export function openSound(name) {
     close: whileOpen(() => {
       isClosed = true;
       player.pause();
+      // Android lists a player until it is removed, and would take the audio focus for it on each return to the app.
+      player.remove();
       player.release();
     }),
   };

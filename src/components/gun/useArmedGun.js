@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { holdCamera } from "../../state/camera";
 import { armGun } from "../../state/gun";
 import { useGunStore } from "../../state/gunStore";
+import { useCameraSession } from "../camera/useCameraSession";
 import { useIsAppActive } from "../common/useIsAppActive";
 
 /** Keeps the gun loaded while its screen is in front, and goes back to Capture once a shot has started the race. */
@@ -10,11 +10,10 @@ export function useArmedGun() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isBusy = useGunStore(({ stage }) => stage !== "ready");
 
   useEffect(() => (isFocused && isAppActive ? armGun() : undefined), [isFocused, isAppActive]);
-  // A camera that restarted to change its rate would have no torch for the shot.
-  useEffect(() => (isBusy ? holdCamera({ steady: true }) : undefined), [isBusy]);
+  // A camera that restarted to change its rate would have no torch for the shot, which can come at any moment.
+  useCameraSession({ steady: true });
 
   useEffect(
     () =>

@@ -5,12 +5,13 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import GunSettings from "../../../src/components/gun/GunSettings";
 import RecallButton from "../../../src/components/gun/RecallButton";
 import GunScreen from "../../../src/screens/GunScreen";
+import { holdCamera } from "../../../src/state/camera";
 import { createRace, currentRace } from "../../../src/state/raceStore";
 import { changeSettings, useSettingsStore } from "../../../src/state/settingsStore";
 import { speaker } from "../../support/fakeSpeaker";
 
 // The rig stands in for the camera, whose own session would replace it.
-jest.mock("../../../src/state/camera", () => ({ holdCamera: () => () => {} }));
+jest.mock("../../../src/state/camera", () => ({ holdCamera: jest.fn(() => jest.fn()) }));
 
 const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
@@ -47,6 +48,17 @@ test("Fire sounds, flashes, starts the race and returns to Capture, where Recall
   expect(screen.getByRole("button", { name: "Recall" })).toBeTruthy();
   await pass(500);
   expect(screen.queryByRole("button", { name: "Recall" })).toBeNull();
+});
+
+test("the camera is held steady from before Fire until Gun closes", async () => {
+  holdCamera.mockClear();
+  await openGun();
+  expect(holdCamera.mock.calls).toEqual([[{ steady: true }]]);
+  const release = holdCamera.mock.results[0].value;
+  expect(release).not.toHaveBeenCalled();
+  press("Fire");
+  await pass(1000);
+  expect(release).toHaveBeenCalledTimes(1);
 });
 
 test("Recall belongs to the race of the shot", async () => {

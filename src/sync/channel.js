@@ -43,6 +43,8 @@ export function openChannel(socket, { schema, now, onMessage, onClose }) {
   }
 
   socket.setNoDelay(true);
+  // "end" closes it below. The phone's socket would also close itself, and Android can crash on two closes at once.
+  socket.allowHalfOpen = true;
   socket.on("data", receive).on("end", close).on("error", close).on("close", close);
 
   return {

@@ -4,6 +4,7 @@ import { wifi } from "../support/fakeWifi";
 
 const isAndroid = Platform.OS === "android";
 const sockets = new Map();
+const closed = new Set();
 let acceptedId = 5000;
 
 const emit = (name, id, fields) => DeviceEventEmitter.emit(name, { id, ...fields });
@@ -33,6 +34,9 @@ function adopt(id, socket) {
 
 function destroy(id) {
   const socket = find(id);
+  // Android closes on a pool of two threads, with no lock.
+  if (isAndroid && closed.has(id)) throw new Error(`Socket ${id} is closed twice`);
+  closed.add(id);
   if (!socket || socket.destroyed) return;
   socket.destroy();
   forget(id);

@@ -10,6 +10,7 @@ export default function NoNetwork() {
       <Label soft>
         If this phone is the hotspot, carry on. Its address is the router or gateway in the Wi-Fi details of the others.
       </Label>
+      <Label soft>An iPhone that is on a cable to a computer may show its address only once it is unplugged.</Label>
     </Card>
   );
 }

@@ -175,6 +175,9 @@ test("a missing local network and a mistyped address are explained", async () =>
   app.type("Server address", "192.168.1");
   await app.tap("Join");
   expect(app.getByText(/Type the address that the server shows/)).toBeTruthy();
+  wifi.address = "169.254.31.7";
+  await app.pass(2000);
+  expect(app.getByText("No local network")).toBeTruthy();
   wifi.address = "192.168.1.20";
   await app.pass(2000);
   expect(app.queryByText("No local network")).toBeNull();

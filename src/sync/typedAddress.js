@@ -1,11 +1,11 @@
+import { plainDigits } from "../utils/typed.js";
 import { DEFAULT_PORT } from "./protocol.js";
 
 const ADDRESS = /^(\d{1,3})[., ](\d{1,3})[., ](\d{1,3})[., ](\d{1,3})(?:(?:[:, ]|[:, ]?port[: ]?)(\d{1,5}))?$/i;
 
 /** Reads an address such as " 192.168.1.20 " or "192,168,1,20 : 41230". Returns `{ value: { host, port } }` or `{ error }`. */
 export function parseAddress(text) {
-  const clean = text
-    .normalize("NFKC")
+  const clean = plainDigits(text)
     .trim()
     .replace(/\s*([.,:])\s*/g, "$1")
     .replace(/\s+/g, " ");
@@ -20,7 +20,7 @@ export function parseAddress(text) {
 
 /** Returns `{ value }` or `{ error }`. */
 export function parseCode(text) {
-  const value = text.normalize("NFKC").replace(/\s/g, "");
+  const value = plainDigits(text).replace(/\s/g, "");
   return /^\d{4}$/.test(value) ? { value } : { error: "Type the 4 digits that the server shows." };
 }
 

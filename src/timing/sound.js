@@ -1,4 +1,4 @@
-import { parseDecimal } from "../utils/typed.js";
+import { parseDecimal, plainDigits } from "../utils/typed.js";
 
 const SOUND_M_PER_S = 343;
 export const MAX_DISTANCE_M = 200;
@@ -13,7 +13,7 @@ export const zeroWhenHearing = (onsetMs, metres) => onsetMs - travelMs(metres);
 
 /** Reads a typed distance such as " 12,5 m". Returns `{ value }` in metres, or `{ error }`. */
 export function parseDistance(text) {
-  const value = parseDecimal(text.replace(/\s*(m|metres?|meters?)\s*$/i, ""));
+  const value = parseDecimal(plainDigits(text).replace(/\s*(m|metres?|meters?)\s*$/i, ""));
   if (Number.isNaN(value) || value < 0) return { error: "Type the distance in metres, such as 12.5." };
   if (value > MAX_DISTANCE_M) return { error: `The distance can be at most ${MAX_DISTANCE_M} m.` };
   return { value };

@@ -1,8 +1,24 @@
 // Reading what people type.
 
+/** The zeros of the Arabic, Persian, Devanagari and Bengali digits, which are all that some phones' number pads have. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+
+function toAsciiDigit(character) {
+  const digit = ZEROS.map((zero) => character.charCodeAt(0) - zero).find((value) => value >= 0 && value <= 9);
+  return digit ?? character;
+}
+
+/** A text with ASCII digits and points, and without the unseen marks that come with a paste. */
+export const plainDigits = (text) =>
+  text
+    .normalize("NFKC")
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, "")
+    .replace(/[\u066b\u3002]/g, ".")
+    .replace(/[\u0660-\u09ef]/g, toAsciiDigit);
+
 /** A decimal number with a point or a comma, and any spaces around it. NaN for anything else. */
 export function parseDecimal(text) {
-  const clean = text.normalize("NFKC").trim().replace(",", ".");
+  const clean = plainDigits(text).trim().replace(",", ".");
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(clean) ? Number(clean) : NaN;
 }
 

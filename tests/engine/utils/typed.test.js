@@ -1,3 +1,5 @@
+import { parseAddress, parseCode } from "../../../src/sync/typedAddress.js";
+import { parseDistance } from "../../../src/timing/sound.js";
 import { MARK_LABEL, RACE_NAME, readText } from "../../../src/utils/typed.js";
 
 test("stray spaces, line breaks and split accents are tidied", () => {
@@ -13,4 +15,17 @@ test("a race name has 1 to 60 characters", () => {
 test("a label may be empty, and is counted in characters rather than code units", () => {
   expect(readText("", MARK_LABEL)).toEqual({ value: "" });
   expect(readText("🏃".repeat(30), MARK_LABEL).error).toBeUndefined();
+});
+
+test.each([
+  [parseCode, "٠٩٣٤", "0934"],
+  [parseCode, "۰۹۳۴", "0934"],
+  [parseCode, "०९३४", "0934"],
+  [parseCode, "০৯৩৪", "0934"],
+  [parseDistance, "١٢٫٥", 12.5],
+  [parseDistance, "１００ｍ", 100],
+  [parseAddress, "192。168。1。20", { host: "192.168.1.20", port: 41230 }],
+  [parseAddress, "\u202a192.168.1.20\u202c", { host: "192.168.1.20", port: 41230 }],
+])("%p reads %j, as another language's keypad or a paste gives it", (parse, text, value) => {
+  expect(parse(text)).toEqual({ value });
 });

@@ -6,16 +6,17 @@ import { VolumeManager } from "react-native-volume-manager";
 let isMicrophoneOpen = false;
 let speakerClaims = 0;
 
+export const isSpeakerClaimed = () => speakerClaims > 0;
+
 /** Sets the mode that the present users need. Other libraries change it too, so call this before each sound. */
 export async function refreshAudioSession() {
-  const isSpeakerClaimed = speakerClaims > 0;
   // A change of mode can interrupt the microphone, so it is left alone until a sound must be heard.
-  if (isMicrophoneOpen && !isSpeakerClaimed) return;
+  if (isMicrophoneOpen && !isSpeakerClaimed()) return;
   await setAudioModeAsync({
     playsInSilentMode: true,
     allowsRecording: isMicrophoneOpen,
     // Another app's music would otherwise play on at the gun's volume.
-    interruptionMode: isSpeakerClaimed ? "doNotMix" : "mixWithOthers",
+    interruptionMode: isSpeakerClaimed() ? "doNotMix" : "mixWithOthers",
   });
   if (Platform.OS !== "ios") return;
   // The microphone leaves the measurement mode behind, which plays quietly.

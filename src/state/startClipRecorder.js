@@ -30,7 +30,7 @@ export function isRecordingFinish() {
 const isDemo = () => currentRace().isDemo;
 
 const listen = (meter) =>
-  openMicrophone((samples, rate) => meter.add(samples, rate, clock.now())).catch(() => {
+  openMicrophone((samples, rate, isAfterBreak) => meter.add(samples, rate, clock.now(), isAfterBreak)).catch(() => {
     showToast("No microphone: this clip has frames only. For sound, allow it in the system settings.", "warning");
   });
 

@@ -1,6 +1,7 @@
 // Storing, using and deleting start clips.
 import { randomUUID } from "expo-crypto";
-import { writeClip } from "../capture/start/clipFiles.js";
+import { readClip, writeClip } from "../capture/start/clipFiles.js";
+import { keepVideoFrom } from "../capture/start/keptVideo.js";
 import { writeVideo } from "../capture/writeCapture.js";
 import { files } from "../device/files";
 import { zeroWhenHearing } from "../timing/sound.js";
@@ -14,8 +15,14 @@ import { flushStorage, isUnreadable } from "./storage";
 const removeFiles = (id) => files.remove(clipFolderOf(id)).catch(() => {});
 
 /** A clip without video still has its waveform and brightness. */
-async function addVideo(job, id, video, endMs) {
-  const fields = await writeVideo(job, (path) => video.cut({ endMs, path })).catch(() => ({}));
+async function addVideo(job, clip, video, startEpochMs) {
+  const { id, fromMs, toMs } = clip;
+  const keptMs = await readClip(files, clip).then(
+    (contents) => keepVideoFrom(clip, contents, startEpochMs),
+    () => fromMs,
+  );
+  const window = { startMs: keptMs - job.offsetMs, endMs: toMs - job.offsetMs };
+  const fields = await writeVideo(job, (path) => video.cut({ ...window, path })).catch(() => ({}));
   if (clipById(id)) updateClip(id, { ...fields, isCutting: false });
   else removeFiles(id);
 }
@@ -38,7 +45,7 @@ export async function storeClip(race, { fromMs, toMs, frames, sound, video }) {
     isCutting: true,
     createdAt: new Date().toISOString(),
   });
-  addVideo(job, id, video, toMs);
+  addVideo(job, clipById(id), video, race.startEpochMs);
   return id;
 }
 

@@ -52,6 +52,7 @@ class AudioStream {
 
   async start() {
     if (microphone.status !== "granted") throw new Error("Recording permission has not been granted");
+    if (microphone.streams.has(this)) return;
     microphone.streams.add(this);
     if (Platform.OS === "ios")
       Object.assign(speaker.session, { category: "record", mode: "measurement", isActive: true });
@@ -63,6 +64,8 @@ class AudioStream {
     const fromMs = startMs + index * BUFFER_MS;
     this.timer = setTimeout(
       () => {
+        // iOS stops the engine for good in a category without input, as expo-video sets, and reports nothing.
+        if (Platform.OS === "ios" && !/record/i.test(speaker.session.category)) return;
         const samples = new Float32Array((sampleRate * BUFFER_MS) / 1000).map((_, n) =>
           microphone.soundAt(fromMs + (n * 1000) / sampleRate),
         );

@@ -19,8 +19,10 @@ function findRuns(marks) {
   const leastToCome = marks.map(({ lagMs }) => lagMs);
   for (let n = marks.length - 2; n >= 0; n--) leastToCome[n] = Math.min(leastToCome[n], leastToCome[n + 1]);
   const runs = [{ from: 0, lagMs: leastToCome[0] }];
-  for (let n = 1; n < marks.length && total - marks[n].count >= LOST_FOR_MS; n++) {
-    if (leastToCome[n] - runs.at(-1).lagMs > LOST_MS) runs.push({ from: marks[n - 1].count, lagMs: leastToCome[n] });
+  for (let n = 1; n < marks.length; n++) {
+    const isSure = marks[n].isAfterBreak || total - marks[n].count >= LOST_FOR_MS;
+    if (isSure && leastToCome[n] - runs.at(-1).lagMs > LOST_MS)
+      runs.push({ from: marks[n - 1].count, lagMs: leastToCome[n] });
   }
   return runs;
 }
@@ -32,7 +34,8 @@ export function createPeakMeter() {
   let state = { slow: 0, slower: 0, peak: 0, filled: 0 };
 
   return {
-    add(samples, sampleRate, arrivedMs) {
+    /** `isAfterBreak`: the microphone was started anew before this buffer. */
+    add(samples, sampleRate, arrivedMs, isAfterBreak = false) {
       const gain = 1 - Math.exp((-2 * Math.PI * CUTOFF_HZ) / sampleRate);
       let { slow, slower, peak, filled } = state;
       for (let n = 0, { length } = samples; n < length; n++) {
@@ -48,7 +51,7 @@ export function createPeakMeter() {
       }
       state = { slow, slower, peak, filled };
       heardMs += (samples.length * 1000) / sampleRate;
-      marks.push({ count: peaks.length, lagMs: arrivedMs - heardMs });
+      marks.push({ count: peaks.length, lagMs: arrivedMs - heardMs, isAfterBreak });
     },
 
     /** `{ startMs, peaks }`, where peak n begins at `startMs + n`. Null where nothing came. */

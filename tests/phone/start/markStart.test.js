@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import { decodeTimes } from "../../../src/capture/timesFile.js";
 import { disk } from "../../support/disk";
 import { camera } from "../../support/fakeCamera";
 import { microphone } from "../../support/fakeMicrophone";
@@ -12,6 +13,7 @@ let app;
 const race = () => app.load("state/raceStore").currentRace();
 const clips = () => Object.values(app.load("state/startClipStore").useStartClipStore.getState().clips);
 const clipFiles = () => [...disk.files.keys()].filter((uri) => uri.includes("/starts/"));
+const readClip = () => app.load("capture/start/clipFiles").readClip(app.load("device/files").files, clips()[0]);
 /** A time on `performance.now()`'s scale, on the race's clock. */
 const onRaceClock = (ms) => app.load("device/clock").clock.fromMonotonic(ms) + race().clockOffsetMs;
 
@@ -33,6 +35,12 @@ async function recordClip(lengthMs) {
   await app.tap("Mark start");
   await app.pass(1000);
   await app.pass(1000);
+}
+
+/** Work in slices waits for timers. */
+async function whileTimePasses(promise) {
+  await app.pass(100);
+  return promise;
 }
 
 async function openClip() {
@@ -103,6 +111,42 @@ test("a gun heard from 100 m puts time zero 292 ms before its sound, and the mic
   expect(Math.abs(race().startEpochMs - (heardMs - 291.5))).toBeLessThan(4);
   expect(microphone.streams.size).toBe(0);
   if (Platform.OS === "ios") expect(speaker.session).toMatchObject({ category: "playback", isActive: true });
+});
+
+test("sound comes back, on time, after a video view has taken iOS's audio session", async () => {
+  await app.tap("Mark start");
+  await app.pass(1000);
+  speaker.session.category = "playback";
+  const heardMs = shootIn(1013);
+  await app.pass(1200);
+  await app.tap("Mark start");
+  await app.pass(1000);
+  const { sound } = await whileTimePasses(readClip());
+  expect(Math.abs(sound.gunMs - heardMs)).toBeLessThan(4);
+  expect(microphone.streams.size).toBe(0);
+});
+
+test("a microphone that has stopped is not started again under the gun, which it would silence", async () => {
+  await app.tap("Mark start");
+  await app.pass(500);
+  const releaseSpeaker = app.load("device/audioSession").claimSpeaker();
+  speaker.session.category = "playback";
+  await app.pass(2000);
+  expect(speaker.session.category).toBe("playback");
+  releaseSpeaker();
+});
+
+test("after a long wait the video is kept from 10 s before the flash, and the traces whole", async () => {
+  microphone.answer = "denied";
+  const flashMs = flashIn(14000);
+  await app.tap("Mark start");
+  await app.pass(15000);
+  await app.tap("Start");
+  await app.pass(5000);
+  const [{ fromMs, videoTimestampsPath }] = clips();
+  const bytes = await app.load("device/files").files.readBytes(videoTimestampsPath);
+  expect(Math.abs(decodeTimes(bytes, 0)[0] - (flashMs - 10000))).toBeLessThan(3 * FRAME_MS);
+  expect((await readClip()).frames.times[0] - fromMs).toBeLessThan(2 * FRAME_MS);
 });
 
 test("without the microphone frames still work, and allowing it later needs no restart", async () => {

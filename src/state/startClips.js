@@ -22,7 +22,10 @@ async function addVideo(job, clip, video, startEpochMs) {
     () => fromMs,
   );
   const window = { startMs: keptMs - job.offsetMs, endMs: toMs - job.offsetMs };
-  const fields = await writeVideo(job, (path) => video.cut({ ...window, path })).catch(() => ({}));
+  // A limit is met by trimming both ends, and the start lies near one of them.
+  const fields = await writeVideo(job, (path) => video.cut({ ...window, path, limitBytes: Infinity })).catch(
+    () => ({}),
+  );
   if (clipById(id)) updateClip(id, { ...fields, isCutting: false });
   else removeFiles(id);
 }

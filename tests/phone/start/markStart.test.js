@@ -149,6 +149,17 @@ test("after a long wait the video is kept from 10 s before the flash, and the tr
   expect((await readClip()).frames.times[0] - fromMs).toBeLessThan(2 * FRAME_MS);
 });
 
+test("a high bit rate does not cost the video its ends, where the start is", async () => {
+  const { recorders } = require("../../support/fakeRecorder");
+  const { footage } = recorders;
+  const packetsFor = (count) => footage.packetsFor(count).map((packet) => ({ ...packet, data: new Uint8Array(400e3) }));
+  recorders.footage = { ...footage, packetsFor };
+  await recordClip(2000);
+  await app.pass(3000);
+  recorders.footage = footage;
+  expect(clips()[0].videoMissingMs).toBe(0);
+});
+
 test("without the microphone frames still work, and allowing it later needs no restart", async () => {
   microphone.answer = "denied";
   flashIn(500);

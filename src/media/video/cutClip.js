@@ -2,12 +2,8 @@ import { findGaps, frameIntervalMs } from "../../timing/frameRate.js";
 import { planCut } from "./planCut.js";
 import { writeClip } from "./writeClip.js";
 
-/** Unless the caller sets a limit: 20 MB for up to four seconds, and more for a longer start clip. */
-const BYTES_PER_MS = 5000;
-const LEAST_LIMIT_BYTES = 20e6;
+const USUAL_LIMIT_BYTES = 20e6;
 const TRIM_STEPS = 20;
-
-const usualLimit = ({ startMs, endMs }) => Math.max((endMs - startMs) * BYTES_PER_MS, LEAST_LIMIT_BYTES);
 
 /** iOS chooses its own bit rate. A clip that would be too large loses its two ends, and keeps the press. */
 function planWithinLimit(parts, { startMs, endMs }, limitBytes) {
@@ -32,7 +28,7 @@ function gapsIn({ startMs, endMs }, times, intervalMs) {
  * decoding. Resolves to `{ times, gaps, parts }` (those that were used), or to null where there is nothing to show.
  * The frames take at most `limitBytes`.
  */
-export async function cutClip(files, path, parts, window, limitBytes = usualLimit(window)) {
+export async function cutClip(files, path, parts, window, limitBytes = USUAL_LIMIT_BYTES) {
   const plan = planWithinLimit(parts, window, limitBytes);
   if (!plan) return null;
   const { times, stored } = plan;

@@ -93,6 +93,7 @@ test("a tap moves the cursor, and a tap at the cursor marks its column at that h
 
 test("a touch on the overview goes to that time", async () => {
   fireEvent(screen.getByTestId("overview"), "layout", { nativeEvent: { layout: { width: 201, height: 44 } } });
+  await settle();
   await send("overview-pan", "onBegin", { x: 50 });
   await send("overview-pan", "onFinalize");
   expect(readout()).toBe("0:13.00");

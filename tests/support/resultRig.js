@@ -1,6 +1,4 @@
 // The Result screen over stored captures, whose times are all given from START_MS.
-// Skia needs `Symbol.dispose` from the moment it loads, and mediabunny defines it.
-import "mediabunny";
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";

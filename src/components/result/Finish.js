@@ -38,6 +38,11 @@ export default function Finish({ capture, race, target }) {
   const [showsFrames, setShowsFrames] = useState(false);
   const notices = noticesOf(capture, scans);
 
+  function toggleFrames() {
+    setShowsFrames(!showsFrames);
+    // A bib can be read only if the frame has the long list's room.
+    panel.close();
+  }
   const hideFrames = showsFrames && (() => setShowsFrames(false));
   useBackButton(editor.moving ? editor.cancelMove : panel.mode === "brief" ? hideFrames : panel.close);
 
@@ -76,11 +81,7 @@ export default function Finish({ capture, race, target }) {
                 onEdit={editor.open}
               />
             </View>
-            <ActionRow
-              key={capture.id}
-              {...{ capture, race, scans, showsFrames }}
-              onToggleFrames={() => setShowsFrames(!showsFrames)}
-            />
+            <ActionRow key={capture.id} {...{ capture, race, scans, showsFrames }} onToggleFrames={toggleFrames} />
           </>
         )}
       </View>

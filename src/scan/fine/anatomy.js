@@ -9,6 +9,7 @@ const LEGS = { from: 0.9, to: 2, aside: 2 };
 const HEAD = { from: -0.5, to: -0.25, aside: 1 };
 /** Where the limbs and head of a torso can be, from its top. */
 const REACH = { above: 2, below: 5.5, aside: 3.5 };
+const SQUAT_SHORTS = 1.7;
 const SAME_BODY_WIDTHS = 0.6;
 
 export const sideOf = (trunk) => Math.sqrt(trunk.size);
@@ -55,12 +56,19 @@ export function isWithinReach(part, torso, rowPitch) {
 }
 
 /** Whether `part` begins right under `torso`, as shorts and trousers do. Under a neck, a vest does not. */
-export function hangsFrom(part, torso) {
+export function hangsFrom(part, torso, rowPitch) {
   const { top, bottom } = torso;
   if (part.top.row < bottom.row - (bottom.row - top.row) / 4) return false;
-  const isUnder = (slice, run) =>
+  const touches = (slice, run) =>
     Math.abs(slice.row - 1 - run.row) <= 1 && overlapOf(run, slice) > 0.3 * lengthOf(slice);
-  return part.slices.slice(0, 2).some((slice) => torso.patch.runs.some((run) => isUnder(slice, run)));
+  if (part.slices.slice(0, 2).some((slice) => torso.patch.runs.some((run) => touches(slice, run)))) return true;
+
+  // A race number hides the waist. Shorts are then known by starting beside the vest's hem, or by being squat.
+  const gap = ((part.top.row - 1 - torso.patch.bottom) * rowPitch) / sideOf(torso);
+  const aside = (Math.abs(centreOf(part) - centreOf(torso)) * torso.patch.speed) / sideOf(torso);
+  const isSquat = part.size < SQUAT_SHORTS * part.width ** 2;
+  const isAtWaist = (part.top.row - bottom.row) * rowPitch < sideOf(torso) && gap < (isSquat ? 1 : 0);
+  return isAtWaist && aside < 0.7;
 }
 
 /** Whether two trunks are parts of one body: a vest of two colours, or the arm across it. */

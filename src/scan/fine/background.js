@@ -7,8 +7,8 @@ const SAMPLES = 11;
 
 /** Colours are compared by |ΔY| + |ΔU| + |ΔV|. A smaller difference than this is never taken for an athlete. */
 const LEAST_TOLERANCE = 18;
-const NOISE_FACTOR = 3.5;
-const FLUTTER_FACTOR = 3;
+const NOISE_FACTOR = 2.7;
+const FLUTTER_FACTOR = 2.4;
 
 /** Sharp edges ring and shimmer by this part of their contrast. */
 const EDGE_FACTOR = 0.15;

@@ -36,5 +36,5 @@ export function blendInto(mean, shade, share) {
 /** Skin, dark or pale, has much the same hue, and is less vivid than an orange or red vest. */
 export function isSkin({ red, green, blue }) {
   const warmth = red - blue;
-  return warmth > 0.12 * red && warmth < 0.62 * red && green - blue > 0.15 * warmth && green - blue < 0.7 * warmth;
+  return warmth > 0.12 * red && warmth < 0.7 * red && green - blue > 0.15 * warmth && green - blue < 0.7 * warmth;
 }

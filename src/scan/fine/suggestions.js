@@ -14,7 +14,7 @@ const SKIN_WEIGHT = 0.35;
 const UPPER_LIMB = 0.4;
 const LOWER_LIMB = 0.7;
 /** A top weighs at least this part of the trousers under it, and a head less than this part of its vest. */
-const LEAST_TOP = 0.5;
+const LEAST_TOP = 0.35;
 
 /** Light and shade leave the ground its hue, and change its brightness by less than a dark or a white vest does. */
 const GROUND_BRIGHTNESS_WEIGHT = 80;
@@ -53,7 +53,9 @@ export function* suggestTorsos(sheet, grounds) {
   const trunks = yield* findTrunks(sheet, grounds);
   const torsos = [];
   for (const trunk of trunks) {
-    const isTrousers = trunks.some((other) => other.weight > LEAST_TOP * trunk.weight && hangsFrom(trunk, other));
+    const isTrousers = trunks.some(
+      (other) => other.weight > LEAST_TOP * trunk.weight && hangsFrom(trunk, other, rowPitch),
+    );
     if (!isTrousers && !torsos.some((torso) => belongsTo(trunk, torso, rowPitch))) torsos.push(trunk);
     yield;
   }

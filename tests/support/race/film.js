@@ -3,8 +3,8 @@ import { blankBand, drawRod, repaint, toYuv } from "./canvas.js";
 import { chestOf, rodsOf } from "./figure.js";
 import { createRandom } from "./random.js";
 
-export const TRACK = [160, 75, 60];
-export const VESTS = [
+const TRACK = [160, 75, 60];
+const VESTS = [
   [240, 30, 190],
   [30, 80, 240],
   [250, 220, 30],

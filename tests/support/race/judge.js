@@ -1,3 +1,7 @@
+import { buildFineScan } from "../../../src/scan/fine/index.js";
+import { runAtOnce } from "../../../src/utils/runAtOnce.js";
+import { filmRace } from "./film.js";
+
 const VEST_LIKENESS = 110;
 
 /** A raster with its times as `{ height, times, wordAt(line, y) }`, whichever way it is laid out. */
@@ -9,12 +13,13 @@ export const colourDistance = (word, [red, green, blue]) =>
   Math.abs((word & 255) - red) + Math.abs(((word >> 8) & 255) - green) + Math.abs(((word >> 16) & 255) - blue);
 
 /** Reads a time as a judge would: that of the first line that shows the vest at chest height. Infinity if none does. */
-export function readTime({ height, times, wordAt }, { vest, chestY, pxPerM }, likeness = VEST_LIKENESS) {
+export function readTime({ height, times, wordAt }, { vest, chestY, pxPerM }) {
   const chest = Math.round(chestY * height);
   const reach = Math.round(0.1 * pxPerM);
   for (let line = 0; line < times.length; line++) {
     let hits = 0;
-    for (let y = chest - reach; y <= chest + reach; y++) if (colourDistance(wordAt(line, y), vest) < likeness) hits++;
+    for (let y = chest - reach; y <= chest + reach; y++)
+      if (colourDistance(wordAt(line, y), vest) < VEST_LIKENESS) hits++;
     if (hits >= 3) return times[line];
   }
   return Infinity;
@@ -22,6 +27,13 @@ export function readTime({ height, times, wordAt }, { vest, chestY, pxPerM }, li
 
 export const readingError = (scan, athlete) => Math.abs(readTime(scan, athlete) - athlete.crossingMs);
 
-/** The suggestion, if any, that is within `withinMs` of an athlete's crossing and at the height of the torso. */
-export const suggestionFor = (suggestions, { crossingMs, chestY }, withinMs = 10) =>
-  suggestions.find(({ epochMs, y }) => Math.abs(epochMs - crossingMs) <= withinMs && Math.abs(y - chestY) <= 0.06);
+/** The suggestion, if any, that is within 10 ms of an athlete's crossing and at the height of the torso. */
+export const suggestionFor = (suggestions, { crossingMs, chestY }) =>
+  suggestions.find(({ epochMs, y }) => Math.abs(epochMs - crossingMs) <= 10 && Math.abs(y - chestY) <= 0.06);
+
+/** Films a race and builds its fine scan, with the direction set to left to right whichever way it is run. */
+export function scanRace(options) {
+  const { bands, athletes } = filmRace(options);
+  const fine = runAtOnce(buildFineScan(bands, { direction: "ltr" }));
+  return { bands, athletes, fine, scan: asScan(fine) };
+}

@@ -20,21 +20,14 @@ import { openNextHeat, pressStartStop } from "../../src/state/stopwatch";
 import { motion } from "../fakes/expo-sensors";
 import { disk } from "../support/disk";
 import { camera } from "../support/fakeCamera";
+import { passInSteps, setAppState } from "../support/phoneTime";
 
 const isIos = Platform.OS === "ios";
 const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 const Blank = () => null;
 
-/** In steps, so that React draws between them. */
-async function pass(ms) {
-  for (let left = ms; left > 0; left -= 500) await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 500)));
-}
-
-function setAppState(state) {
-  AppState.currentState = state;
-  AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state));
-}
+const pass = passInSteps(act);
 
 async function go(route, ms = 1000) {
   act(() => (route ? navigation.navigate(route) : navigation.goBack()));

@@ -9,9 +9,9 @@ import { runAtOnce } from "../../src/utils/runAtOnce.js";
 import { Accelerometer, motion } from "../fakes/expo-sensors";
 import { speckle, uprightFrame } from "../support/bandPixels";
 import { camera } from "../support/fakeCamera";
+import { pass } from "../support/phoneTime";
 
 const isIos = Platform.OS === "ios";
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 let source;
 
 async function open(options) {

@@ -3,6 +3,7 @@ import { motion } from "../fakes/expo-sensors";
 import { disk } from "./disk";
 import { camera } from "./fakeCamera";
 import { forgetModules } from "./freshApp";
+import { pass, setAppState } from "./phoneTime";
 
 const MODULES = [
   "camera",
@@ -20,7 +21,7 @@ const MODULES = [
   "toastStore",
 ];
 
-export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+export { pass };
 
 /** True time, less `performance.now()`: what sleeps and reboots have hidden from it. */
 let hiddenMs = 0;
@@ -71,10 +72,7 @@ export async function launch() {
     now: clock.now,
     captures,
     toast: () => app.useToastStore.getState().toast?.text,
-    goTo(state) {
-      AppState.currentState = state;
-      AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state));
-    },
+    goTo: setAppState,
     /** Opens Capture on a new race, and waits until the ring is full. */
     async beginRace(fields) {
       app.createRace({ name: "Heat 1", ...fields });

@@ -1,6 +1,7 @@
 // Launches the whole app on fake timers, as after a restart: its modules are new, and the disk is as it was.
 // Compiling the app is slow the first time, and here it does not count against a test's time limit.
 import "../../App";
+import { passInSteps, setAppState } from "./phoneTime";
 
 /** Forgets every module, as a restart does. */
 export function forgetModules() {
@@ -16,7 +17,7 @@ export async function launchFresh() {
   const { AppState } = require("react-native");
   const { createElement } = require("react");
   const { act, fireEvent, render } = library;
-  const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const pass = passInSteps(act);
   AppState.currentState = "active";
   const view = render(createElement(require("../../App").default));
   await pass(1000);
@@ -31,11 +32,6 @@ export async function launchFresh() {
       fireEvent.press(view.getByRole(role, { name }));
       await pass(50);
     },
-    async goTo(state) {
-      AppState.currentState = state;
-      await act(async () =>
-        AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state)),
-      );
-    },
+    goTo: (state) => act(async () => setAppState(state)),
   };
 }

@@ -9,11 +9,12 @@ import { disk } from "./disk";
 import { readStamp } from "./fakeEncoder";
 import { createFakeVideoOutput } from "./fakeRecorder";
 import { readShown } from "./recordedClips";
+import { pass } from "./phoneTime";
 
 const LATENCY_MS = 30;
 let clips = 0;
 
-export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+export { pass };
 
 export const recordingFiles = () => [...disk.files.keys()].filter((uri) => /\/(tmp|cache)\//.test(uri));
 

@@ -19,27 +19,23 @@ const timesIn = (path) => new Float64Array(storedFile(path).slice().buffer);
 const cursor = () => app.queryByRole("slider", { name: "Cursor" });
 const secondsIn = (text) => Number(text.match(/0:(\d\d\.\d\d)/)[1]);
 
-async function pass(ms) {
-  for (let left = ms; left > 0; left -= 500) await app.pass(Math.min(left, 500));
-}
-
 async function openCapture() {
   await app.tap("New race");
   app.type("Race name", "Heat 1");
   await app.tap("Create race");
-  await pass(3000);
+  await app.pass(3000);
 }
 
 async function record() {
   await app.tap("Record");
-  await pass(4000);
+  await app.pass(4000);
   return captures()[0];
 }
 
 async function timeOneFinish() {
   await openCapture();
   await app.tap("Start");
-  await pass(3000);
+  await app.pass(3000);
   return record();
 }
 
@@ -60,7 +56,7 @@ async function joinServer(code) {
   app.type("Server address", SERVER);
   app.type("Session code", code);
   await app.tap("Join");
-  await pass(500);
+  await app.pass(500);
   return server;
 }
 
@@ -88,7 +84,7 @@ test("2. a new race runs from 0.00 at Start", async () => {
   await openCapture();
   expect([race().state, Boolean(app.getByText("0:00.00"))]).toEqual(["idle", true]);
   await app.tap("Start");
-  await pass(1000);
+  await app.pass(1000);
   expect([race().state, Boolean(app.getByText(/^0:01\.0\d$/))]).toEqual(["running", true]);
 });
 
@@ -96,11 +92,11 @@ test("3. Result opens about 2 s after Record, on 4 s of scan and of video", asyn
   await openCapture();
   await app.tap("Start");
   await app.tap("Record");
-  await pass(1800);
+  await app.pass(1800);
   expect(cursor()).toBeNull();
-  await pass(700);
+  await app.pass(700);
   expect(cursor()).toBeTruthy();
-  await pass(2000);
+  await app.pass(2000);
   const [capture] = captures();
   expect(Math.abs(capture.windowEndMs - capture.windowStartMs - 4000)).toBeLessThanOrEqual(FRAME_MS);
   expect(Math.abs(timesIn(capture.videoTimestampsPath).length - 120)).toBeLessThanOrEqual(1);
@@ -139,9 +135,9 @@ test("6. the flash frame as time zero shifts every mark alike", async () => {
   const flashMs = performance.now() + 1000;
   camera.scene = (x, y, ms) => (ms >= flashMs && ms < flashMs + 200 ? 230 : 90);
   await app.tap("Mark start");
-  await pass(1250);
+  await app.pass(1250);
   await app.tap("Start");
-  await pass(5000);
+  await app.pass(5000);
   await record();
   await mark("Ana");
   await nudge("later", 3);
@@ -149,7 +145,7 @@ test("6. the flash frame as time zero shifts every mark alike", async () => {
   const before = results();
   await app.tap("Time zero");
   await app.tap(/^Start clip at/);
-  await pass(500);
+  await app.pass(500);
   await app.tap("Use as time zero");
   const [first, second] = results().map(({ raceTimeMs }, n) => raceTimeMs - before[n].raceTimeMs);
   expect([second, race().startSource]).toEqual([first, "startFrame"]);
@@ -160,14 +156,14 @@ test("7. volume-down records, and the volume stays", async () => {
   const { volume } = speaker;
   await openCapture();
   app.act(() => require("../../support/fakeKeys").pressKey("volumeDown"));
-  await pass(3000);
+  await app.pass(3000);
   expect([captures().length, Boolean(cursor()), speaker.volume]).toEqual([1, true, volume]);
 });
 
 test("8. a client's clock starts with the server's, within the round trip", async () => {
   const server = await joinServer(CODE);
   server.start();
-  await pass(1000);
+  await app.pass(1000);
   const { rttMs } = app.load("state/syncStore").useSyncStore.getState();
   const watchMs = app.load("device/clock").clock.now() + race().clockOffsetMs - race().startEpochMs;
   expect(race().state).toBe("running");
@@ -192,10 +188,10 @@ test("10. a slit of 8 px gives an image of 8 px a frame", async () => {
 test("11. Fire sounds the gun, flashes the torch and starts the race", async () => {
   await openCapture();
   await app.tap("Gun");
-  await pass(1000);
+  await app.pass(1000);
   await app.tap("Beside the start");
   await app.tap("Fire");
-  await pass(2000);
+  await app.pass(2000);
   expect(speaker.heard).toMatchObject([{ level: 1 }]);
   expect(camera.torch.map(({ isOn }) => isOn)).toEqual([true, false]);
   expect(race()).toMatchObject({ state: "running", startSource: "gun" });
@@ -227,6 +223,6 @@ test("every screen opens, and a race can be reopened and deleted from the galler
   await app.tap("Delete race");
   await app.tap("Delete for good");
   await app.tap("Back");
-  await pass(2000);
+  await app.pass(2000);
   expect([Boolean(app.getByText("No race yet")), camera.running, [...disk.files.keys()]]).toEqual([true, null, []]);
 });

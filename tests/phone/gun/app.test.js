@@ -11,13 +11,11 @@ import { camera } from "../../support/fakeCamera";
 import { pressKey } from "../../support/fakeKeys";
 import { microphone } from "../../support/fakeMicrophone";
 import { speaker } from "../../support/fakeSpeaker";
+import { passInSteps } from "../../support/phoneTime";
 
 const SPEAKER_LATE_MS = 150;
 
-/** In steps, so that React draws between them. */
-async function pass(ms) {
-  for (let left = ms; left > 0; left -= 250) await act(() => jest.advanceTimersByTimeAsync(250));
-}
+const pass = passInSteps(act);
 
 async function press(name, ms = 500) {
   fireEvent.press(screen.getByRole("button", { name }));

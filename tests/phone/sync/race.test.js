@@ -4,9 +4,9 @@ import { wifi } from "../../support/fakeWifi";
 import { forgetModules } from "../../support/freshApp";
 import { greyBand } from "../../support/plainBands";
 import { clockOf, CODE, peerServer, sharedRace } from "../../support/syncPeers";
+import { pass } from "../../support/phoneTime";
 
 const host = "192.168.1.7";
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const load = (path) => require(`../../../src/${path}`);
 let clock, races, stopwatch, server;
 

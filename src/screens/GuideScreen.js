@@ -26,6 +26,7 @@ const TOPICS = {
     "A Bluetooth speaker sounds late. To measure by how much, hold it beside the phone and make a new race.",
     "Tap Mark start, then Gun. Choose Beside the start, and Fire.",
     "Tap the badge beside the clock and open the start clip. It gives the sound's distance from time zero in ms: add that to Gun delay in Settings.",
+    "An iPhone takes its sound off a Bluetooth speaker while it listens, so there Mark start on a second, synced phone.",
   ],
 };
 

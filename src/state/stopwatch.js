@@ -39,7 +39,7 @@ export function setTimeZero(raceId, instant) {
 }
 
 /** Stop only freezes the display: finishes are still timed from time zero. */
-export function stopRace(raceId, atMs) {
+function stopRace(raceId, atMs) {
   const epochMs = onRaceClock(raceById(raceId), atMs);
   keepInstant(raceId, { kind: "stop", epochMs, startSource: "manual" });
   updateRace(raceId, { state: "stopped", stopEpochMs: epochMs });

@@ -5,7 +5,7 @@ const AGREE_MS = 40;
  * How much time passed between two readings `{ wallMs, uptimeMs }`. Uptime runs through sleep and ignores the wall
  * clock, so it is believed unless the phone may have rebooted in between, or it is unknown (null).
  */
-export function elapsedBetween(before, after) {
+function elapsedBetween(before, after) {
   const byWall = after.wallMs - before.wallMs;
   if (before.uptimeMs === null || after.uptimeMs === null) return byWall;
   const byUptime = after.uptimeMs - before.uptimeMs;

@@ -1,7 +1,7 @@
 // Every time that the app shows, saves or shares is written here. These are worklets, for the cursor's readout.
 
-export const BEFORE_START = "before start";
-export const NO_START = "no start set";
+const BEFORE_START = "before start";
+const NO_START = "no start set";
 
 function pad(number, digits) {
   "worklet";

@@ -11,7 +11,7 @@ export const fallsShort = (fps, wantedFps) => fps < wantedFps * REACHED_SHARE;
 export const formatAccuracy = (fps) => `${(1 / Math.max(fps, 1)).toFixed(3)} s`;
 
 /** The frames a second that `times` show. The longest interval is left out, since one hiccup is not a slow camera. */
-export function achievedFps(times) {
+function achievedFps(times) {
   const intervals = times.slice(1).map((ms, index) => ms - times[index]);
   const longestMs = intervals.length > 1 ? Math.max(...intervals) : 0;
   const count = Math.max(intervals.length - 1, 1);

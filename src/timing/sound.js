@@ -1,7 +1,7 @@
 import { parseDecimal, plainDigits } from "../utils/typed.js";
 
 const SOUND_M_PER_S = 343;
-export const MAX_DISTANCE_M = 200;
+const MAX_DISTANCE_M = 200;
 
 const travelMs = (metres) => (metres / SOUND_M_PER_S) * 1000;
 

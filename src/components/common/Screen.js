@@ -10,6 +10,8 @@ export default function Screen({ dark = false, className, children, ...props }) 
   return (
     <Surface
       dark={dark}
+      // Otherwise this view is flattened until it is hidden, and the change detaches its children, the camera among them.
+      collapsable={false}
       aria-hidden={!isFocused}
       className={classNames("flex-1", dark ? "bg-black" : "bg-paper", className)}
       {...props}

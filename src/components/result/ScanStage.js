@@ -16,7 +16,11 @@ import { useStableCallback } from "./useStableCallback";
 import { useStageGesture } from "./useStageGesture";
 
 const STEPS = { increment: 1, decrement: -1 };
-const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
+// iOS does not take the role "slider" as adjustable, and offers these by their labels.
+const ACTIONS = [
+  { name: "increment", label: "Nudge later" },
+  { name: "decrement", label: "Nudge earlier" },
+];
 
 /** The scan with its ruler, cursor and marks. To a screen reader it is a slider that nudges the cursor. */
 export default function ScanStage({ content, matrix, viewport, reading, onNudge, onAdd, onEdit }) {

@@ -1,5 +1,5 @@
-import Label from "../components/common/Label";
 import Page from "../components/common/Page";
+import DeletedFinish from "../components/result/DeletedFinish";
 import Finish from "../components/result/Finish";
 import { useCaptureStore } from "../state/captureStore";
 import { useRaceStore } from "../state/raceStore";
@@ -8,13 +8,7 @@ export default function ResultScreen({ route }) {
   const capture = useCaptureStore((state) => state.captures[route.params.captureId]);
   const race = useRaceStore((state) => state.races[capture?.raceId]);
 
-  if (!race) {
-    return (
-      <Page dark title="Result">
-        <Label soft>This finish has been deleted. Go back to see the others.</Label>
-      </Page>
-    );
-  }
+  if (!race) return <DeletedFinish />;
   return (
     <Page dark scrolls={false}>
       <Finish capture={capture} race={race} target={route.params} />

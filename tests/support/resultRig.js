@@ -71,11 +71,14 @@ export async function settle() {
   for (let turn = 0; turn < 3; turn++) await act(() => jest.advanceTimersByTimeAsync(250));
 }
 
-export async function openResult(params) {
+/** Opens Result over the screens named in `below`. */
+export async function openResult(params, below = ["Home", "Capture"]) {
   render(
     <Profiler id="app" onRender={onRender}>
-      <NavigationContainer ref={navigation}>
+      <NavigationContainer ref={navigation} initialState={{ routes: below.map((name) => ({ name })) }}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={Blank} />
+          <Stack.Screen name="Gallery" component={Blank} />
           <Stack.Screen name="Capture" component={Blank} />
           <Stack.Screen name="Result" component={ResultScreen} />
         </Stack.Navigator>

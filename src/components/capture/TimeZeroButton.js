@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import Icon from "../common/Icon";
 import StartBadge from "../common/StartBadge";
 import Touch from "../common/Touch";
@@ -7,6 +8,9 @@ import TimeZeroDialog from "./TimeZeroDialog";
 /** The start badge, which opens the race's other possible time zeros. */
 export default function TimeZeroButton({ race }) {
   const [isOpen, setIsOpen] = useState(false);
+  // iOS takes a dialog away, unannounced, when a screen such as Result opens over it.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("blur", () => setIsOpen(false)), [navigation]);
   return (
     <>
       <Touch label="Time zero" className="shrink flex-row items-center gap-1" onPress={() => setIsOpen(true)}>

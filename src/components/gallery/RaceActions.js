@@ -1,25 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { deleteRace } from "../../state/captureActions";
 import { openRace } from "../../state/raceStore";
 import { counted } from "../../utils/counted.js";
+import { useGoToCapture } from "../capture/useGoToCapture";
 import Button from "../common/Button";
 import DeleteDialog from "../common/DeleteDialog";
 import IconButton from "../common/IconButton";
 import ShareResultsButton from "../export/ShareResultsButton";
 
-const CAPTURE = [{ name: "Home" }, { name: "Capture" }];
-
 /** Reopen, share or delete the race that the gallery is filtered by. */
 export default function RaceActions({ race, captureCount }) {
-  const navigation = useNavigation();
+  const goToCapture = useGoToCapture();
   const [isDeleting, setIsDeleting] = useState(false);
 
   function reopen() {
     openRace(race.id);
-    if (navigation.getState().routes.some(({ name }) => name === "Capture")) navigation.popTo("Capture");
-    else navigation.reset({ index: 1, routes: CAPTURE });
+    goToCapture();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { deleteCaptures } from "../../state/captureActions";
@@ -10,14 +9,8 @@ import MoveCaptureDialog from "./MoveCaptureDialog";
 
 /** What is seldom needed. It takes the legend's place, so that the picture shows while it is adjusted. */
 export default function MorePanel({ capture, notices, look }) {
-  const navigation = useNavigation();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
-
-  function deleteFinish() {
-    navigation.goBack();
-    deleteCaptures([capture.id]);
-  }
 
   return (
     <ScrollView indicatorStyle="white" contentContainerClassName="gap-2 p-3">
@@ -36,7 +29,7 @@ export default function MorePanel({ capture, notices, look }) {
         <DeleteDialog
           title="Delete this finish?"
           message="Its pictures, video and marks are removed from the app. This cannot be undone."
-          onDelete={deleteFinish}
+          onDelete={() => deleteCaptures([capture.id])}
           onClose={close}
         />
       )}

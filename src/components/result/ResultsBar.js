@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { clock } from "../../device/clock";
 import { useRaceStore } from "../../state/raceStore";
 import { openNextHeat } from "../../state/stopwatch";
 import TimeZeroButton from "../capture/TimeZeroButton";
+import { useGoToCapture } from "../capture/useGoToCapture";
 import Icon from "../common/Icon";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
@@ -21,12 +21,12 @@ function BarButton({ label, text = label, icon, ...props }) {
 
 /** The head of the legend. Only the current race has a next heat: an old one's would take the camera from it. */
 export default function ResultsBar({ race, isExpanded, onToggle }) {
-  const navigation = useNavigation();
+  const goToCapture = useGoToCapture();
   const isCurrent = useRaceStore((state) => state.currentId === race.id);
 
   function nextHeat() {
     openNextHeat(race.id, clock.now());
-    navigation.popTo("Capture");
+    goToCapture();
   }
 
   return (

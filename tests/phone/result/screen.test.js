@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { useCameraStore } from "../../../src/state/cameraStore";
 import { captureFiles } from "../../../src/state/captureFiles";
@@ -126,7 +126,10 @@ test("a finish without its picture says so, and is deleted only after a question
   await press("Cancel");
   expect(captureById("a")).not.toBeNull();
   await press("Delete");
-  await press("Delete for good");
+  fireEvent.press(control("Delete for good"));
+  // The dialog goes first, since iOS cannot dismiss it and the screen at once.
+  expect([control("Delete for good"), navigation.getCurrentRoute().name]).toEqual([null, "Result"]);
+  await settle();
   expect([captureById("a"), navigation.getCurrentRoute().name]).toEqual([null, "Capture"]);
 });
 
@@ -152,6 +155,25 @@ test("Record shows while the camera is on, and Next heat returns to it in one ta
   expect(control("Record")).not.toBeNull();
   await press("Next heat");
   expect([currentRace().name, navigation.getCurrentRoute().name]).toEqual(["Heat 2", "Capture"]);
+});
+
+test("Next heat from the gallery opens Capture above Home, and not above a modal screen", async () => {
+  await addCapture("a", addRace());
+  jest.useFakeTimers();
+  await openResult({ captureId: "a" }, ["Home", "Gallery"]);
+  await press("Next heat");
+  expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(["Home", "Capture"]);
+});
+
+test("the Time zero dialog closes when another screen opens over it", async () => {
+  await addCapture("a", addRace());
+  await open();
+  await press("Time zero");
+  expect(control("Done")).not.toBeNull();
+  act(() => navigation.navigate("Gallery"));
+  act(() => navigation.goBack());
+  await settle();
+  expect([control("Done"), navigation.getCurrentRoute().name]).toEqual([null, "Result"]);
 });
 
 test("the back button closes an open panel before it leaves the screen", async () => {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { marksOfCapture, useMarkStore } from "../../../src/state/markStore";
+import { addMark, marksOfCapture, useMarkStore } from "../../../src/state/markStore";
 import {
   addCapture,
   addFine,
   addRace,
+  addVideo,
   forgetEverything,
   onRender,
   openResult,
@@ -13,6 +14,9 @@ import {
   settle,
   START_MS,
 } from "../../support/resultRig";
+import { onUiThread } from "../../support/uiThread";
+
+jest.mock("react-native-reanimated", () => require("../../support/uiThread").reanimatedWithUiThread);
 
 // On a stage of 400 by 400 the scan runs at 0.4 px a ms, later to the left, and the first athlete stands at x = 280.
 const SIDE = 400;
@@ -20,7 +24,7 @@ const CURSOR_X = 280;
 
 /** Calls a gesture's callback as the UI thread would, and lets a frame pass. */
 async function send(testId, callback, ...args) {
-  getByGestureTestId(testId).handlers[callback](...args);
+  onUiThread(getByGestureTestId(testId).handlers[callback])(...args);
   await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
@@ -38,6 +42,9 @@ async function drag(x, byX, onEachFrame) {
 
 beforeEach(async () => {
   forgetEverything();
+  const isDropped = (ms) => ms > 11500 && ms < 12000;
+  await addCapture("b", addRace({ state: "idle", startEpochMs: null }), { isDropped });
+  await addVideo("b");
   await addCapture("a", addRace());
   await addFine("a", [[11200, 0.5]]);
   jest.useFakeTimers();
@@ -97,4 +104,22 @@ test("a touch on the overview goes to that time", async () => {
   await send("overview-pan", "onBegin", { x: 50 });
   await send("overview-pan", "onFinalize");
   expect(readout()).toBe("0:13.00");
+});
+
+test("gaps, clock times, pills, the frame's column and changed tones are all drawn on the UI thread", async () => {
+  screen.unmount();
+  // Skia's mock makes fonts of size 0, and the hatching is spaced by that size.
+  jest.spyOn(global.CanvasKit.Font.prototype, "getSize").mockReturnValue(13);
+  for (const y of [0.4, 0.5]) addMark("b", { epochMs: START_MS + 11200, y, readFrom: "slit", columnIndex: 30 });
+  const drawText = jest.spyOn(global.CanvasKit.Canvas.prototype, "drawText");
+  const makeMatrix = jest.spyOn(global.CanvasKit.ColorFilter, "MakeMatrix");
+  const drawLine = jest.spyOn(global.CanvasKit.Canvas.prototype, "drawLine");
+  await openResult({ captureId: "b" });
+  await press("Frame step");
+  await press("More");
+  fireEvent(screen.getByLabelText("Brightness"), "valueChange", 2);
+  await settle();
+  expect(drawText.mock.calls.map(([text]) => text)).toContainEqual(expect.stringMatching(/^\d\d:\d\d:11\.20$/));
+  expect(drawLine.mock.calls.length).toBeGreaterThan(0);
+  expect(makeMatrix.mock.lastCall[0][0]).toBe(2);
 });

@@ -13,7 +13,7 @@ import { guideColumn } from "./guide.js";
 const FASTEST_PX_PER_S = 3600;
 const REFERENCE_WIDTH = 720;
 const MARGIN_PX = 8;
-const SLOWEST_FPS = 30;
+const SLOWEST_FPS = 24;
 
 /** Wide enough to hold one frame's travel on either side of the guide, and the widest slit. Always even. */
 export function bandWidthFor(fps, frameWidth) {

@@ -16,7 +16,10 @@ const GRIP_PX = sizes.touch + 24;
 const TAP_SLOP_PX = 6;
 const STEP_PX = 4;
 const STEPS = { increment: STEP_PX, decrement: -STEP_PX, ArrowRight: STEP_PX, ArrowLeft: -STEP_PX };
-const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+const ACTIONS = [
+  { name: "increment", label: "Move right" },
+  { name: "decrement", label: "Move left" },
+];
 
 /** The line over the sampled column. It is dragged, or stepped by a screen reader or the arrow keys. */
 export default function GuideLine({ race, box, frameWidth, screenWidth }) {

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import CameraNotices from "../components/camera/CameraNotices";
 import CameraStage from "../components/camera/CameraStage";
 import LiveStrip from "../components/camera/LiveStrip";
@@ -21,10 +21,12 @@ import { selectCurrentRace, useRaceStore } from "../state/raceStore";
 import { pressRecord } from "../state/record";
 import { pressStartStop } from "../state/stopwatch";
 
+const STOPWATCH_AND_BADGE_WIDTH = 370;
 const KEY_ACTIONS = { startStop: pressStartStop, record: pressRecord };
 
 function Viewfinder({ race, navigation }) {
   const { paddingTop, paddingBottom } = useSafePadding();
+  const isNarrow = useWindowDimensions().width < STOPWATCH_AND_BADGE_WIDTH;
   useCameraSession();
   useOpenResult();
 
@@ -42,7 +44,7 @@ function Viewfinder({ race, navigation }) {
           <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate("Settings")} />
         </Header>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 pb-1">
-          <Stopwatch race={race} />
+          <Stopwatch race={race} size={isNarrow ? "readout" : "stopwatch"} />
           <TimeZeroButton race={race} />
         </View>
       </View>

@@ -4,7 +4,7 @@ import DeleteDialog from "../components/common/DeleteDialog";
 import IconButton from "../components/common/IconButton";
 import Label from "../components/common/Label";
 import Page from "../components/common/Page";
-import { useLoaded } from "../components/result/useLoaded";
+import { useLoaded } from "../components/common/useLoaded";
 import ClipFinder from "../components/start/ClipFinder";
 import { files } from "../device/files";
 import { deleteClip } from "../state/startClips";

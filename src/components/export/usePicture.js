@@ -3,7 +3,7 @@ import { makeExportCopy } from "../../device/exportFolder";
 import { captureById } from "../../state/captureStore";
 import { makePicture } from "../../state/exportsPicture";
 import { useRaceResults } from "../common/useRaceResults";
-import { useLoaded } from "../result/useLoaded";
+import { useLoaded } from "../common/useLoaded";
 
 async function load({ id, ...request }) {
   const picture = await makePicture({ ...request, capture: captureById(id) });

@@ -9,7 +9,7 @@ import { drawOverview } from "../../media/viewer/drawStage.js";
 import { fitView, keepInView, project } from "../../media/viewer/viewport.js";
 import { colours, sizes } from "../../utils/theme.js";
 import LiveCanvas from "./LiveCanvas";
-import { useSize } from "./useSize";
+import { useSize } from "../common/useSize";
 
 const FRAME = {
   position: "absolute",

@@ -6,7 +6,7 @@ import { disposeTiles } from "../../media/draw/tiles.js";
 import { readingAt } from "../../media/viewer/reading.js";
 import { captureFiles } from "../../state/captureFiles";
 import { afterDrawing } from "./afterDrawing";
-import { useLoaded } from "./useLoaded";
+import { useLoaded } from "../common/useLoaded";
 
 async function open(read, capture) {
   const { png, ...stored } = await read(captureFiles, capture);

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { rulerHeight } from "../../media/draw/ruler.js";
 import { readoutHeight } from "../../media/viewer/drawCursor.js";
-import { useSize } from "./useSize";
+import { useSize } from "../common/useSize";
 
 /**
  * The stage of viewport.js, and the `onLayout` of the view that holds it and its ruler. It spans the capture's window,

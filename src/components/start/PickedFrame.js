@@ -3,7 +3,7 @@ import { decodeTimes } from "../../capture/timesFile.js";
 import { files } from "../../device/files";
 import { nearestIndex } from "../../timing/frameRate.js";
 import Label from "../common/Label";
-import { useLoaded } from "../result/useLoaded";
+import { useLoaded } from "../common/useLoaded";
 import VideoFrame from "../video/VideoFrame";
 
 /** A video frame further than this from the pick would be a picture of another moment. */

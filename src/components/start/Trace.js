@@ -2,7 +2,7 @@ import { Canvas, Path } from "@shopify/react-native-skia";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Label from "../common/Label";
-import { useSize } from "../result/useSize";
+import { useSize } from "../common/useSize";
 
 const HEIGHT = 48;
 const BAR_PT = 2;

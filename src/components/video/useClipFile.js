@@ -1,7 +1,7 @@
 import { files } from "../../device/files";
 import { openTrack } from "../../media/video/openTrack.js";
 import { useFileUri } from "../common/useFileUri";
-import { useLoaded } from "../result/useLoaded";
+import { useLoaded } from "../common/useLoaded";
 
 // expo-video reports no size in a browser, and on a phone the size before rotation.
 async function readUprightSize(path) {

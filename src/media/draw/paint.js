@@ -25,11 +25,6 @@ export function textWidth(font, text) {
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
 
-export function drawPill(Skia, canvas, rect, colour) {
-  "worklet";
-  withPaint(Skia, colour, (paint) => canvas.drawRRect({ rect, rx: rect.height / 2, ry: rect.height / 2 }, paint));
-}
-
 /** Centres the app's own words or digits in `rect`. It has no font fallback, so it is not for users' text. */
 export function drawCentredText(Skia, canvas, text, rect, font, colour) {
   "worklet";

@@ -7,8 +7,8 @@ const NEAREST = 0;
 const LINEAR = 1;
 const NO_MIPMAP = 0;
 
-export const FRAME_ACCURATE = "frame-accurate only";
-export const DROPPED_FRAMES = "dropped frames";
+const FRAME_ACCURATE = "frame-accurate only";
+const DROPPED_FRAMES = "dropped frames";
 
 /** Draws a scan from `placeScan`, all its rows from `top` to `top + height`, through an optional colour `matrix`. */
 export function drawScan(Skia, canvas, scan, axis, { top, height, matrix }) {

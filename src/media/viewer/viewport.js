@@ -55,7 +55,7 @@ export function panBy(view, stage, x, y) {
 }
 
 /** Scrolls so that `point` lies at `spot`, as far as the scan reaches. */
-export function placeAt(view, stage, point, spot) {
+function placeAt(view, stage, point, spot) {
   "worklet";
   const now = spotOf(project(view, stage), point);
   return panBy(view, stage, spot.x - now.x, spot.y - now.y);

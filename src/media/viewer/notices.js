@@ -30,6 +30,14 @@ function droppedFrames({ gaps }) {
   };
 }
 
+function cappedSlit({ times }, { windowStartMs }) {
+  const lostMs = times[0] - windowStartMs;
+  return {
+    text: lostMs >= LONG_GAP_MS && `The slit image is at its widest, and starts ${seconds(lostMs)} into the capture.`,
+    isUrgent: true,
+  };
+}
+
 /** What there is to say about a capture, as `{ text, isUrgent }`, the gravest first. */
 export function noticesOf(capture, scans) {
   const { slit, fine, damaged } = scans;
@@ -44,7 +52,7 @@ export function noticesOf(capture, scans) {
       text: whyNoFineScan(capture, scans),
       isUrgent: !capture.finePath ? !capture.pending.includes("fine") : damaged.fine,
     },
-    slit ? droppedFrames(slit) : {},
+    ...(slit ? [droppedFrames(slit), cappedSlit(slit, capture)] : []),
     {
       text: videoMissingMs > 0 && `The video lacks ${seconds(videoMissingMs)}. The times are not affected.`,
       isUrgent: videoMissingMs >= LONG_GAP_MS,

@@ -5,6 +5,9 @@ import { fonts } from "../utils/theme.js";
 /** Half the height of Roboto's capitals, in em: how far the baseline lies below the middle of a line. */
 const BASELINE = 0.35;
 
+/** Whole pixels, with one to spare for smoothed edges. */
+const reach = (px) => Math.ceil(px) + 1;
+
 export function createLettering(Skia) {
   const context = new OffscreenCanvas(1, 1).getContext("2d", { willReadFrequently: true });
   const setFont = ({ size, bold }) => (context.font = `${size}px ${bold ? fonts.bold : fonts.regular}, sans-serif`);
@@ -15,16 +18,18 @@ export function createLettering(Skia) {
   }
 
   function draw(canvas, item) {
-    // An em of room all round, for accents and tall scripts.
-    const margin = Math.ceil(item.size);
-    const size = { width: Math.ceil(measure(item.text, item)) + 2 * margin, height: 2 * margin };
+    // The image holds only the ink, since CanvasKit is slow to blend even clear pixels.
+    setFont(item);
+    const ink = context.measureText(item.text);
+    const [left, top] = [ink.actualBoundingBoxLeft, ink.actualBoundingBoxAscent].map(reach);
+    const size = { width: left + reach(ink.actualBoundingBoxRight), height: top + reach(ink.actualBoundingBoxDescent) };
     Object.assign(context.canvas, size);
     setFont(item);
     context.fillStyle = item.colour;
-    context.fillText(item.text, margin, margin + item.size * BASELINE);
+    context.fillText(item.text, left, top);
     const data = Skia.Data.fromBytes(context.getImageData(0, 0, size.width, size.height).data);
     const image = Skia.Image.MakeImage({ ...size, ...RGBA_BYTES }, data, size.width * 4);
-    canvas.drawImage(image, Math.round(item.x) - margin, Math.round(item.y) - margin);
+    canvas.drawImage(image, Math.round(item.x) - left, Math.round(item.y + item.size * BASELINE) - top);
     image.dispose();
   }
 

@@ -6,16 +6,11 @@ import { frameIntervalMs } from "../timing/frameRate.js";
 import { FORMAT_VERSION } from "../utils/formatVersion.js";
 import { runInSlices } from "../utils/slices.js";
 import { encodeTimes } from "./timesFile.js";
+import { writeInFolder } from "./writeInFolder.js";
 
 export const RECORD_FILE = "capture.json";
 
 const encodeJson = (value) => new TextEncoder().encode(JSON.stringify(value));
-
-async function write({ files, folder }, name, bytes) {
-  const path = `${folder}/${name}`;
-  await files.writeBytes(path, bytes);
-  return path;
-}
 
 /** Writes the slit image and its timestamps, which alone make a valid capture. */
 export async function writeSlit(job, window, bands, settings) {
@@ -29,10 +24,10 @@ export async function writeSlit(job, window, bands, settings) {
     fps: Math.round(100000 / intervalMs) / 100,
     slitWidthPx,
     direction,
-    imagePath: await write(job, "slit.png", await job.encodePng(raster)),
+    imagePath: await writeInFolder(job, "slit.png", await job.encodePng(raster)),
     imageWidthPx: raster.width,
     imageHeightPx: raster.height,
-    columnTimestampsPath: await write(job, "slit.f64", encodeTimes(times, job.offsetMs)),
+    columnTimestampsPath: await writeInFolder(job, "slit.f64", encodeTimes(times, job.offsetMs)),
   };
 }
 
@@ -48,9 +43,9 @@ export async function writeFine(job, { raster, times, direction, speedPxPerS, co
   };
   return {
     fineDirection: direction,
-    finePath: await write(job, "fine.png", await job.encodePng(raster)),
-    fineTimestampsPath: await write(job, "fine.f64", encodeTimes(times, offsetMs)),
-    fineFindingsPath: await write(job, "fine.json", encodeJson(findings)),
+    finePath: await writeInFolder(job, "fine.png", await job.encodePng(raster)),
+    fineTimestampsPath: await writeInFolder(job, "fine.f64", encodeTimes(times, offsetMs)),
+    fineFindingsPath: await writeInFolder(job, "fine.json", encodeJson(findings)),
   };
 }
 
@@ -61,11 +56,11 @@ export async function writeVideo(job, cut) {
   if (!clip) return {};
   return {
     videoPath,
-    videoTimestampsPath: await write(job, "clip.f64", encodeTimes(clip.times, job.offsetMs)),
+    videoTimestampsPath: await writeInFolder(job, "clip.f64", encodeTimes(clip.times, job.offsetMs)),
     videoMissingMs: clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0),
   };
 }
 
 /** A copy of the record beside its files, from which a lost or damaged record is restored. */
 export const writeRecordCopy = (job, capture) =>
-  write(job, RECORD_FILE, encodeJson({ version: FORMAT_VERSION, ...capture }));
+  writeInFolder(job, RECORD_FILE, encodeJson({ version: FORMAT_VERSION, ...capture }));

@@ -1,26 +1,22 @@
 // A start clip's files. Times are stored on the race's clock, and levels as little-endian float32.
 import { runInSlices } from "../../utils/slices.js";
 import { decodeTimes, encodeTimes } from "../timesFile.js";
+import { writeInFolder } from "../writeInFolder.js";
 import { findFlash } from "./flash.js";
 import { findSounds } from "./onsets.js";
 
 const encodeLevels = (levels) => new Uint8Array(Float32Array.from(levels).buffer);
 const decodeLevels = (bytes) => new Float32Array(Uint8Array.from(bytes).buffer);
 
-async function write({ files, folder }, name, bytes) {
-  await files.writeBytes(`${folder}/${name}`, bytes);
-  return `${folder}/${name}`;
-}
-
 /** `job` is `{ files, folder, offsetMs }`. `frames` and `sound` may each be null. Resolves to the record's fields. */
 export async function writeClip(job, { frames, sound }) {
   return {
     ...(frames && {
-      frameTimestampsPath: await write(job, "frames.f64", encodeTimes(frames.times, job.offsetMs)),
-      brightnessPath: await write(job, "brightness.f32", encodeLevels(frames.brightness)),
+      frameTimestampsPath: await writeInFolder(job, "frames.f64", encodeTimes(frames.times, job.offsetMs)),
+      brightnessPath: await writeInFolder(job, "brightness.f32", encodeLevels(frames.brightness)),
     }),
     ...(sound && {
-      audioPeaksPath: await write(job, "peaks.f32", encodeLevels(sound.peaks)),
+      audioPeaksPath: await writeInFolder(job, "peaks.f32", encodeLevels(sound.peaks)),
       audioStartMs: sound.startMs + job.offsetMs,
     }),
   };

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Button from "./Button";
+import Hint from "./Hint";
 import Label from "./Label";
 
 /** One of a few `options`, each `{ value, label }`. The chosen one is filled and ticked. */
@@ -20,11 +21,7 @@ export default function Choice({ label, hint, options, value, onChange }) {
           />
         ))}
       </View>
-      {hint && (
-        <Label soft size="caption">
-          {hint}
-        </Label>
-      )}
+      <Hint text={hint} />
     </View>
   );
 }

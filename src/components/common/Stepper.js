@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import Hint from "./Hint";
 import IconButton from "./IconButton";
 import Label from "./Label";
 
@@ -26,11 +27,7 @@ export default function Stepper({ label, hint, unit, value, min, max, step = 1, 
           onPress={() => onChange(Math.min(value + step, max))}
         />
       </View>
-      {hint && (
-        <Label soft size="caption">
-          {hint}
-        </Label>
-      )}
+      <Hint text={hint} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { Switch, View } from "react-native";
 import { classNames } from "../../utils/classNames.js";
 import { colours } from "../../utils/theme.js";
+import Hint from "./Hint";
 import Label from "./Label";
 import Touch from "./Touch";
 
@@ -16,11 +17,7 @@ export default function SwitchRow({ label, hint, value, onChange, className }) {
     >
       <View className="shrink grow">
         <Label bold>{label}</Label>
-        {hint && (
-          <Label soft size="caption">
-            {hint}
-          </Label>
-        )}
+        <Hint text={hint} />
       </View>
       <View aria-hidden style={{ pointerEvents: "none" }}>
         <Switch

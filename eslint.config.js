@@ -3,15 +3,29 @@ const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
 // Each folder imports only from those after it.
-const LAYERS = ["screens", "components", "state", "device", "capture", "sync", "media", "scan", "timing", "utils"];
+const LAYERS = [
+  "screens",
+  "components",
+  "state",
+  "device",
+  "capture",
+  "sync",
+  "media",
+  "meet",
+  "scan",
+  "timing",
+  "utils",
+];
 const ENGINE = LAYERS.slice(LAYERS.indexOf("device") + 1);
 
 const DEVICE_PACKAGES = [
   "@react-native-async-storage/*",
   "expo-audio",
+  "expo-document-picker",
   "expo-file-system",
   "expo-haptics",
   "expo-image-manipulator",
+  "expo-image-picker",
   "expo-keep-awake",
   "expo-media-library",
   "expo-network",

@@ -7,6 +7,9 @@ const fakes = Object.fromEntries(
     .map((file) => [`^${file.slice(0, -3).replaceAll("\\", "/")}$`, `<rootDir>/tests/fakes/${file}`]),
 );
 
+// These are published as ES modules only.
+const MODERN = "p-limit|yocto-queue|@borewit";
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -17,7 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/tests/support/phoneSetup.js"],
   moduleNameMapper: { ...fakes, "\\.css$": "<rootDir>/tests/support/noStyles.js" },
   transformIgnorePatterns: [
-    "node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation))",
+    `node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nativewind|standard-navigation|${MODERN}))`,
   ],
 });
 
@@ -28,6 +31,7 @@ module.exports = {
       displayName: "engine",
       testMatch: ["<rootDir>/tests/engine/**/*.test.js"],
       transform: { "\\.m?js$": "babel-jest" },
+      transformIgnorePatterns: [`node_modules/(?!(${MODERN}))`],
     },
     phone("ios"),
     phone("android"),

@@ -1,7 +1,7 @@
 import { pixelConverter, toByte } from "../colour.js";
 import { lightChange } from "./light.js";
 import { median } from "./median.js";
-import { toShade } from "./shades.js";
+import { toShade } from "../torsos/shades.js";
 
 const SAMPLES = 11;
 

@@ -4,7 +4,7 @@ import { measureHeading } from "./heading.js";
 import { planTake } from "./plan.js";
 import { renderTake } from "./render.js";
 import { createSheet, holdSlit } from "./sheet.js";
-import { suggestTorsos } from "./suggestions.js";
+import { suggestTorsos } from "../torsos/index.js";
 import { splitTakes } from "./takes.js";
 
 /** With fewer frames than this, athletes cannot be told from the background. */

@@ -1,5 +1,5 @@
 import { blendInto, isAlike, toShade } from "./shades.js";
-import { NO_SPEED } from "./sheet.js";
+import { NO_SPEED } from "../fine/sheet.js";
 
 /** A shorter run is the blend at an edge. */
 const LEAST_LINES = 2;

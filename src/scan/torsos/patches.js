@@ -1,9 +1,9 @@
 // A patch is a part of the fine scan that stands out in one colour: a vest, a leg, a face. It has its `runs`, mean
 // `shade`, `area` in lines times rows, `speed` in px per ms, and bounds: rows `top` to `bottom`, lines `from` to `to`.
-import { weightedMedian } from "./median.js";
+import { weightedMedian } from "../fine/median.js";
 import { lengthOf, overlapOf, runsIn } from "./runs.js";
 import { blendInto, isAlike } from "./shades.js";
-import { NO_SPEED } from "./sheet.js";
+import { NO_SPEED } from "../fine/sheet.js";
 
 const LEAST_OVERLAP = 0.3;
 const LEAST_ROWS = 2;

@@ -1,5 +1,5 @@
 // What tells a torso from the other things that are shaped like one. Distances are in sides: roots of a trunk's size.
-import { median } from "./median.js";
+import { median } from "../fine/median.js";
 import { lengthOf, middleOf, overlapOf } from "./runs.js";
 import { distanceBetween, toShade } from "./shades.js";
 

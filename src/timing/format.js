@@ -8,10 +8,18 @@ function pad(number, digits) {
   return String(number).padStart(digits, "0");
 }
 
-function minutesAndSeconds(hundredths) {
+/** `m:ss.SS`, or `h:mm:ss.SS` from an hour. `ticks` are tenths, hundredths or thousandths, as `decimals` says. */
+function duration(ticks, decimals) {
   "worklet";
-  return `${Math.floor(hundredths / 6000)}:${pad(Math.floor(hundredths / 100) % 60, 2)}.${pad(hundredths % 100, 2)}`;
+  const perSecond = 10 ** decimals;
+  const seconds = Math.floor(ticks / perSecond);
+  const minutes = Math.floor(seconds / 60);
+  const head = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${pad(minutes % 60, 2)}`;
+  return `${head}:${pad(seconds % 60, 2)}.${pad(ticks % perSecond, decimals)}`;
 }
+
+/** As result lists write it, with no minutes below one: `9.58`, `1:01.68`. */
+const shortDuration = (ticks, decimals) => duration(ticks, decimals).replace(/^0:0?/, "");
 
 /** Race time in whole milliseconds. Places, gaps and every shown time come from this. */
 export function raceTimeOf(epochMs, startEpochMs) {
@@ -28,13 +36,13 @@ export function hundredthsUp(ms) {
 /** `m:ss.SS`, rounded up. */
 export function formatRaceTime(raceTimeMs) {
   "worklet";
-  return raceTimeMs < 0 ? BEFORE_START : minutesAndSeconds(hundredthsUp(raceTimeMs));
+  return raceTimeMs < 0 ? BEFORE_START : duration(hundredthsUp(raceTimeMs), 2);
 }
 
 /** `m:ss.SS`, rounded down, as a running watch reads. */
 export function formatStopwatch(elapsedMs) {
   "worklet";
-  return minutesAndSeconds(Math.floor(Math.max(elapsedMs, 0) / 10));
+  return duration(Math.floor(Math.max(elapsedMs, 0) / 10), 2);
 }
 
 /** Local `hh:mm:ss.SS`, rounded up. */
@@ -54,15 +62,18 @@ export function formatInstant(epochMs, startEpochMs) {
 /** The unrounded fraction that follows a time when two marks show the same hundredth: `(.304)`. */
 export const formatThousandths = (ms) => `(.${pad(ms % 1000, 3)})`;
 
-/** A hand time, rounded up to the tenth: `12.4h`, `3:04.4h`. */
-export function formatHandTime(raceTimeMs) {
-  return `${minutesAndSeconds(Math.ceil(raceTimeMs / 100) * 10)
-    .replace(/^0:0?/, "")
-    .slice(0, -1)}h`;
-}
+/** A time for a result file: `55.39` or `1:01.68`, and for a hand time `12.4`. Rounded up. */
+export const formatOfficialTime = (raceTimeMs, isHand) =>
+  isHand ? shortDuration(Math.ceil(raceTimeMs / 100), 1) : shortDuration(hundredthsUp(raceTimeMs), 2);
 
-/** `+0.12`, or `+0.123` with three decimals. */
-export const formatGap = (gapMs, decimals) => `+${(gapMs / 1000).toFixed(decimals)}`;
+/** A hand time, rounded up to the tenth: `12.4h`, `3:04.4h`. */
+export const formatHandTime = (raceTimeMs) => `${formatOfficialTime(raceTimeMs, true)}h`;
+
+/** `+0.12` or `+4:59.72`, and `+0.123` with three decimals. */
+export const formatGap = (gapMs, decimals) => `+${shortDuration(Math.round(gapMs / 10 ** (3 - decimals)), decimals)}`;
+
+/** `+1.2` or `-0.4`, in m/s. */
+export const formatWind = (wind) => `${wind < 0 ? "" : "+"}${wind.toFixed(1)}`;
 
 const START_SOURCES = {
   manual: "hand start",

@@ -22,11 +22,12 @@ export function parseDecimal(text) {
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(clean) ? Number(clean) : NaN;
 }
 
-/** One line of text, without stray spaces or control characters. */
+/** One line of text, without stray spaces, control characters, or the controls that would reverse what follows it. */
 export const tidyText = (text) =>
   text
+    .replace(/[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, "")
     .normalize("NFC")
-    .replace(/[\s\u0000-\u001f\u007f]+/g, " ")
+    .replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ")
     .trim();
 
 /** Tidies a text and checks its length in characters. Returns `{ value }` or `{ error }`. */

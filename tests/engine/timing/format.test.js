@@ -2,6 +2,7 @@ import fc from "fast-check";
 import {
   describeStart,
   formatClockTime,
+  formatGap,
   formatHandTime,
   formatInstant,
   formatRaceTime,
@@ -24,6 +25,8 @@ test.each([
   [12310, "0:12.31"],
   [59991, "1:00.00"],
   [184353, "3:04.36"],
+  [3599991, "1:00:00.00"],
+  [8103440, "2:15:03.44"],
   [-1, "before start"],
 ])("a race time of %i ms reads %s", (ms, text) => expect(formatRaceTime(ms)).toBe(text));
 
@@ -34,6 +37,13 @@ test.each([
   [40, "0.1h"],
   [59950, "1:00.0h"],
 ])("a hand time of %i ms reads %s", (ms, text) => expect(formatHandTime(ms)).toBe(text));
+
+test.each([
+  [120, 2, "+0.12"],
+  [5, 3, "+0.005"],
+  [299720, 2, "+4:59.72"],
+  [3600001, 3, "+1:00:00.001"],
+])("a gap of %i ms with %i decimals reads %s", (ms, decimals, text) => expect(formatGap(ms, decimals)).toBe(text));
 
 test("results round up and the stopwatch rounds down, each by less than its last digit", () => {
   fc.assert(

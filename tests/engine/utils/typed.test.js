@@ -6,6 +6,11 @@ test("stray spaces, line breaks and split accents are tidied", () => {
   expect(readText("  Zoe\u0308 \n\t Heat\u00a01 ", RACE_NAME)).toEqual({ value: "Zoë Heat 1" });
 });
 
+test("controls that reverse text are dropped, and joiners are kept", () => {
+  expect(readText("\u202eHeat\u2067 1\u200f", RACE_NAME)).toEqual({ value: "Heat 1" });
+  expect(readText("🏃\u200d♀️", MARK_LABEL)).toEqual({ value: "🏃\u200d♀️" });
+});
+
 test("a race name has 1 to 60 characters", () => {
   expect(readText("   ", RACE_NAME)).toEqual({ error: "Type a race name." });
   expect(readText("x".repeat(60), RACE_NAME).value).toHaveLength(60);

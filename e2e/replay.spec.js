@@ -13,6 +13,14 @@ function replay(video, pressMs) {
   return { ...spawnSync("npm", args, { encoding: "utf8" }), out, read };
 }
 
+/** The demo's first seconds, small, through an ffmpeg filter. */
+function encode(name, filter, flags) {
+  const video = test.info().outputPath(name);
+  const output = ["-t", "4", "-vf", `scale=180:-2,${filter}`, ...flags, "-preset", "ultrafast", video];
+  execFileSync("ffmpeg", ["-v", "error", "-i", DEMO, ...output]);
+  return video;
+}
+
 const timesIn = (bytes) => [...new Float64Array(new Uint8Array(bytes).buffer)];
 
 test("replay writes every file, and finds the demo recording's known times", () => {
@@ -47,6 +55,23 @@ test("a window past the file's end keeps what there is, also from a rotated file
   const times = timesIn(read("slit.f64"));
   expect([times.length, Math.round(times[0]), Math.round(times.at(-1))]).toEqual([89, 7033, 9967]);
   expect(JSON.parse(read("capture.json")).imageHeightPx).toBe(960);
+});
+
+test("a frame that is 20 ms late keeps its own time", () => {
+  const video = encode("late.mp4", "setpts='(N/30+0.02*eq(N,100))/TB'", ["-vsync", "0", "-enc_time_base", "-1"]);
+  const times = timesIn(replay(video, 2000).read("slit.f64"));
+  expect(times.slice(99, 102).map(Math.round)).toEqual([3300, 3353, 3367]);
+});
+
+test("HLG footage gives the colours of the standard footage that it was made from", () => {
+  const toHlg = "zscale=tin=bt709:pin=bt709:min=bt709:t=arib-std-b67:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le";
+  const tags = ["-color_primaries", "bt2020", "-color_trc", "arib-std-b67", "-colorspace", "bt2020nc"];
+  const videos = [encode("hlg.mp4", toHlg, tags), encode("plain.mp4", "null", ["-colorspace", "bt709"])];
+  const toRgb = ["-v", "error", "-i", "-", "-vf", "scale=4:40", "-pix_fmt", "rgb24", "-f", "rawvideo", "-"];
+  const [hlg, plain] = videos.map((video) =>
+    execFileSync("ffmpeg", toRgb, { input: replay(video, 0).read("slit.png") }),
+  );
+  expect(hlg.reduce((sum, level, at) => sum + Math.abs(level - plain[at]), 0) / hlg.length).toBeLessThan(8);
 });
 
 test("what cannot be replayed is refused with its cause", () => {

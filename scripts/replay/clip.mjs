@@ -15,7 +15,13 @@ export async function cutFromFile({ files, video, footage, startMs, endMs, path 
     // Replay counts from the first frame that the file shows, and an edit list may hide earlier ones.
     const firstMs = timesOf(await track.listFrames(0, 0)).find((ms) => ms >= 0);
     const frames = await track.listFrames(window.startMs + firstMs, window.endMs + firstMs);
-    return await cutClip(files, path, [{ ...track, frames: placeFrames(frames, -firstMs, footage.times) }], window);
+    const clip = await cutClip(
+      files,
+      path,
+      [{ ...track, frames: placeFrames(frames, -firstMs, footage.times) }],
+      window,
+    );
+    return clip && { ...clip, isAligned: true };
   } catch (error) {
     console.warn(`No clip is written, since the video cannot be cut: ${error.message}`);
     await files.remove(path);

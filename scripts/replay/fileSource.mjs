@@ -5,11 +5,14 @@ import { frameIntervalMs } from "../../src/timing/frameRate.js";
 
 /** Larger footage is scaled down to this, which bounds a window's memory. */
 const SHORT_SIDE_PX = 1080;
+const HDR_CURVES = ["arib-std-b67", "smpte2084"];
+/** Brings HDR to standard colours: its reference white of 203 nits becomes white, and what is brighter rolls off. */
+const TONE_MAP =
+  "zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:param=0.7:peak=5:desat=0,zscale=t=bt709:m=bt709:r=tv";
 
-/** Returns the upright size, the colour matrix, and each frame's time in ms from the first. */
+/** Returns the upright size, the colour matrix, `isHdr`, and each frame's time in ms from the first. */
 export function probeVideo(video) {
-  const entries =
-    "stream=width,height,color_space,color_range,start_time:stream_side_data=rotation:packet=pts_time,flags";
+  const entries = "stream=width,height,color_space,color_transfer:stream_side_data=rotation:packet=pts_time,flags";
   const args = ["-v", "error", "-select_streams", "v:0", "-show_entries", entries, "-of", "json", `file:${video}`];
   let probed;
   try {
@@ -29,20 +32,28 @@ export function probeVideo(video) {
   const size = isTurned ? [stream.height, stream.width] : [stream.width, stream.height];
   const scale = Math.min(1, SHORT_SIDE_PX / Math.min(...size));
   const [width, height] = size.map((side) => 2 * Math.round((side * scale) / 2));
-  const matrix = stream.color_space === "bt709" ? "bt709" : "bt601";
+  const isHdr = HDR_CURVES.includes(stream.color_transfer);
+  const matrix = isHdr || stream.color_space === "bt709" ? "bt709" : "bt601";
   const times = seconds.map((second) => (second - seconds[0]) * 1000);
-  return { width, height, matrix, times, firstSeconds: seconds[0] };
+  return { width, height, matrix, isHdr, times, firstSeconds: seconds[0] };
 }
 
 /** Yields the band of each frame from `fromMs` up to and including the first at or after `toMs`. */
-export async function* readBands(video, { width, height, matrix, times, firstSeconds }, { guideX, fromMs, toMs }) {
+export async function* readBands(video, footage, { guideX, fromMs, toMs }) {
+  const { width, height, matrix, isHdr, times, firstSeconds } = footage;
   const fps = Math.round(1000 / frameIntervalMs(times));
   let index = times.findIndex((ms) => ms >= fromMs);
   if (index < 0) return;
   // Seeking lands on an earlier keyframe; the trim then drops, by timestamp, what comes before the first frame wanted.
   const from = firstSeconds + (index === 0 ? -1 : (times[index - 1] + times[index]) / 2000);
   const seek = from - firstSeconds > 2 ? ["-noaccurate_seek", "-seek_timestamp", "1", "-ss", `${from - 1}`] : [];
-  const filter = `select='gte(t,${from})',scale=${width}:${height}:out_range=tv:out_color_matrix=${matrix},format=yuv420p`;
+  const filter = [
+    `select='gte(t,${from})'`,
+    // Raw output has an even rate, and ffmpeg complains where two uneven times round to one of its frames.
+    "setpts=N/TB",
+    isHdr ? `scale=${width}:${height},${TONE_MAP}` : `scale=${width}:${height}:out_range=tv:out_color_matrix=${matrix}`,
+    "format=yuv420p",
+  ].join();
   const output = ["-map", "0:v:0", "-vf", filter, "-vsync", "passthrough", "-f", "rawvideo", "-"];
   const ffmpeg = spawn("ffmpeg", ["-v", "error", "-copyts", ...seek, "-i", `file:${video}`, ...output], {
     stdio: ["ignore", "pipe", "pipe"],

@@ -48,7 +48,7 @@ export function createDeck({ files, now, readCamera }) {
       const clip = await cutClip(files, path, parts, window, await limitBytes);
       if (!clip) return null;
       const [tie] = clip.parts.map((part) => part.tie).sort((a, b) => b.withinMs - a.withinMs);
-      return { times: clip.times, gaps: clip.gaps, tie };
+      return { times: clip.times, gaps: clip.gaps, tie, isAligned: tie.withinMs === 0 };
     } finally {
       await Promise.allSettled(parts.map((part) => part.close?.()));
     }

@@ -1,3 +1,6 @@
+import { linkSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { readOptions } from "../../../scripts/replay/options.mjs";
 
 const read = (...extra) => readOptions(["race.mp4", "--out", "out", "--press-ms", "3800", ...extra]);
@@ -20,7 +23,20 @@ test.each([
   [["--direction", "up"], /ltr or rtl/],
   [["--start-ms", "1,500"], /could mean two things/],
   [["--start-ms", "soon"], /number of milliseconds/],
+  [["--start-ms", "99999999999999999999999"], /at most a day/],
+  [["--press-ms", "-86400001"], /at most a day/],
   [["--slit"], /needs a value/],
   [["--width=2"], /no option --width/],
   [["other.mp4"], /one video file/],
 ])("%j is refused with its cause", (extra, message) => expect(() => read(...extra)).toThrow(message));
+
+test("a video that replay would write over is refused, under any of its names", () => {
+  const out = mkdtempSync(join(tmpdir(), "replay-"));
+  const readFrom = (name) => () => readOptions([join(out, name), "--out", `${out}/.`, "--press-ms", "0"]);
+  for (const name of ["clip.mp4", "race.mp4"]) writeFileSync(join(out, name), name);
+  symlinkSync(join(out, "clip.mp4"), join(out, "soft.mp4"));
+  linkSync(join(out, "clip.mp4"), join(out, "hard.mp4"));
+  for (const name of ["clip.mp4", "soft.mp4", "hard.mp4"]) expect(readFrom(name)).toThrow(/write its clip.mp4 over/);
+  expect(readFrom("race.mp4")).not.toThrow();
+  rmSync(out, { recursive: true });
+});

@@ -4,8 +4,9 @@ import { withPaint } from "./paint.js";
 
 const SHADOW = "rgba(0, 0, 0, 0.6)";
 
-/** What a mark's pill says, from its row of `rankMarks`: its place, and its bib or name. */
-export const pillText = ({ place, label }) => [place, label].filter(Boolean).join(" · ") || "–";
+/** What a ranked mark's flag says. Its place comes first even where it has none, so that a bib never reads as one. */
+export const pillText = ({ place, placeText = place ?? "–", label }) =>
+  label ? `${placeText} · ${label}` : `${placeText}`;
 
 /** A line across all lanes, with a dark edge so that it shows on any ground. */
 export function drawHairline(Skia, canvas, x, { top, height, colour, scale }) {

@@ -33,25 +33,30 @@ function joinSteps({ direction, stepPx }, tiles, spans, mayJoin) {
 
 /**
  * Sets a scan from `readSlit` or `readFine` on the time axis, ready for `drawScan`. An axis that runs against the
- * scan's own `direction` takes its steps one by one, in the other order, so that nothing is mirrored.
+ * scan's own `direction` takes its steps in the other order: one by one, or mirrored where each is a single column.
+ * The last step is held until `stored.untilMs`, where the next capture's scan may begin.
  */
 export function placeScan(stored, tiles, direction = stored.direction) {
   const { kind, times, speedPxPerS, coarse = [] } = stored;
   const intervalMs = frameIntervalMs(times);
   const gaps = findGaps(times, intervalMs);
   const spans = stepSpans(times, intervalMs, gaps);
+  spans.at(-1).toMs = Math.max(spans.at(-1).toMs, stored.untilMs ?? -Infinity);
+  const isReversed = direction !== stored.direction;
+  const isMirrored = isReversed && stored.stepPx === 1;
   return {
     kind,
     times,
     speedPxPerS,
     coarse,
     direction,
+    isMirrored,
     intervalMs,
     tiles,
     height: tiles[0].height,
     fromMs: spans[0].fromMs,
     toMs: spans.at(-1).toMs,
     gaps: gaps.map((gap) => ({ ...gap, fromMs: gap.fromMs + intervalMs / 2, toMs: gap.toMs - intervalMs / 2 })),
-    pieces: joinSteps(stored, tiles, spans, direction === stored.direction),
+    pieces: joinSteps(stored, tiles, spans, !isReversed || isMirrored),
   };
 }

@@ -20,18 +20,22 @@ export function drawScan(Skia, canvas, scan, axis, { top, height, matrix }) {
     if (filter) paint.setColorFilter(filter);
     // Smoothed edges would show as seams between pieces.
     paint.setAntiAlias(false);
+    canvas.save();
+    if (scan.isMirrored) canvas.scale(-1, 1);
     for (const piece of scan.pieces) {
       const extent = extentOf(axis, piece);
       if (!extent) continue;
       const from = { x: piece.x, y: 0, width: piece.width, height: scan.height };
-      const to = { x: extent.x, y: top, width: extent.width, height };
+      const x = scan.isMirrored ? -extent.x - extent.width : extent.x;
+      const to = { x, y: top, width: extent.width, height };
       canvas.drawImageRectOptions(scan.tiles[piece.tile].image, from, to, sampling, NO_MIPMAP, paint);
     }
+    canvas.restore();
     filter?.dispose();
   });
 }
 
-function drawHatching(Skia, canvas, rect, ground, spacing) {
+export function drawHatching(Skia, canvas, rect, ground, spacing) {
   "worklet";
   withClip(canvas, rect, () => {
     withPaint(Skia, ground, (paint) => canvas.drawRect(rect, paint));
@@ -44,7 +48,8 @@ function drawHatching(Skia, canvas, rect, ground, spacing) {
   });
 }
 
-function shownPart(axis, span, y, height) {
+/** The rectangle of what shows of `span`; null if none does. */
+export function shownPart(axis, span, y, height) {
   "worklet";
   const extent = extentOf(axis, span);
   if (!extent) return null;
@@ -52,7 +57,13 @@ function shownPart(axis, span, y, height) {
   return { x, y, width: Math.min(extent.x + extent.width, axis.width) - x, height };
 }
 
-function drawStrip(Skia, canvas, rect, text, font) {
+export function stripHeightFor(font) {
+  "worklet";
+  return font.getSize() * 1.3;
+}
+
+/** An orange strip, with `text` if it fits. */
+export function drawStrip(Skia, canvas, rect, text, font) {
   "worklet";
   withPaint(Skia, colours.orange, (paint) => canvas.drawRect(rect, paint));
   if (textWidth(font, text) + font.getSize() <= rect.width)
@@ -65,7 +76,7 @@ function drawStrip(Skia, canvas, rect, text, font) {
  */
 export function drawScanDoubts(Skia, canvas, scan, axis, { top, height, font }) {
   "worklet";
-  const stripHeight = font.getSize() * 1.3;
+  const stripHeight = stripHeightFor(font);
   const stripTop = top + height - stripHeight;
   for (const stretch of scan.coarse) {
     const strip = shownPart(axis, stretch, stripTop, stripHeight);

@@ -22,6 +22,15 @@ export function bandWidthFor(fps, frameWidth) {
   return Math.min(2 * Math.round(travel + MARGIN_PX), frameWidth & ~1);
 }
 
+/** A band's `{ left, width, guide, frameWidth }` in an upright frame of even width. */
+export function placeBand(guideX, fps, frameWidth) {
+  "worklet";
+  const width = bandWidthFor(fps, frameWidth);
+  const column = guideColumn(guideX, frameWidth);
+  const left = Math.min(Math.max(column - width / 2, 0), frameWidth - width) & ~1;
+  return { left, width, guide: column - left, frameWidth };
+}
+
 /** Copies `rows` runs of `length` bytes into `data`, packed, and returns the position after them. */
 function copyRows(data, at, bytes, from, stride, rows, length) {
   "worklet";
@@ -47,9 +56,7 @@ export function cutBand(frame, guideX, fps) {
   const sideways = rotation % 180 !== 0;
   const frameWidth = (sideways ? frame.height : frame.width) & ~1;
   const height = (sideways ? frame.width : frame.height) & ~1;
-  const width = bandWidthFor(fps, frameWidth);
-  const column = guideColumn(guideX, frameWidth);
-  const left = Math.min(Math.max(column - width / 2, 0), frameWidth - width) & ~1;
+  const { left, width, guide } = placeBand(guideX, fps, frameWidth);
 
   const flipX = rotation === 90 || rotation === 180;
   const flipY = rotation === 180 || rotation === 270;
@@ -86,7 +93,7 @@ export function cutBand(frame, guideX, fps) {
     data,
     width,
     height,
-    guide: column - left,
+    guide,
     left,
     frameWidth,
     colour: frame.colour,

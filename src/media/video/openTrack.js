@@ -19,10 +19,27 @@ async function listFrames(sink, fromMs, toMs) {
   return frames;
 }
 
+async function findVideoTrack(input, size) {
+  if (size === 0) throw new Error("The file is empty.");
+  if (!(await input.canRead())) throw new Error("The file is not an MP4 or MOV video.");
+  const tracks = await input.getTracks().catch(() => []);
+  if (tracks.length === 0) throw new Error("The file is cut short or damaged: its index of frames is missing.");
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new Error("The file holds sound, but no picture.");
+  return track;
+}
+
+async function readFrame(sink, frame) {
+  const packet = await sink.getPacket(frame.seconds);
+  if (!packet) throw new Error("The file is cut short: its last frames are missing.");
+  return packet.data;
+}
+
 /**
  * Opens the video track of an MP4 or MOV file, of which only the index and the frames asked for are ever read.
  * `listFrames(fromMs, toMs)` resolves to the `{ timeMs, isKey, size }` of all that it takes to show that stretch of
- * the file, in stored order, and `read(frame)` to the bytes of one. The caller closes the track.
+ * the file, in stored order, and `read(frame)` to the bytes of one. `source` is mediabunny's own track.
+ * The caller closes the track. A file that is no such video is refused with a message for the user.
  */
 export async function openTrack(files, path) {
   const reader = await files.openReader(path);
@@ -40,15 +57,23 @@ export async function openTrack(files, path) {
     return reader.close();
   }
   try {
-    const track = await input.getPrimaryVideoTrack();
-    const decoderConfig = await track?.getDecoderConfig();
-    if (!decoderConfig) throw new Error("The file holds no video of a known kind.");
+    const track = await findVideoTrack(input, reader.size);
+    const decoderConfig = await track.getDecoderConfig();
+    if (!decoderConfig) {
+      throw new Error(`Its video is of the kind "${await track.getInternalCodecId()}". H.264 and HEVC can be read.`);
+    }
     const sink = new EncodedPacketSink(track);
     return {
-      format: { codec: await track.getCodec(), rotation: await track.getRotation(), decoderConfig },
+      source: track,
+      format: {
+        codec: await track.getCodec(),
+        rotation: await track.getRotation(),
+        flip: await track.getFlip(),
+        decoderConfig,
+      },
       uprightSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       listFrames: (fromMs, toMs) => listFrames(sink, fromMs, toMs),
-      read: async (frame) => (await sink.getPacket(frame.seconds)).data,
+      read: (frame) => readFrame(sink, frame),
       close,
     };
   } catch (error) {

@@ -6,8 +6,8 @@ export const timesOf = (frames) => Float64Array.from(frames, (frame) => frame.ti
 const lastTimeOf = (part) => part.frames.reduce((latest, frame) => Math.max(latest, frame.timeMs), -Infinity);
 
 /** A file has one decoder configuration. Frames that were made for another would decode to rubbish, with no error. */
-function formatKey({ rotation, decoderConfig: { codec, codedWidth, codedHeight, description = [] } }) {
-  return [codec, codedWidth, codedHeight, rotation, new Uint8Array(description).join()].join();
+function formatKey({ rotation, flip, decoderConfig: { codec, codedWidth, codedHeight, description = [] } }) {
+  return [codec, codedWidth, codedHeight, rotation, flip, new Uint8Array(description).join()].join();
 }
 
 /** From the last keyframe at or before `startMs`. Frames shown before a keyframe may need what came before it. */
@@ -38,7 +38,8 @@ function chain(parts, { startMs, endMs }) {
   return chosen;
 }
 
-function planOneFormat(parts, window) {
+/** As `planCut`, for parts of one format, and for as few frames as there are. */
+export function planOneFormat(parts, window) {
   const { startMs, endMs } = window;
   const stored = chain(parts, window).flatMap((part, index, chosen) => {
     const frames = fromKeyframe(part.frames, startMs);

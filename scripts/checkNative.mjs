@@ -1,14 +1,15 @@
-// What can be checked of the phone builds without their SDKs: both bundles, and the projects that prebuild generates.
+// What can be checked of the phone builds without their SDKs: both bundles, the generated projects and the patches.
 import assert from "node:assert/strict";
-import { execSync } from "node:child_process";
+import { exec } from "node:child_process";
 import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { after, before, test } from "node:test";
+import { promisify } from "node:util";
 
 const scratch = mkdtempSync(join(tmpdir(), "native-check-"));
 const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-const run = (command, cwd) => execSync(command, { cwd, env, encoding: "utf8", stdio: ["ignore", "pipe", "inherit"] });
+const run = (command, cwd) => promisify(exec)(command, { cwd, env });
 const read = (...path) => readFileSync(join(scratch, ...path), "utf8");
 const find = (folder, name) =>
   join(
@@ -17,13 +18,15 @@ const find = (folder, name) =>
   );
 const matches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
-before(() => {
+before(async () => {
   // Prebuild rewrites package.json, so it runs on a copy.
   for (const path of ["app.json", "package.json", "assets", "plugins"])
     cpSync(path, join(scratch, path), { recursive: true });
   symlinkSync(resolve("node_modules"), join(scratch, "node_modules"), "junction");
-  run("npx expo prebuild --no-install", scratch);
-  run(`npx expo export --platform ios --platform android --no-bytecode --output-dir "${join(scratch, "bundles")}"`);
+  await Promise.all([
+    run("npx expo prebuild --no-install", scratch),
+    run(`npx expo export --platform ios --platform android --no-bytecode --output-dir "${join(scratch, "bundles")}"`),
+  ]);
 });
 after(() => rmSync(scratch, { recursive: true }));
 
@@ -69,6 +72,49 @@ test("Android's MainActivity hands keys to the app", () => {
   assert.match(activity, /KeyEventModule\.getInstance\(\)/);
   assert.match(read("android/build.gradle"), /hardware-keys-sdk/);
 });
+
+test("Android keeps its activity when a remote connects or drops", () => {
+  const [changes] = matches(read("android/app/src/main/AndroidManifest.xml"), /android:configChanges="(.*?)"/g);
+  for (const change of ["keyboard", "keyboardHidden", "navigation", "touchscreen"])
+    assert.ok(changes.split("|").includes(change), change);
+});
+
+// Gradle gives every library the newest media3 that any asks for, and expo-video crashes on one newer than its own.
+test("Android's CameraX, media3 and compile SDK are the versions that were checked against each other", () => {
+  const versionIn = (path, pattern) => matches(read("node_modules", path), pattern)[0];
+  const media3Of = (name) => versionIn(`${name}/android/build.gradle`, /androidxMedia3Version = "(.*)"/g);
+  assert.deepEqual(
+    {
+      cameraX: versionIn("react-native-vision-camera/android/build.gradle", /camerax_version = "(.*)"/g),
+      media3: [media3Of("expo-video"), media3Of("expo-audio")],
+      compileSdk: versionIn("react-native/gradle/libs.versions.toml", /^compileSdk = "(.*)"/gm),
+    },
+    { cameraX: "1.7.0-alpha03", media3: ["1.9.0", "1.9.0"], compileSdk: "36" },
+  );
+});
+
+test("iOS starts React Native from a scene, as apps built with Xcode 27 must", () => {
+  assert.match(read(find("ios", /^[^/]+\/Info\.plist$/)), /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+  const delegate = read(find("ios", /AppDelegate\.swift$/));
+  assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/);
+});
+
+test("an iPhone's backup holds the records along with the pictures", () => {
+  assert.match(read(find("ios", /^[^/]+\/Info\.plist$/)), /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+});
+
+for (const name of readdirSync("patches")) {
+  test(`${name} is applied`, () => {
+    const [, ...files] = readFileSync(join("patches", name), "utf8").split(/^diff --git .*\n/m);
+    assert.ok(files.length > 0);
+    for (const file of files) {
+      const [head, ...hunks] = file.split(/^@@ .*\n/m);
+      const source = read(matches(head, /^\+\+\+ b\/(.*?)\t?$/gm)[0]);
+      for (const hunk of hunks) assert.ok(source.includes(hunk.replace(/^-.*\n/gm, "").replace(/^./gm, "")), hunk);
+    }
+  });
+}
 
 test("iOS explains each permission in the app's own words, and asks for no others", () => {
   const plist = read(find("ios", /^[^/]+\/Info\.plist$/));

@@ -1,8 +1,9 @@
 // Streams a video file through the app's own engine, and writes what Record would.
 import { randomUUID } from "node:crypto";
 import { basename } from "node:path";
+import { makeCapture } from "../../src/capture/makeCapture.js";
+import { readFindings } from "../../src/capture/readCapture.js";
 import { AFTER_PRESS_MS, BEFORE_PRESS_MS, openWindow } from "../../src/capture/window.js";
-import { scanFinely, writeFine, writeRecordCopy, writeSlit, writeVideo } from "../../src/capture/writeCapture.js";
 import { rasterToPng } from "../../src/media/png.js";
 import { createRing } from "../../src/scan/ring.js";
 import { createNodeFiles } from "../lib/nodeFiles.mjs";
@@ -31,7 +32,6 @@ async function replay(options) {
   const footage = probeVideo(options.video);
   const [{ window, bands }, Skia] = await Promise.all([collectWindow(options, footage), loadSkia()]);
   const files = createNodeFiles(options.out);
-  const job = { files, encodePng: async (raster) => rasterToPng(Skia, raster), folder: ".", offsetMs: 0 };
   const createdAt = new Date().toISOString();
   const race = {
     id: randomUUID(),
@@ -42,25 +42,18 @@ async function replay(options) {
     createdAt,
   };
 
-  const slit = await writeSlit(job, window, bands, options);
-  const fine = await scanFinely(bands, options);
-  const cut = (path) =>
-    cutFromFile({ files, video: options.video, footage, startMs: window.startMs, endMs: window.endMs, path });
-  const capture = {
-    id: randomUUID(),
-    raceId: race.id,
-    ...slit,
-    ...(fine && (await writeFine(job, fine))),
-    ...(await writeVideo(job, cut)),
-    guideX: options.guideX,
-    isDemo: false,
-    shiftMs: 0,
-    pending: [],
-    savedToLibrary: false,
-    createdAt,
+  const job = {
+    files,
+    encodePng: async (raster) => rasterToPng(Skia, raster),
+    folder: ".",
+    offsetMs: 0,
+    settings: options,
+    cutVideo: ({ path, startMs, endMs }) => cutFromFile({ files, video: options.video, footage, startMs, endMs, path }),
   };
-  await writeRecordCopy(job, capture);
-  await files.writeBytes("suggestions.json", JSON.stringify(fine?.suggestions ?? []));
+  const fields = { id: randomUUID(), raceId: race.id, guideX: options.guideX, createdAt };
+  const capture = await makeCapture(job, { ...window, bands }, fields);
+  const findings = await readFindings(files, capture);
+  await files.writeBytes("suggestions.json", JSON.stringify(findings?.suggestions ?? []));
   await writePicture({ Skia, files, race, capture, path: "finish.png" });
 }
 

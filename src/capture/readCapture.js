@@ -1,41 +1,89 @@
 // Reads a capture's files. Every time comes back on the clock of the race that the capture belongs to now:
 // `shiftMs` is how far that is from the clock on which the files were written.
+// A file that is not whole rejects with an error whose message is for the user, and whose `damage` is the cause.
+import { frameIntervalMs } from "../timing/frameRate.js";
+import { runInSlices } from "../utils/slices.js";
+import { checkPng, checksumOf, checkTimes, damaged } from "./fileChecks.js";
+import { shiftFindings } from "./findings.js";
 import { decodeTimes } from "./timesFile.js";
+
+/** A clip may lack this many frames at its ends, where they do not count as missing. */
+const SPARE_VIDEO_FRAMES = 4;
 
 export const readJson = async (files, path) => JSON.parse(new TextDecoder().decode(await files.readBytes(path)));
 
-const readTimes = async (files, path, { shiftMs }) => decodeTimes(await files.readBytes(path), shiftMs);
+const readBytes = (files, path, what) => files.readBytes(path).catch(() => Promise.reject(damaged(what, "missing")));
+
+async function readTimes(files, path, capture, what) {
+  const bytes = await readBytes(files, path, what);
+  if (bytes.length === 0 || bytes.length % 8 !== 0) throw damaged(what, "cut");
+  const times = decodeTimes(bytes, capture.shiftMs);
+  checkTimes(times, capture, what);
+  return times;
+}
+
+async function readScan(files, capture, name, { path, timesPath, checksum, stepPx }) {
+  const [picture, timesFile] = [`${name}'s picture`, `${name}'s file of times`];
+  const [png, times] = await Promise.all([
+    readBytes(files, path, picture),
+    readTimes(files, timesPath, capture, timesFile),
+  ]);
+  const width = checkPng(png, picture);
+  if (typeof checksum === "number" && checksum !== (await runInSlices(checksumOf(png))))
+    throw damaged(picture, "changed");
+  if (times.length * stepPx !== width) throw damaged(timesFile, times.length * stepPx < width ? "cut" : "changed");
+  return { png, times, stepPx };
+}
 
 /** Resolves to `{ kind, png, times, direction, stepPx }`: `stepPx` image columns share each entry of `times`. */
 export async function readSlit(files, capture) {
-  const [png, times] = await Promise.all([
-    files.readBytes(capture.imagePath),
-    readTimes(files, capture.columnTimestampsPath, capture),
-  ]);
-  return { kind: "slit", png, times, direction: capture.direction, stepPx: capture.slitWidthPx };
+  const scan = await readScan(files, capture, "slit image", {
+    path: capture.imagePath,
+    timesPath: capture.columnTimestampsPath,
+    checksum: capture.imageChecksum,
+    stepPx: capture.slitWidthPx,
+  });
+  return { kind: "slit", direction: capture.direction, ...scan };
 }
 
-/** As `readSlit`, with `speedPxPerS`, `coarse` and `suggestions`. Null where the capture has no fine scan. */
+/** What the fine scan found (see findings.js), without its picture. Null where the capture has no fine scan. */
+export async function readFindings(files, capture) {
+  if (!capture.finePath) return null;
+  const what = "fine scan's list of athletes";
+  const text = new TextDecoder().decode(await readBytes(files, capture.fineFindingsPath, what));
+  try {
+    return shiftFindings(JSON.parse(text), capture.shiftMs);
+  } catch {
+    throw damaged(what, "changed");
+  }
+}
+
+/** As `readSlit`, with the findings. Null where the capture has no fine scan. */
 export async function readFine(files, capture) {
   if (!capture.finePath) return null;
-  const { shiftMs } = capture;
-  const [png, times, findings] = await Promise.all([
-    files.readBytes(capture.finePath),
-    readTimes(files, capture.fineTimestampsPath, capture),
-    readJson(files, capture.fineFindingsPath),
+  const [scan, findings] = await Promise.all([
+    readScan(files, capture, "fine scan", {
+      path: capture.finePath,
+      timesPath: capture.fineTimestampsPath,
+      checksum: capture.fineChecksum,
+      stepPx: 1,
+    }),
+    readFindings(files, capture),
   ]);
-  return {
-    kind: "fine",
-    png,
-    times,
-    direction: capture.fineDirection,
-    stepPx: 1,
-    speedPxPerS: findings.speedPxPerS,
-    coarse: findings.coarse.map(({ fromMs, toMs }) => ({ fromMs: fromMs + shiftMs, toMs: toMs + shiftMs })),
-    suggestions: findings.suggestions.map(({ epochMs, y }) => ({ epochMs: epochMs + shiftMs, y })),
-  };
+  return { kind: "fine", direction: capture.fineDirection, ...scan, ...findings };
 }
 
 /** The sensor time of each frame that the clip shows, or null where the capture has no video. */
-export const readVideoTimes = async (files, capture) =>
-  capture.videoPath ? readTimes(files, capture.videoTimestampsPath, capture) : null;
+export async function readVideoTimes(files, capture) {
+  if (!capture.videoPath) return null;
+  const what = "video's file of times";
+  const times = await readTimes(files, capture.videoTimestampsPath, capture, what);
+  // Older captures did not count their frames, but they did say how much of the window has none.
+  const intervalMs = frameIntervalMs(times) ?? 0;
+  const shownMs = times[times.length - 1] - times[0] + (SPARE_VIDEO_FRAMES + 1) * intervalMs;
+  const isShort = capture.videoFrameCount
+    ? times.length !== capture.videoFrameCount
+    : shownMs + (capture.videoMissingMs ?? 0) < capture.windowEndMs - capture.windowStartMs;
+  if (isShort) throw damaged(what, "cut");
+  return times;
+}

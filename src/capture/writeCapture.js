@@ -5,6 +5,8 @@ import { buildSlit } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
 import { FORMAT_VERSION } from "../utils/formatVersion.js";
 import { runInSlices } from "../utils/slices.js";
+import { checksumOf } from "./fileChecks.js";
+import { shiftFindings } from "./findings.js";
 import { encodeTimes } from "./timesFile.js";
 import { writeInFolder } from "./writeInFolder.js";
 
@@ -17,6 +19,7 @@ export async function writeSlit(job, window, bands, settings) {
   const { slitWidthPx, direction } = settings;
   const { raster, times } = await runInSlices(buildSlit(bands, settings));
   const intervalMs = frameIntervalMs(bands.map((band) => band.timestampMs));
+  const png = await job.encodePng(raster);
   return {
     pressEpochMs: window.pressMs + job.offsetMs,
     windowStartMs: bands[0].timestampMs + job.offsetMs,
@@ -24,7 +27,9 @@ export async function writeSlit(job, window, bands, settings) {
     fps: Math.round(100000 / intervalMs) / 100,
     slitWidthPx,
     direction,
-    imagePath: await writeInFolder(job, "slit.png", await job.encodePng(raster)),
+    imagePath: await writeInFolder(job, "slit.png", png),
+    imageBytes: png.length,
+    imageChecksum: await runInSlices(checksumOf(png)),
     imageWidthPx: raster.width,
     imageHeightPx: raster.height,
     columnTimestampsPath: await writeInFolder(job, "slit.f64", encodeTimes(times, job.offsetMs)),
@@ -34,22 +39,18 @@ export async function writeSlit(job, window, bands, settings) {
 /** Builds the fine scan. Its files are written apart from this, so that the bands can be let go first. */
 export const scanFinely = (bands, { direction }) => runInSlices(buildFineScan(bands, { direction }));
 
-export async function writeFine(job, { raster, times, direction, speedPxPerS, coarse, suggestions }) {
-  const { offsetMs } = job;
-  const findings = {
-    speedPxPerS,
-    coarse: coarse.map(({ fromMs, toMs }) => ({ fromMs: fromMs + offsetMs, toMs: toMs + offsetMs })),
-    suggestions: suggestions.map(({ epochMs, y }) => ({ epochMs: epochMs + offsetMs, y })),
-  };
+export async function writeFine(job, fine) {
+  const png = await job.encodePng(fine.raster);
   return {
-    fineDirection: direction,
-    finePath: await writeInFolder(job, "fine.png", await job.encodePng(raster)),
-    fineTimestampsPath: await writeInFolder(job, "fine.f64", encodeTimes(times, offsetMs)),
-    fineFindingsPath: await writeInFolder(job, "fine.json", encodeJson(findings)),
+    fineDirection: fine.direction,
+    finePath: await writeInFolder(job, "fine.png", png),
+    fineChecksum: await runInSlices(checksumOf(png)),
+    fineTimestampsPath: await writeInFolder(job, "fine.f64", encodeTimes(fine.times, job.offsetMs)),
+    fineFindingsPath: await writeInFolder(job, "fine.json", encodeJson(shiftFindings(fine, job.offsetMs))),
   };
 }
 
-/** `cut(path)` writes the clip and resolves to `{ times, gaps }`, or to null where nothing was recorded. */
+/** `cut(path)` writes the clip and resolves to `{ times, gaps, isAligned }`, or to null where nothing was recorded. */
 export async function writeVideo(job, cut) {
   const videoPath = `${job.folder}/clip.mp4`;
   const clip = await cut(videoPath);
@@ -57,6 +58,8 @@ export async function writeVideo(job, cut) {
   return {
     videoPath,
     videoTimestampsPath: await writeInFolder(job, "clip.f64", encodeTimes(clip.times, job.offsetMs)),
+    videoFrameCount: clip.times.length,
+    isVideoAligned: clip.isAligned ?? null,
     videoMissingMs: clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0),
   };
 }

@@ -1,0 +1,91 @@
+// From frames to a stored capture, for the camera, a video and replay alike: the slit image first, then the fine scan,
+// the thumbnail and the video. A capture that lacks any of the last three is still valid, and Result says which it lacks.
+//
+// A `job` is `{ files, encodePng, folder, offsetMs, settings: { slitWidthPx, direction } }`, and may also have:
+//   cutVideo({ path, startMs, endMs, limitBytes })  writes the clip; see `writeVideo`
+//   makeThumbnail(path, crop, size)                 resolves to a JPEG
+//   readEarlier()                                   resolves to the findings of the capture before a seam, on the race's clock
+//   save(changes, donePart)                         stores the record as each part is added, and resolves to all of it,
+//                                                   or to null once it is deleted. Without it only `capture.json` is written
+//   onFailure(error)                                hears of a part that failed, which is then left out. Without it, all fails
+//   scanLater(stretch)                              takes the fine scan over, and calls `addFineScan` in its own time
+import { THUMBNAIL_SIZE, thumbnailCrop } from "../media/thumbnailCrop.js";
+import { runInSlices } from "../utils/slices.js";
+import { shiftFindings } from "./findings.js";
+import { createMotionGate } from "./motionGate.js";
+import { scanStretch } from "./scanStretch.js";
+import { writeFine, writeRecordCopy, writeSlit, writeVideo } from "./writeCapture.js";
+import { writeInFolder } from "./writeInFolder.js";
+
+/** The video is trimmed so that a capture takes at most 30 MB. The rest of that is for its small files. */
+const LARGE_FILES_BYTES = 29.5e6;
+
+function saveInFolder(job) {
+  let capture = {};
+  return async (changes, donePart) => {
+    capture = { ...capture, ...changes };
+    capture.pending = capture.pending.filter((part) => part !== donePart);
+    if (capture.pending.length === 0) await writeRecordCopy(job, capture);
+    return capture;
+  };
+}
+
+const attempt = (job, step) => (job.onFailure ? step.catch((error) => void job.onFailure(error)) : step);
+
+async function writeThumbnail(job, capture, fine) {
+  const { path, crop } = thumbnailCrop(capture, fine);
+  const jpeg = await job.makeThumbnail(path, crop, THUMBNAIL_SIZE);
+  return { thumbnailPath: await writeInFolder(job, "thumbnail.jpg", jpeg) };
+}
+
+async function buildFine(job, stretch) {
+  const earlier = await job.readEarlier?.().catch(() => null);
+  return runInSlices(scanStretch(stretch, job.settings, earlier && shiftFindings(earlier, -job.offsetMs)));
+}
+
+/** Adds the fine scan and the thumbnail. `stretch` is null where its frames are lost. `job` must have `save`. */
+export async function addFineScan(job, stretch) {
+  const fine = stretch && (await attempt(job, buildFine(job, stretch)));
+  const fields = fine && (await attempt(job, writeFine(job, fine)));
+  const capture = await job.save({ ...fields, ...(fine?.suggestions.length > 0 && { hasCrossing: true }) }, "fine");
+  if (capture && job.makeThumbnail) await job.save(await attempt(job, writeThumbnail(job, capture, fine)));
+}
+
+async function addVideo(job, { startMs, endMs }, limitBytes) {
+  const cut = async (path) => job.cutVideo?.({ path, startMs, endMs, limitBytes });
+  await job.save(await attempt(job, writeVideo(job, cut)), "video");
+}
+
+/**
+ * `stretch` is `{ bands, startMs, endMs }`, with at least two bands of one height, and may have `pressMs`, `holes` and
+ * what stretches.js adds. `fields` are the record's `id`, `raceId` and `guideX`, and any others that the caller knows.
+ * Resolves to the finished record.
+ */
+export async function makeCapture(given, stretch, fields) {
+  const job = { save: saveInFolder(given), ...given };
+  const { bands, startMs, endMs, pressMs = (startMs + endMs) / 2, holes = [] } = stretch;
+  const { offsetMs } = job;
+  const slit = await writeSlit(job, { pressMs, endMs }, bands, job.settings);
+  await job.save({
+    isDemo: false,
+    runId: null,
+    clockErrorMs: null,
+    ...slit,
+    hasCrossing: stretch.hasCrossing ?? bands.some(createMotionGate()),
+    holes: holes.map((hole) => ({ ...hole, fromMs: hole.fromMs + offsetMs, toMs: hole.toMs + offsetMs })),
+    shiftMs: 0,
+    pending: ["fine", "video"],
+    savedToLibrary: false,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  });
+
+  // The video cannot wait for a scan that may be minutes away. A fine scan packs at least as tightly as its slit image.
+  const leftBytes = LARGE_FILES_BYTES - slit.imageBytes;
+  const fineBytes = Math.min((slit.imageBytes * (endMs - startMs)) / slit.imageWidthPx, leftBytes * 0.9);
+  await Promise.all([
+    addVideo(job, { startMs, endMs }, leftBytes - fineBytes),
+    job.scanLater ? job.scanLater(stretch) : addFineScan(job, stretch),
+  ]);
+  return job.save({});
+}

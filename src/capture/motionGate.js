@@ -1,0 +1,115 @@
+// Whether something is on the line. A wrong yes costs some disk and a wrong no costs a finisher, so it leans to yes.
+// A few columns about the guide are read in cells, and each cell is compared with what it has shown of late.
+import { clamp } from "../utils/clamp.js";
+
+/** In band widths from the guide. No athlete passes all three between two readings. */
+const COLUMNS = [-1 / 6, 0, 1 / 6];
+const MOST_ROWS = 128;
+/** A frame that comes sooner than this after the last reading shares it. */
+const READ_EVERY_MS = 15;
+/** After a break this long, the scene is learnt afresh. */
+const LONGEST_BREAK_MS = 1000;
+
+/** Cells are compared by |ΔY| + |ΔU| + |ΔV|. Less than the least is never a change, and more than the most always is. */
+const LEAST_CHANGE = 14;
+const MOST_CHANGE = 80;
+/** A cell that leaves or noise keep stirring must change by this many times its usual amount. */
+const STIR_FACTOR = 4;
+/** In levels a second. One who stands still fades into the scene in some seconds, and one who passes leaves no trace. */
+const SCENE_RATE = 30;
+const STIR_RISE = 2;
+const STIR_FALL = 4;
+/** Flicker and exposure scale a whole column, by no more than this between two readings. */
+const MOST_GAIN = 1.5;
+
+const VIEW = ["left", "guide", "width", "height", "frameWidth", "colour"];
+
+/** Whether two bands show the same line in the same way, so that they can share an image. */
+export const isSameView = (a, b) => VIEW.every((field) => a[field] === b[field]);
+
+/** Fills `y`, `u` and `v` with the cells of band column `x`, and returns the sum of `y`. */
+function readColumn(band, x, { y, u, v }) {
+  const { data, yStepY, cStepY } = band;
+  const pitch = band.height / y.length;
+  const third = Math.floor(pitch / 3) * yStepY;
+  const luma = band.yOffset + x * band.yStepX;
+  const chroma = band.uOffset + (x >> 1) * band.cStepX;
+  const toV = band.vOffset - band.uOffset;
+  let sum = 0;
+  for (let cell = 0; cell < y.length; cell++) {
+    const row = ((cell + 0.5) * pitch) | 0;
+    const at = luma + row * yStepY;
+    const tint = chroma + (row >> 1) * cStepY;
+    sum += y[cell] = (data[at - third] + data[at] + data[at + third]) / 3;
+    u[cell] = data[tint];
+    v[cell] = data[tint + toV];
+  }
+  return sum;
+}
+
+const createCells = (rows) => ({ y: new Array(rows).fill(0), u: new Array(rows).fill(0), v: new Array(rows).fill(0) });
+
+function learnColumn(band, across) {
+  const rows = Math.min(MOST_ROWS, band.height);
+  const x = clamp(Math.round(band.guide + across * band.width), 0, band.width - 1);
+  const scene = createCells(rows);
+  return { x, scene, sum: readColumn(band, x, scene), seen: createCells(rows), stirs: new Array(rows).fill(0) };
+}
+
+/** Counts the cells that have changed together with the one above, and lets the scene follow what is seen. */
+function countChanges(band, column, seconds) {
+  const { scene, seen, stirs } = column;
+  const gain = clamp(readColumn(band, column.x, seen) / (column.sum || 1), 1 / MOST_GAIN, MOST_GAIN);
+  const step = SCENE_RATE * seconds;
+  const { y, u, v } = scene;
+  let count = 0;
+  let sum = 0;
+  let wasChanged = false;
+  for (let cell = 0; cell < stirs.length; cell++) {
+    const dy = seen.y[cell] - y[cell];
+    const du = seen.u[cell] - u[cell];
+    const dv = seen.v[cell] - v[cell];
+    // Sky that is already white does not follow the light, so anything between no gain and the column's is no change.
+    const lit = dy - (gain - 1) * y[cell];
+    const shade = dy > 0 && lit > 0 ? (dy < lit ? dy : lit) : dy < 0 && lit < 0 ? (dy > lit ? -dy : -lit) : 0;
+    const change = shade + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
+    const stir = stirs[cell];
+    const isChanged = change > MOST_CHANGE || change > LEAST_CHANGE + STIR_FACTOR * stir;
+    if (isChanged && wasChanged) count++;
+    wasChanged = isChanged;
+    stirs[cell] = stir + (change > stir ? STIR_RISE : -STIR_FALL) * seconds;
+    sum += y[cell] += dy > step ? step : dy < -step ? -step : dy;
+    u[cell] += du > step ? step : du < -step ? -step : du;
+    v[cell] += dv > step ? step : dv < -step ? -step : dv;
+  }
+  column.sum = sum;
+  return count;
+}
+
+/**
+ * Returns `activityOf(band)`: 0 while the line is empty, and more the more there is on it. It must meet bands in the
+ * order of time, and gives a band that it has met before the same answer again.
+ */
+export function createMotionGate() {
+  const answers = new WeakMap();
+  let last, columns, activity;
+
+  function read(band) {
+    const sinceMs = last ? band.timestampMs - last.timestampMs : Infinity;
+    if (sinceMs > LONGEST_BREAK_MS || !isSameView(band, last)) {
+      columns = COLUMNS.map((across) => learnColumn(band, across));
+      activity = 0;
+    } else if (sinceMs < READ_EVERY_MS) {
+      return activity;
+    } else {
+      activity = columns.reduce((sum, column) => sum + countChanges(band, column, sinceMs / 1000), 0);
+    }
+    last = { ...band, data: null };
+    return activity;
+  }
+
+  return (band) => {
+    if (!answers.has(band)) answers.set(band, read(band));
+    return answers.get(band);
+  };
+}

@@ -2,7 +2,7 @@
 // A `shelf` is `{ files, decodeScan }`; `decodeScan(png, { steps, stepPx })` resolves to tiles, or to null.
 import { placeScan } from "../media/draw/placeScan.js";
 import { readingAt } from "../media/viewer/reading.js";
-import { readFine, readSlit } from "./readCapture.js";
+import { readFindings, readFine, readFineTimes, readSlit } from "./readCapture.js";
 
 const READERS = { fine: readFine, slit: readSlit };
 
@@ -26,9 +26,8 @@ export const openBestScan = (shelf, capture, direction) =>
  * reading of one of its columns. Null where there is no fine scan; rejects where it is damaged.
  */
 export async function openFindings({ files }, capture) {
-  const withoutPicture = { readBytes: (path) => (path === capture.finePath ? null : files.readBytes(path)) };
-  const fine = await readFine(withoutPicture, capture);
-  if (!fine) return null;
-  const { png, times, suggestions, ...findings } = fine;
-  return { ...findings, suggestions: suggestions.map((point) => ({ ...point, ...readingAt(fine, point) })) };
+  if (!capture.finePath) return null;
+  const [times, findings] = await Promise.all([readFineTimes(files, capture), readFindings(files, capture)]);
+  const fine = { kind: "fine", direction: capture.fineDirection, stepPx: 1, times, ...findings };
+  return { ...findings, suggestions: findings.suggestions.map((point) => ({ ...point, ...readingAt(fine, point) })) };
 }

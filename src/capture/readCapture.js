@@ -58,6 +58,15 @@ export async function readFindings(files, capture) {
   }
 }
 
+/** The time of each column of a capture's fine scan, without its picture. */
+export async function readFineTimes(files, capture) {
+  const what = "fine scan's file of times";
+  const times = await readTimes(files, capture.fineTimestampsPath, capture, what);
+  // It reaches the last frame, and the window ends one frame after that.
+  if (times[times.length - 1] + 2000 / capture.fps + 2 < capture.windowEndMs) throw damaged(what, "cut");
+  return times;
+}
+
 /** As `readSlit`, with the findings. Null where the capture has no fine scan. */
 export async function readFine(files, capture) {
   if (!capture.finePath) return null;

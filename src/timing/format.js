@@ -62,9 +62,13 @@ export function formatInstant(epochMs, startEpochMs) {
 /** The unrounded fraction that follows a time when two marks show the same hundredth: `(.304)`. */
 export const formatThousandths = (ms) => `(.${pad(ms % 1000, 3)})`;
 
+/** A race time as it counts: rounded up to the hundredth, or by hand to the tenth. */
+export const officialMs = (raceTimeMs, isHand) =>
+  isHand ? Math.ceil(raceTimeMs / 100) * 100 : hundredthsUp(raceTimeMs) * 10;
+
 /** A time for a result file: `55.39` or `1:01.68`, and for a hand time `12.4`. Rounded up. */
 export const formatOfficialTime = (raceTimeMs, isHand) =>
-  isHand ? shortDuration(Math.ceil(raceTimeMs / 100), 1) : shortDuration(hundredthsUp(raceTimeMs), 2);
+  shortDuration(officialMs(raceTimeMs, isHand) / (isHand ? 100 : 10), isHand ? 1 : 2);
 
 /** A hand time, rounded up to the tenth: `12.4h`, `3:04.4h`. */
 export const formatHandTime = (raceTimeMs) => `${formatOfficialTime(raceTimeMs, true)}h`;

@@ -17,7 +17,16 @@ export const markAt = (ms, fields) => ({
   ...fields,
 });
 
-export const entry = (name, fields) => ({ id: name, lane: null, bib: "", name, club: "", status: null, ...fields });
+export const entry = (name, fields) => ({
+  id: name,
+  lane: null,
+  bib: "",
+  name,
+  lastName: "",
+  club: "",
+  status: null,
+  ...fields,
+});
 
 /** A race started by the gun. */
 export const raceWith = (marks, fields) => ({

@@ -1,0 +1,1 @@
+export const decodeSound = (stream, sampleRate) => new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(stream);

@@ -10,8 +10,8 @@ import { cutClip } from "./cutClip.js";
 import { createLineLog } from "./lineLog.js";
 import { TIE_REACH_MS } from "./tiedPart.js";
 
-/** A hold may begin 2 s before a press, and a press may be reported late. */
-const BEFORE_HOLD_MS = 5000;
+/** A hold may begin 4.5 s before a press, and a press may be reported late. */
+const BEFORE_HOLD_MS = 6000;
 /** A hold that is neither cut nor released by then is let go, so that the disk cannot fill. */
 const LONGEST_HOLD_MS = 70000;
 const TEND_EVERY_MS = 100;

@@ -52,58 +52,69 @@ export function createStretchCutter({
   activityOf = createMotionGate(),
 }) {
   const bands = [];
-  const wanted = [];
+  let wanted = [];
   let doneMs = fromMs;
-  /** `{ startMs, activeMs, count }`: when it began, when its line was last busy, and how many bands it has. */
+  /** `{ startMs, count, keptMs, untilMs }`: its bands so far, the last that asked to be kept, and how far that reaches. */
   let open = null;
 
-  const isKept = (band) =>
-    activityOf(band) > 0 || wanted.some((span) => band.timestampMs >= span.fromMs && band.timestampMs < span.toMs);
+  /** The span that a band asks to have kept, if any. */
+  function claimOf(band) {
+    const { timestampMs: atMs } = band;
+    if (activityOf(band) > 0) return { atMs, fromMs: atMs - MARGIN_MS, toMs: atMs + MARGIN_MS };
+    const span = wanted.find((span) => atMs >= span.fromMs && atMs < span.toMs);
+    return span && { atMs, fromMs: span.fromMs, toMs: span.toMs };
+  }
 
-  /** Begins the next stretch if any band that is not yet in one is to be kept. */
-  function reopen() {
-    const kept = between(bands, doneMs, Infinity).filter(isKept);
-    if (kept.length === 0) return void (open = null);
-    const own = between(bands, Math.max(doneMs, kept[0].timestampMs - MARGIN_MS), Infinity);
+  /** Begins the next stretch, if any band that is in none is claimed. Claims from before `sinceMs` do not count. */
+  function reopen(sinceMs) {
+    const claims = between(bands, sinceMs, Infinity)
+      .map(claimOf)
+      .filter((claim) => claim?.toMs > doneMs);
+    const untilMs = Math.max(...claims.map(({ toMs }) => toMs));
+    const own = between(bands, Math.max(doneMs, Math.min(...claims.map(({ fromMs }) => fromMs))), Infinity);
+    if (!(own[0]?.timestampMs < untilMs)) return void (open = null);
     const startMs = own[0].timestampMs;
     if (startMs !== open?.startMs) onOpen?.(startMs);
-    open = { startMs, activeMs: kept[kept.length - 1].timestampMs, count: own.length };
+    open = { startMs, count: own.length, keptMs: claims[claims.length - 1].atMs, untilMs };
   }
 
   function close(atMs) {
     const stretch = stretchOf(bands, open.startMs, atMs, activityOf);
     doneMs = atMs;
-    onStretch(stretch);
-    reopen();
+    // A lone frame makes no picture.
+    if (stretch.bands.length > 1) onStretch(stretch);
+    reopen(stretch.startMs);
   }
 
-  const mostBands = (band) => Math.min(maxSlitSteps(slitWidthPx), Math.floor(LARGEST_STRETCH_BYTES / band.data.length));
+  function mostBands() {
+    return Math.min(maxSlitSteps(slitWidthPx), Math.floor(LARGEST_STRETCH_BYTES / bands[0].data.length));
+  }
+
+  /** When the open stretch had as many bands as it may, if it has more. */
+  const fullAt = () =>
+    open.count > mostBands() ? bands[bands.length - open.count + mostBands()].timestampMs : Infinity;
+
+  const latestSeamMs = () => Math.min(fullAt(), open.startMs + LONGEST_STRETCH_MS);
+
+  /** Only its last margin may take a stretch past the usual length. */
+  const canEndAt = (endMs) => endMs <= fullAt() && Math.min(open.keptMs, endMs) < open.startMs + LONGEST_STRETCH_MS;
 
   /** The quietest band in the later half of what one stretch may hold. Of equals, the latest. */
-  function findSeam(most) {
-    const own = between(bands, open.startMs, open.startMs + LONGEST_STRETCH_MS).slice(0, most + 1);
+  function findSeam() {
+    const own = between(bands, open.startMs, latestSeamMs());
     const every = Math.ceil(own.length / 120);
-    let best = null;
+    let best = { activity: Infinity, atMs: latestSeamMs() };
     for (let index = own.length - 1; index >= own.length / 2; index -= every) {
       const activity = activityNear(bands, own[index].timestampMs, activityOf);
-      if (!best || activity < best.activity) best = { activity, atMs: own[index].timestampMs };
+      if (activity < best.activity) best = { activity, atMs: own[index].timestampMs };
     }
-    return best?.atMs ?? open.startMs + LONGEST_STRETCH_MS;
+    return best.atMs;
   }
 
-  /** When the open stretch reaches its greatest length, or null while that is not known to have passed. */
-  function fullAt(band) {
-    const overBy = open.count - mostBands(band);
-    const byCount = overBy > 0 ? bands[bands.length - overBy].timestampMs : Infinity;
-    return Math.min(byCount, open.startMs + LONGEST_STRETCH_MS);
-  }
-
-  /** Closes whatever is to be kept before `atMs`. */
   function cutAt(atMs) {
     while (open && open.startMs < atMs) {
-      const last = bands[bands.length - 1];
-      const endMs = Math.min(atMs, open.activeMs + MARGIN_MS);
-      close(endMs > fullAt(last) ? findSeam(mostBands(last)) : endMs);
+      const endMs = Math.min(atMs, open.untilMs);
+      close(canEndAt(endMs) ? endMs : findSeam());
     }
     doneMs = Math.max(doneMs, atMs);
   }
@@ -111,8 +122,16 @@ export function createStretchCutter({
   function end() {
     if (bands.length === 0) return;
     const times = bands.map((band) => band.timestampMs);
-    cutAt(times[times.length - 1] + (frameIntervalMs(times) ?? 1));
+    cutAt(times[times.length - 1] + (frameIntervalMs(times) ?? 1) / 2);
     bands.length = 0;
+  }
+
+  function closeIfDue(nowMs) {
+    const { untilMs } = open;
+    const dueMs = latestSeamMs() + CONTEXT_MS;
+    if (!canEndAt(untilMs)) return void (nowMs >= dueMs && close(findSeam()));
+    // One who comes before the next stretch could have a margin of its own joins this one.
+    if (nowMs >= untilMs && nowMs >= Math.min(untilMs + MARGIN_MS, dueMs)) close(untilMs);
   }
 
   return {
@@ -121,24 +140,20 @@ export function createStretchCutter({
       const last = bands[bands.length - 1];
       if (last && (nowMs - last.timestampMs > LONGEST_GAP_MS || !isSameView(band, last))) end();
       bands.push(band);
-      if (isKept(band) && !open) reopen();
-      else if (open) open = { ...open, count: open.count + 1, activeMs: isKept(band) ? nowMs : open.activeMs };
-
-      if (open) {
-        const [quietMs, fullMs] = [open.activeMs + MARGIN_MS, fullAt(band)];
-        // One who comes before the next stretch could have its own margin joins this one.
-        if (quietMs <= fullMs && nowMs >= Math.min(quietMs + MARGIN_MS, fullMs + CONTEXT_MS)) close(quietMs);
-        else if (nowMs >= fullMs + CONTEXT_MS) close(findSeam(mostBands(band)));
-      }
-      const keepFromMs = (open?.startMs ?? nowMs - LONGEST_STRETCH_MS) - CONTEXT_MS;
+      const claim = claimOf(band);
+      if (open) open.count++;
+      if (claim && open) Object.assign(open, { keptMs: nowMs, untilMs: Math.max(open.untilMs, claim.toMs) });
+      else if (claim) reopen(nowMs);
+      if (open) closeIfDue(nowMs);
+      const keepFromMs = Math.min(open?.startMs ?? Infinity, nowMs - LONGEST_STRETCH_MS) - CONTEXT_MS;
       while (bands[0].timestampMs < keepFromMs) bands.shift();
     },
-    /** Keeps this span too, whether or not anything crosses in it. */
+    /** Keeps the span `{ fromMs, toMs }` too, whether or not anything crosses in it. */
     keep(span) {
-      wanted.splice(0, wanted.length, ...wanted.filter(({ toMs }) => toMs > doneMs), span);
-      reopen();
+      wanted = [...wanted.filter(({ toMs }) => toMs > doneMs), span];
+      reopen(doneMs);
     },
-    /** No stretch spans `atMs`, which must be no later than the last band. */
+    /** Closes whatever is to be kept before `atMs`, which must be no later than the last band. */
     cutAt,
     /** Closes what is open, for when no more bands will come, or not for a while. */
     end,

@@ -1,11 +1,14 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { AppContext } from "./src/components/common/appContext";
 import Dialog from "./src/components/common/Dialog";
 import { useStartup } from "./src/components/common/useStartup";
+import { createDevices } from "./src/device/createDevices";
 import CameraCheckScreen from "./src/screens/CameraCheckScreen";
 import CaptureScreen from "./src/screens/CaptureScreen";
 import GalleryScreen from "./src/screens/GalleryScreen";
@@ -17,8 +20,7 @@ import ResultScreen from "./src/screens/ResultScreen";
 import SettingsScreen from "./src/screens/SettingsScreen";
 import StartFinderScreen from "./src/screens/StartFinderScreen";
 import SyncScreen from "./src/screens/SyncScreen";
-
-SplashScreen.preventAutoHideAsync();
+import { createApp } from "./src/state/createApp";
 
 const Stack = createNativeStackNavigator();
 
@@ -47,25 +49,34 @@ function Screens() {
   );
 }
 
-export default function App() {
-  const startup = useStartup();
+export function App({ app }) {
+  const startup = useStartup(app);
   useEffect(() => {
     if (startup) SplashScreen.hide();
   }, [startup]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        {startup && !startup.error && <Screens />}
-        {startup?.error && (
-          <Dialog
-            icon="close-circle"
-            tint="red"
-            title="Your races could not be opened"
-            message={`Nothing was changed. Close the app and open it again. (${startup.error.message})`}
-          />
-        )}
-      </SafeAreaProvider>
+      <AppContext value={app}>
+        <SafeAreaProvider>
+          {startup && !startup.error && <Screens />}
+          {startup?.error && (
+            <Dialog
+              icon="close-circle"
+              tint="red"
+              title="Your races could not be opened"
+              message={`${startup.error.message} Nothing was changed. Close the app and open it again.`}
+            />
+          )}
+        </SafeAreaProvider>
+      </AppContext>
     </GestureHandlerRootView>
   );
+}
+
+/** The services outlast the screens, which Android builds anew whenever it recreates the activity. */
+export function registerApp() {
+  SplashScreen.preventAutoHideAsync();
+  const app = createApp(createDevices());
+  registerRootComponent(() => <App app={app} />);
 }

@@ -1,5 +1,4 @@
 import "./global.css";
-import { registerRootComponent } from "expo";
-import App from "./App";
+import { registerApp } from "./App";
 
-registerRootComponent(App);
+registerApp();

@@ -1,9 +1,8 @@
 import "./global.css";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
-import { registerRootComponent } from "expo";
 
 // Where a browser lacks this symbol, mediabunny would define it after Skia had keyed its classes on `undefined`.
 Symbol.dispose ??= Symbol("Symbol.dispose");
 
 // Skia binds to CanvasKit as it is imported, so the app is required only once CanvasKit has loaded.
-LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(() => registerRootComponent(require("./App").default));
+LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(() => require("./App").registerApp());

@@ -10,10 +10,10 @@ const fakes = Object.fromEntries(
 // These are published as ES modules only.
 const MODERN = "p-limit|yocto-queue|@borewit";
 
-const phone = (platform) => ({
+const phone = (platform, folders) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
+  testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`),
   testEnvironment: "@shopify/react-native-skia/jestEnv.js",
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
@@ -33,7 +33,8 @@ module.exports = {
       transform: { "\\.m?js$": "babel-jest" },
       transformIgnorePatterns: [`node_modules/(?!(${MODERN}))`],
     },
-    phone("ios"),
-    phone("android"),
+    // Tests of native calls run on both platforms, and the other tests of the app on one.
+    phone("ios", ["phone"]),
+    phone("android", ["phone", "app", ...(process.env.SOAK ? ["soak"] : [])]),
   ],
 };

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
-import { button, expect, openDemo, stored, storedFile, test } from "./support/app.js";
+import { button, expect, openDemo, store, stored, storedFile, test } from "./support/app.js";
 
 const NAMES = ["محمد بن عبد الله", "欧阳娜娜 🏃‍♀️", "=SUM(A1)", "Zoë Łukasiewicz-Featherstoneha", "प्रिया शर्मा", "007"];
 const STEM = /^Demo-race_\d{4}-\d\d-\d\d_\d\d-\d\d-\d\d/;
@@ -38,9 +38,10 @@ async function recordOnCue(page) {
 
 /** Stores a mark for each runner, and comes back to the capture after a restart. */
 async function markRunners(page, capture) {
-  const [{ startEpochMs }] = await stored(page, "race:");
+  const [race] = await stored(page, "race:");
+  const { startEpochMs } = race;
   const loopMs = Math.floor((capture.pressEpochMs - startEpochMs) / 10000) * 10000;
-  const data = DEMO_RUNNERS.map(({ crossingMs }, index) => ({
+  const marks = DEMO_RUNNERS.map(({ crossingMs }, index) => ({
     ...{ id: `m${index}`, captureId: capture.id, columnIndex: 0, readFrom: "fine", raceTimeMs: null, place: null },
     ...{
       epochMs: startEpochMs + loopMs + crossingMs,
@@ -50,10 +51,7 @@ async function markRunners(page, capture) {
       colourIndex: index,
     },
   }));
-  await page.evaluate(
-    ([key, text]) => localStorage.setItem(key, text),
-    [`marks:${capture.id}`, JSON.stringify({ version: 1, data })],
-  );
+  await store(page, { [`race:${race.id}`]: { ...race, marks } });
   await page.reload();
   await button(page, "Gallery").click();
   await page.getByRole("button", { name: /6 marks/ }).click();

@@ -1,10 +1,9 @@
 import { DEMO_RUNNERS, LOOP_MS } from "../src/media/demo/scene.js";
-import { button, expect, openDemo, recordFinish, stored, storedTimes, test } from "./support/app";
+import { button, expect, openDemo, recordFinish, stored, storedMarks, storedTimes, test } from "./support/app";
 
 const cursor = (page) => page.getByRole("slider", { name: "Cursor" });
 const rows = (page) => page.getByRole("button", { name: /^Place \d/ });
 const labelsOf = (locator) => locator.evaluateAll((all) => all.map((row) => row.ariaLabel));
-const marks = async (page) => (await stored(page, "marks:")).flat();
 
 /** `m:ss.SS`, rounded up, written apart from the app's own formatter. */
 function shown(ms) {
@@ -27,12 +26,12 @@ async function addMark(page, label) {
   await page.getByLabel("Bib or name").fill(label);
   await button(page, "Done").click();
   await expect(button(page, "Done")).toBeHidden();
-  return (await marks(page)).find((mark) => mark.label === label);
+  return (await storedMarks(page)).find((mark) => mark.label === label);
 }
 
 test("the demo race's suggestions, once accepted, give its known times and places", async ({ page }) => {
   const { capture, startEpochMs } = await recordDemo(page);
-  expect(await marks(page)).toEqual([]);
+  expect(await storedMarks(page)).toEqual([]);
   await button(page, "Accept all").click();
   await button(page, "Show all results").click();
 
@@ -40,7 +39,7 @@ test("the demo race's suggestions, once accepted, give its known times and place
   const loopMs = Math.floor((capture.pressEpochMs - startEpochMs) / LOOP_MS) * LOOP_MS;
   const known = DEMO_RUNNERS.map(({ crossingMs }) => loopMs + crossingMs).sort((a, b) => a - b);
   await expect(rows(page)).toHaveCount(known.length);
-  const timed = (await marks(page)).sort((a, b) => a.place - b.place);
+  const timed = (await storedMarks(page)).sort((a, b) => a.place - b.place);
   const labels = await labelsOf(rows(page));
   known.forEach((ms, index) => {
     expect(Math.abs(timed[index].raceTimeMs - ms)).toBeLessThanOrEqual(10);
@@ -111,6 +110,6 @@ test("the mouse moves the cursor, zooms to 8 times and marks with a click", asyn
 
   await page.mouse.click(320, y);
   await button(page, "Done").click();
-  const [mark] = await marks(page);
+  const [mark] = await storedMarks(page);
   await expect(cursor(page)).toHaveAttribute("aria-valuetext", shown(mark.raceTimeMs));
 });

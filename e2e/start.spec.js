@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { crowd, mix, sample, shot } from "../tests/support/startSounds.js";
-import { button, createRace, expect, openDemo, stored, storedTimes, test } from "./support/app.js";
+import { button, createRace, expect, openDemo, stored, storedMarks, storedTimes, test } from "./support/app.js";
 import { numberedFootage } from "./support/footage.js";
 
 function wavOf(sound, lengthMs) {
@@ -53,7 +53,7 @@ test.describe("with a flash and no microphone", () => {
       await button(page, "Add mark").click();
       await button(page, "Done").click();
     }
-    const before = { race: await storedRace(page), marks: (await stored(page, "marks:")).flat() };
+    const before = { race: await storedRace(page), marks: await storedMarks(page) };
     expect(before.marks).toHaveLength(2);
     await button(page, "Back").click();
 
@@ -71,7 +71,7 @@ test.describe("with a flash and no microphone", () => {
     const flashMs = (await storedTimes(page, clip.frameTimestampsPath))[frame];
     expect(clip.selectedFrameEpochMs).toBe(flashMs);
     expect(await storedRace(page)).toMatchObject({ startEpochMs: flashMs, startSource: "startFrame" });
-    (await stored(page, "marks:")).flat().forEach(({ raceTimeMs }, n) => {
+    (await storedMarks(page)).forEach(({ raceTimeMs }, n) => {
       const shiftMs = raceTimeMs - before.marks[n].raceTimeMs;
       expect(Math.abs(shiftMs - (before.race.startEpochMs - flashMs))).toBeLessThanOrEqual(1);
     });

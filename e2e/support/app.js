@@ -1,4 +1,5 @@
 import { test as base, expect } from "@playwright/test";
+import { FORMAT_VERSION } from "../../src/utils/formatVersion.js";
 import { launchChromium } from "./chromium.js";
 
 /**
@@ -49,14 +50,30 @@ export async function openDemo(page) {
   await expect(button(page, "Record")).toBeVisible();
 }
 
-/** The stored records whose keys start with `prefix`, such as "race:", "capture:" or "marks:". */
-export const stored = (page, prefix) =>
+/** Runs in the page: puts the `[key, text]` entries into the app's database, and resolves to all that it holds. */
+async function exchangeEntries(entries) {
+  const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await done(indexedDB.open("keyval-store"));
+  const table = database.transaction("keyval", "readwrite").objectStore("keyval");
+  entries.forEach(([key, text]) => table.put(text, key));
+  const [keys, texts] = await Promise.all([table.getAllKeys(), table.getAll()].map(done));
+  database.close();
+  return keys.map((key, index) => [key, texts[index]]);
+}
+
+/** The stored records whose keys start with `prefix`, such as "race:" or "capture:". */
+export const stored = async (page, prefix) =>
+  (await page.evaluate(exchangeEntries, []))
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([, text]) => JSON.parse(text).data);
+
+export const storedMarks = async (page) => (await stored(page, "race:")).flatMap(({ marks }) => marks);
+
+/** Stores each record of `records` under its key. The app reads them when the page is reloaded. */
+export const store = (page, records) =>
   page.evaluate(
-    (start) =>
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith(start))
-        .map((key) => JSON.parse(localStorage[key]).data),
-    prefix,
+    exchangeEntries,
+    Object.entries(records).map(([key, data]) => [key, JSON.stringify({ version: FORMAT_VERSION, data })]),
   );
 
 /** A file from the app's storage, as a Buffer. */

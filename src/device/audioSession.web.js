@@ -1,9 +1,7 @@
-// A page has no audio session: it plays and listens at once, whatever else is sounding.
-
-export const isSpeakerClaimed = () => false;
-
-export async function refreshAudioSession() {}
-
-export const claimSpeaker = () => () => {};
-
-export async function setMicrophoneOpen() {}
+/** A page has no audio session: it plays and listens at once, whatever else is sounding. */
+export const createAudioSession = () => ({
+  isSpeakerClaimed: () => false,
+  async refreshAudioSession() {},
+  claimSpeaker: () => () => {},
+  async setMicrophoneOpen() {},
+});

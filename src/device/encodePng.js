@@ -1,8 +1,9 @@
 import { Skia } from "@shopify/react-native-skia";
 import { createWorkletRuntime, runOnRuntimeAsync } from "react-native-worklets";
 import { imageFromRaster } from "../media/png.js";
+import { once } from "../utils/once.js";
 
-let runtime;
+const runtime = once(() => createWorkletRuntime({ name: "png" }));
 
 function encode(image) {
   "worklet";
@@ -11,10 +12,9 @@ function encode(image) {
 
 /** Encodes on a thread of its own: a fine scan takes hundreds of ms, and key presses are timed on the JS thread. */
 export async function encodePng(raster) {
-  runtime ??= createWorkletRuntime({ name: "png" });
   const image = imageFromRaster(Skia, raster);
   try {
-    return await runOnRuntimeAsync(runtime, encode, image);
+    return await runOnRuntimeAsync(runtime(), encode, image);
   } finally {
     image.dispose();
   }

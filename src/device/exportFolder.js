@@ -1,14 +1,13 @@
 // The photo library and the share sheet name a file as it is named on disk, so each gets a copy under the right name.
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { files } from "./files";
 
 const FOLDER = new Directory(Paths.cache, "exports").uri.replace(/\/$/, "");
 
-let copies = 0;
-
 /** `item` is `{ name, bytes }` or `{ name, path }`. Resolves to the copy's `uri`, and `remove()`, which never fails. */
 export async function makeExportCopy({ name, bytes, path }) {
-  const folder = new Directory(FOLDER, `${Date.now()}-${copies++}`);
+  const folder = new Directory(FOLDER, `${Date.now()}-${randomUUID()}`);
   const copy = new File(folder, name);
   const remove = () => files.remove(folder.uri).catch(() => {});
   try {

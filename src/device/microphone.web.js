@@ -4,9 +4,9 @@ const UNTOUCHED = { echoCancellation: false, noiseSuppression: false, autoGainCo
 const QUEUED_BUFFERS = 1000;
 
 /** A browser asks as the microphone opens, and its question does not pause the camera. */
-export async function askForMicrophone() {}
+async function askForMicrophone() {}
 
-export async function openMicrophone(onSamples) {
+async function openMicrophone(onSamples) {
   const [track] = (await navigator.mediaDevices.getUserMedia({ audio: UNTOUCHED })).getAudioTracks();
   const sink = new WritableStream({
     write(audio) {
@@ -24,3 +24,5 @@ export async function openMicrophone(onSamples) {
   }
   return () => track.stop();
 }
+
+export const createMicrophone = () => ({ askForMicrophone, openMicrophone });

@@ -3,12 +3,12 @@ import CheckFindings from "../components/camera/CheckFindings";
 import CheckPreview from "../components/camera/CheckPreview";
 import { useCameraCheck } from "../components/camera/useCameraCheck";
 import { useCameraSession } from "../components/camera/useCameraSession";
+import { useAppStore } from "../components/common/appContext";
 import Button from "../components/common/Button";
 import Card from "../components/common/Card";
 import Label from "../components/common/Label";
 import Page from "../components/common/Page";
 import Pill from "../components/common/Pill";
-import { useCameraStore } from "../state/cameraStore";
 
 function statusOf(secondsLeft, hasFrames) {
   if (secondsLeft !== null) return secondsLeft > 0 ? `Keep waving: ${secondsLeft} s` : "Cutting the video";
@@ -17,7 +17,7 @@ function statusOf(secondsLeft, hasFrames) {
 
 export default function CameraCheckScreen() {
   useCameraSession({ realCamera: true, steady: true });
-  const hasFrames = useCameraStore((state) => state.clockMapping !== null);
+  const hasFrames = useAppStore("camera", (state) => state.clockMapping !== null);
   const { start, secondsLeft, findings, error } = useCameraCheck();
   return (
     <Page title="Camera check">

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import CameraNotices from "../components/camera/CameraNotices";
 import CameraStage from "../components/camera/CameraStage";
@@ -9,6 +9,7 @@ import CaptureControls from "../components/capture/CaptureControls";
 import RecordHint from "../components/capture/RecordHint";
 import TimeZeroButton from "../components/capture/TimeZeroButton";
 import { useOpenResult } from "../components/capture/useOpenResult";
+import { useApp, useAppStore } from "../components/common/appContext";
 import Header from "../components/common/Header";
 import IconButton from "../components/common/IconButton";
 import Screen from "../components/common/Screen";
@@ -17,22 +18,24 @@ import { useSafePadding } from "../components/common/useSafePadding";
 import DemoHint from "../components/demo/DemoHint";
 import RecallButton from "../components/gun/RecallButton";
 import KeyActions from "../components/keys/KeyActions";
-import { selectCurrentRace, useRaceStore } from "../state/raceStore";
-import { pressRecord } from "../state/record";
-import { pressStartStop } from "../state/stopwatch";
+import { selectCurrentRace } from "../state/races/createRaceBook";
 
 const STOPWATCH_AND_BADGE_WIDTH = 370;
-const KEY_ACTIONS = { startStop: pressStartStop, record: pressRecord };
 
 function Viewfinder({ race, navigation }) {
   const { paddingTop, paddingBottom } = useSafePadding();
   const isNarrow = useWindowDimensions().width < STOPWATCH_AND_BADGE_WIDTH;
+  const { races, recorder } = useApp();
+  const keyActions = useMemo(
+    () => ({ startStop: races.pressStartStop, record: recorder.pressRecord }),
+    [races, recorder],
+  );
   useCameraSession();
   useOpenResult();
 
   return (
     <Screen dark>
-      <KeyActions actions={KEY_ACTIONS} />
+      <KeyActions actions={keyActions} />
       <CameraStage race={race} />
       <View className="bg-scrim" style={{ paddingTop }}>
         <Header title={race.name}>
@@ -64,7 +67,7 @@ function Viewfinder({ race, navigation }) {
 }
 
 export default function CaptureScreen({ navigation }) {
-  const race = useRaceStore(selectCurrentRace);
+  const race = useAppStore("races", selectCurrentRace);
   // The race can be deleted from the gallery, which lies over this screen.
   const isFocused = useIsFocused();
   useEffect(() => {

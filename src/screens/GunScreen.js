@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { useApp, useAppStore } from "../components/common/appContext";
 import Header from "../components/common/Header";
 import Screen from "../components/common/Screen";
 import { useSafePadding } from "../components/common/useSafePadding";
@@ -9,11 +10,11 @@ import GunControls from "../components/gun/GunControls";
 import ScreenFlash from "../components/gun/ScreenFlash";
 import SpeakerPlace from "../components/gun/SpeakerPlace";
 import { useArmedGun } from "../components/gun/useArmedGun";
-import { fireGun } from "../state/gun";
-import { selectCurrentRace, useRaceStore } from "../state/raceStore";
+import { selectCurrentRace } from "../state/races/createRaceBook";
 
 export default function GunScreen() {
-  const race = useRaceStore(selectCurrentRace);
+  const { fireGun } = useApp().gun;
+  const race = useAppStore("races", selectCurrentRace);
   const needsDistance = race.speakerDistanceM === null;
   const [isAsking, setIsAsking] = useState(needsDistance);
   useArmedGun();

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { useApp, useAppStore } from "../components/common/appContext";
 import Button from "../components/common/Button";
 import Card from "../components/common/Card";
 import IconButton from "../components/common/IconButton";
@@ -7,12 +8,13 @@ import Label from "../components/common/Label";
 import Page from "../components/common/Page";
 import CurrentRace from "../components/home/CurrentRace";
 import RaceDialog from "../components/home/RaceDialog";
-import { createRace, selectCurrentRace, useRaceStore } from "../state/raceStore";
+import { selectCurrentRace } from "../state/races/createRaceBook";
 
 const PLACES = { Gallery: "images", Sync: "sync", Settings: "settings" };
 
 export default function HomeScreen({ navigation }) {
-  const race = useRaceStore(selectCurrentRace);
+  const { createRace } = useApp().races;
+  const race = useAppStore("races", selectCurrentRace);
   const [isNaming, setIsNaming] = useState(false);
 
   function begin(fields) {

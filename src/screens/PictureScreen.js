@@ -1,13 +1,12 @@
+import { useAppStore } from "../components/common/appContext";
 import Label from "../components/common/Label";
 import Page from "../components/common/Page";
 import PictureMaker from "../components/export/PictureMaker";
 import ShareResultsButton from "../components/export/ShareResultsButton";
-import { useCaptureStore } from "../state/captureStore";
-import { useRaceStore } from "../state/raceStore";
 
 export default function PictureScreen({ route: { params } }) {
-  const capture = useCaptureStore(({ captures }) => captures[params.captureId]);
-  const race = useRaceStore(({ races }) => races[capture?.raceId]);
+  const capture = useAppStore("captures", ({ captures }) => captures[params.captureId]);
+  const race = useAppStore("races", ({ races }) => races[capture?.raceId]);
   return (
     <Page dark title="Picture" scrolls={!race} actions={race && <ShareResultsButton race={race} />}>
       {race ? (

@@ -1,3 +1,4 @@
+import { useApp, useAppStore } from "../components/common/appContext";
 import Button from "../components/common/Button";
 import Card from "../components/common/Card";
 import Page from "../components/common/Page";
@@ -5,10 +6,10 @@ import SwitchRow from "../components/common/SwitchRow";
 import GunSettings from "../components/gun/GunSettings";
 import KeySettings from "../components/keys/KeySettings";
 import ScanSettings from "../components/settings/ScanSettings";
-import { changeSettings, useSettingsStore } from "../state/settingsStore";
 
 export default function SettingsScreen({ navigation }) {
-  const autoSaveVideo = useSettingsStore((state) => state.autoSaveVideo);
+  const { changeSettings } = useApp().settings;
+  const autoSaveVideo = useAppStore("settings", (state) => state.autoSaveVideo);
   return (
     <Page title="Settings">
       <ScanSettings />

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { readClip } from "../capture/start/clipFiles.js";
+import { useApp, useAppStore } from "../components/common/appContext";
 import DeleteDialog from "../components/common/DeleteDialog";
 import IconButton from "../components/common/IconButton";
 import Label from "../components/common/Label";
@@ -7,18 +8,17 @@ import Page from "../components/common/Page";
 import { useLoaded } from "../components/common/useLoaded";
 import ClipFinder from "../components/start/ClipFinder";
 import { files } from "../device/files";
-import { deleteClip } from "../state/startClips";
-import { useStartClipStore } from "../state/startClipStore";
 
 export default function StartFinderScreen({ navigation, route }) {
+  const { deleteClips } = useApp().startClips;
   const { clipId } = route.params;
-  const clip = useStartClipStore(({ clips }) => clips[clipId]);
+  const clip = useAppStore("startClips", ({ clips }) => clips[clipId]);
   const { value: contents, hasFailed } = useLoaded(clip?.id, () => readClip(files, clip));
   const [isDeleting, setIsDeleting] = useState(false);
 
   function remove() {
     navigation.goBack();
-    deleteClip(clipId);
+    deleteClips([clipId]);
   }
 
   return (

@@ -1,2 +1,2 @@
-/** Of everything that the app stores. Raising it needs a migration, and a sample of the old format in the tests. */
-export const FORMAT_VERSION = 1;
+/** The version of stored records. A change of format raises it, and adds a step to state/storage/migrations.js. */
+export const FORMAT_VERSION = 2;

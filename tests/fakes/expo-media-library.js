@@ -12,7 +12,7 @@ const blank = () => ({
 });
 
 /** The phone's photo library. Android behaves as up to version 10, where adding needs a permission. */
-export const library = (globalThis.fakeLibrary ??= { ...blank(), reset: () => Object.assign(library, blank()) });
+export const library = { ...blank(), reset: () => Object.assign(library, blank()) };
 
 export async function getPermissionsAsync(writeOnly = false) {
   if (!writeOnly) throw new Error("The app does not declare read access to the photo library");

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 /** What a test sets: the time slept since boot, `uiBusyMs` until a worklet can run, and gravity as the accelerometer reports it. */
-export const motion = (globalThis.fakeMotion ??= { sleptMs: 0, x: 0, y: Platform.OS === "ios" ? -1 : 1, z: 0 });
+export const motion = { sleptMs: 0, x: 0, y: Platform.OS === "ios" ? -1 : 1, z: 0 };
 
 const DELIVERY_MS = 2;
 let intervalMs = 100;

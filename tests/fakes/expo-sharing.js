@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 import { disk } from "../support/disk";
 
 /** `offered` lists `{ uri, mimeType, bytes }`. The sheet stays open until the promise `closed`, if any, resolves. */
-export const shareSheet = (globalThis.fakeShareSheet ??= { offered: [], closed: null, isOpen: false });
+export const shareSheet = { offered: [], closed: null, isOpen: false };
 
 export async function shareAsync(uri, { mimeType } = {}) {
   if (Platform.OS === "android" && shareSheet.isOpen) throw new Error("Another share request is being processed now.");

@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 import { speaker } from "../support/fakeSpeaker";
 
 const REPORT_MS = 15;
-const listeners = new Set();
+export const volumeListeners = new Set();
 
 /** The system changes the volume. iOS reports every change, the app's own too, while the session is active. */
 export function changeSystemVolume(level) {
@@ -10,7 +10,7 @@ export function changeSystemVolume(level) {
   if (volume === speaker.volume) return;
   speaker.volume = volume;
   if (Platform.OS === "ios" && speaker.session.isActive)
-    setTimeout(() => listeners.forEach((listener) => listener({ volume })), REPORT_MS);
+    setTimeout(() => volumeListeners.forEach((listener) => listener({ volume })), REPORT_MS);
 }
 
 /** Android multiplies two floats, and cuts the product down to a whole step. */
@@ -30,8 +30,8 @@ export const VolumeManager = {
   },
   showNativeVolumeUI: async ({ enabled }) => void (speaker.showsVolume = enabled),
   addVolumeListener(listener) {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
+    volumeListeners.add(listener);
+    return { remove: () => volumeListeners.delete(listener) };
   },
   setMode: async (mode) => void (speaker.session.mode = mode.toLowerCase()),
   setActive: async (isActive) => void (speaker.session.isActive = isActive),

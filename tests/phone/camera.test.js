@@ -1,31 +1,19 @@
 // The camera session, and what Capture and Camera check show of it.
-import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Dimensions, Linking, Platform, Share } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions, Linking, Platform, Share } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { clock } from "../../src/device/clock";
 import { DEMO_FRAME } from "../../src/media/demo/track.js";
 import { guideOnScreen, placeFrame } from "../../src/scan/guide.js";
 import CameraCheckScreen from "../../src/screens/CameraCheckScreen";
 import CaptureScreen from "../../src/screens/CaptureScreen";
-import { ring, useCameraStore } from "../../src/state/cameraStore";
-import { capturesOfRace } from "../../src/state/captureStore";
-import { createRace, currentRace } from "../../src/state/raceStore";
-import { pressRecord, setKeepRecording } from "../../src/state/record";
-import { changeSettings } from "../../src/state/settingsStore";
-import { startApp } from "../../src/state/startup";
-import { openNextHeat, pressStartStop } from "../../src/state/stopwatch";
 import { motion } from "../fakes/expo-sensors";
 import { disk } from "../support/disk";
 import { camera } from "../support/fakeCamera";
+import { app, currentRace, launch, newPhone, now } from "../support/phone";
 import { passInSteps, setAppState } from "../support/phoneTime";
+import { Blank, navigation, renderScreens } from "../support/screens";
 
 const isIos = Platform.OS === "ios";
-const Stack = createNativeStackNavigator();
-const navigation = createNavigationContainerRef();
-const Blank = () => null;
 
 const pass = passInSteps(act);
 
@@ -34,35 +22,20 @@ async function go(route, ms = 1000) {
   await pass(ms);
 }
 
-const kind = () => useCameraStore.getState().source?.kind;
-const lastBand = () => ring.since(0).at(-1);
-const record = () => act(() => void pressRecord(clock.now()));
+const kind = () => app.camera.store.getState().source?.kind;
+const lastBand = () => app.camera.ring.since(0).at(-1);
+const record = () => act(() => void app.recorder.pressRecord(now()));
 const dropAbove = (limit) => (index, fps) => fps > limit && index % 3 === 0;
 
-beforeAll(async () => {
-  jest.useFakeTimers();
-  motion.sleptMs = 3600e3;
-  AppState.currentState = "active";
-  await Promise.all([startApp(), jest.advanceTimersByTimeAsync(1000)]);
-});
+jest.useFakeTimers();
 
-beforeEach(() => {
-  camera.reset();
+beforeEach(async () => {
+  newPhone();
+  motion.sleptMs = 3600e3;
+  await launch();
   Object.assign(camera, { needsSurface: true, frameSize: { width: 36, height: 64 } });
-  changeSettings({ targetFps: null });
-  createRace({ name: "Heat 1", guideX: 0.5 });
-  render(
-    <GestureHandlerRootView>
-      <NavigationContainer ref={navigation}>
-        <Stack.Navigator screenOptions={{ presentation: "transparentModal" }}>
-          <Stack.Screen name="Home" component={Blank} />
-          <Stack.Screen name="Capture" component={CaptureScreen} />
-          <Stack.Screen name="Result" component={Blank} />
-          <Stack.Screen name="CameraCheck" component={CameraCheckScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </GestureHandlerRootView>,
-  );
+  app.races.createRace({ name: "Heat 1", guideX: 0.5 });
+  renderScreens({ Home: Blank, Capture: CaptureScreen, Result: Blank, CameraCheck: CameraCheckScreen });
 });
 
 afterEach(async () => {
@@ -80,15 +53,15 @@ describe("the session", () => {
 
     act(() => setAppState("background"));
     await pass(500);
-    expect([camera.running, useCameraStore.getState().isOn, ring.byteSize()]).toEqual([null, false, 0]);
-    const leadMs = clock.now() - Date.now();
+    expect([camera.running, app.camera.store.getState().isOn, app.camera.ring.byteSize()]).toEqual([null, false, 0]);
+    const leadMs = now() - Date.now();
     motion.sleptMs += 600e3;
     jest.setSystemTime(Date.now() + 600e3);
     act(() => setAppState("active"));
     await pass(2000);
-    expect(Math.abs(clock.now() - Date.now() - leadMs)).toBeLessThan(50);
-    expect(Math.abs(clock.now() - lastBand().timestampMs - 40)).toBeLessThan(35);
-    expect(useCameraStore.getState().clockMapping.name).toBe(isIos ? "monotonic" : "boot");
+    expect(Math.abs(now() - Date.now() - leadMs)).toBeLessThan(50);
+    expect(Math.abs(now() - lastBand().timestampMs - 40)).toBeLessThan(35);
+    expect(app.camera.store.getState().clockMapping.name).toBe(isIos ? "monotonic" : "boot");
 
     await go(null);
     expect(camera.running).toBeNull();
@@ -119,7 +92,7 @@ describe("the session", () => {
   });
 
   test("films a demo race with the labelled demo, and asks for no camera", async () => {
-    createRace({ name: "Demo", isDemo: true });
+    app.races.createRace({ name: "Demo", isDemo: true });
     await go("Capture", 500);
     expect(screen.getByText("Demo race: drawn, not filmed")).toBeTruthy();
     expect([kind(), camera.prompts]).toEqual(["demo", 0]);
@@ -174,13 +147,13 @@ describe("the frame rate", () => {
 
   test("is not lowered under a running race, nor while its field may still be finishing", async () => {
     Object.assign(camera, { maxFps: 60, drops: dropAbove(30) });
-    pressStartStop(clock.now());
+    app.races.pressStartStop(now());
     await go("Capture", 10000);
     expect(camera.starts).toEqual([60]);
-    act(() => pressStartStop(clock.now()));
+    act(() => app.races.pressStartStop(now()));
     await pass(5000);
     expect(camera.starts).toEqual([60]);
-    act(() => void openNextHeat(currentRace().id, clock.now()));
+    act(() => void app.races.openNextHeat(currentRace().id, now()));
     await pass(1000);
     expect(camera.starts).toEqual([60, 30]);
   });
@@ -189,12 +162,12 @@ describe("the frame rate", () => {
     camera.maxFps = 60;
     await go("Capture", 2500);
     record();
-    act(() => changeSettings({ targetFps: 30 }));
+    act(() => app.settings.changeSettings({ targetFps: 30 }));
     await pass(1500);
     expect(camera.starts).toEqual([60]);
     await pass(2000);
     expect(camera.starts).toEqual([60, 30]);
-    expect(capturesOfRace(currentRace().id)).toMatchObject([{ fps: 60, imageWidthPx: 480 }]);
+    expect(app.captures.capturesOfRace(currentRace().id)).toMatchObject([{ fps: 60, imageWidthPx: 480 }]);
   });
 
   test("under 20 fps disables Record, with a warning", async () => {
@@ -215,7 +188,7 @@ describe("aiming", () => {
     const droppedX = guideOnScreen(box, 36, 0.5) + 150;
     await drag(150);
     await pass(500);
-    const columns = new Set(ring.since(0).map((band) => band.left + band.guide));
+    const columns = new Set(app.camera.ring.since(0).map((band) => band.left + band.guide));
     expect([...columns]).toEqual([Math.floor(((droppedX - box.left) / box.width) * 36)]);
     expect(currentRace().guideX).toBeCloseTo((droppedX - box.left) / box.width);
   });
@@ -279,15 +252,15 @@ describe("the camera check", () => {
   });
 
   test("uses the real camera over a demo race, and never mixes their frames", async () => {
-    createRace({ name: "Demo", isDemo: true });
+    app.races.createRace({ name: "Demo", isDemo: true });
     await go("Capture", 200);
-    act(() => setKeepRecording(true));
+    act(() => app.recorder.setKeepRecording(true));
     await go("CameraCheck");
-    expect(capturesOfRace(currentRace().id)).toMatchObject([{ imageHeightPx: DEMO_FRAME.height }]);
+    expect(app.captures.capturesOfRace(currentRace().id)).toMatchObject([{ imageHeightPx: DEMO_FRAME.height }]);
     expect([kind(), lastBand().frameWidth]).toEqual(["phone", 36]);
     await go(null, 500);
     expect([kind(), camera.running]).toEqual(["demo", null]);
-    expect(ring.since(0).filter((band) => band.frameWidth === 36)).toEqual([]);
+    expect(app.camera.ring.since(0).filter((band) => band.frameWidth === 36)).toEqual([]);
   });
 
   test("leaves the camera of a Capture beneath it running", async () => {
@@ -296,7 +269,7 @@ describe("the camera check", () => {
     expect(screen.getByText(/^0 of 300/)).toBeTruthy();
     await go(null, 3000);
     expect(camera.starts).toEqual([30]);
-    expect(clock.now() - lastBand().timestampMs).toBeLessThan(100);
+    expect(now() - lastBand().timestampMs).toBeLessThan(100);
   });
 
   test("gives no figures when the app was left", async () => {

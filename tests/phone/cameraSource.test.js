@@ -1,7 +1,5 @@
 // The phone's FrameSource, against the fake of VisionCamera.
 import { Platform } from "react-native";
-import { openCameraSource } from "../../src/device/camera/cameraSource";
-import { clock } from "../../src/device/clock";
 import { readSleptMs } from "../../src/device/uptime";
 import { cutBand } from "../../src/scan/band.js";
 import { buildSlit } from "../../src/scan/slit.js";
@@ -9,6 +7,7 @@ import { runAtOnce } from "../../src/utils/runAtOnce.js";
 import { Accelerometer, motion } from "../fakes/expo-sensors";
 import { speckle, uprightFrame } from "../support/bandPixels";
 import { camera } from "../support/fakeCamera";
+import { app, buildApp } from "../support/phone";
 import { pass } from "../support/phoneTime";
 
 const isIos = Platform.OS === "ios";
@@ -18,7 +17,7 @@ async function open(options) {
   const sleeping = readSleptMs();
   await pass(700);
   const seen = { bands: [], errors: [] };
-  source = await openCameraSource({
+  source = await app.devices.openCameraSource({
     guideX: 0.5,
     targetFps: null,
     mayAsk: true,
@@ -39,6 +38,7 @@ function filmSpeckle() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  buildApp();
   camera.reset();
   motion.sleptMs = 5 * 3600e3;
 });
@@ -77,7 +77,7 @@ test.each([
   const { bands } = await open();
   await pass(1000);
   expect(source.clockMapping.name).toBe(name);
-  expect(bands.at(-1).timestampMs - clock.fromMonotonic(filmed.at(-1))).toBeCloseTo(errorMs, 2);
+  expect(bands.at(-1).timestampMs - app.devices.clock.fromMonotonic(filmed.at(-1))).toBeCloseTo(errorMs, 2);
 });
 
 test("the time slept is read rightly although the thread was busy as the reading began", async () => {
@@ -96,7 +96,9 @@ test("stamps on an unknown clock are late by the latency, and keep their spacing
   const filmed = filmSpeckle();
   const { bands } = await open();
   await pass(2500);
-  const lateness = bands.map((band, n) => band.timestampMs - clock.fromMonotonic(filmed.at(n - bands.length)));
+  const lateness = bands.map(
+    (band, n) => band.timestampMs - app.devices.clock.fromMonotonic(filmed.at(n - bands.length)),
+  );
   expect(source.clockMapping.name).toBe("arrival");
   expect(Math.min(...lateness)).toBeGreaterThanOrEqual(59.99);
   expect(Math.max(...lateness) - Math.min(...lateness)).toBeLessThan(0.01);

@@ -1,26 +1,19 @@
 import { pass, setAppState } from "../support/gunRig";
-import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import KeyActions from "../../src/components/keys/KeyActions";
 import KeySettings from "../../src/components/keys/KeySettings";
-import { setMicrophoneOpen } from "../../src/device/audioSession";
-import { clock } from "../../src/device/clock";
-import { raiseVolume } from "../../src/device/systemVolume";
-import { assignKey, useSettingsStore } from "../../src/state/settingsStore";
 import { sendKeyEvent } from "../fakes/react-native-keyevent";
 import { changeSystemVolume } from "../fakes/react-native-volume-manager";
 import { pressKey } from "../support/fakeKeys";
 import { speaker } from "../support/fakeSpeaker";
+import { app, now } from "../support/phone";
+import { Blank, navigation, renderScreens } from "../support/screens";
 
 const actions = { startStop: jest.fn(), record: jest.fn() };
 const counts = () => [actions.startStop.mock.calls.length, actions.record.mock.calls.length];
 const onlyOn = (platform) => (Platform.OS === platform ? describe : () => {});
 
-const Stack = createNativeStackNavigator();
-const navigation = createNavigationContainerRef();
-const Blank = () => null;
 const Capture = () => <KeyActions actions={actions} />;
 
 async function go(name) {
@@ -34,18 +27,8 @@ async function press(key, heldMs) {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  render(
-    <NavigationContainer ref={navigation}>
-      <Stack.Navigator>
-        <Stack.Screen name="Home" component={Blank} />
-        <Stack.Screen name="Capture" component={Capture} />
-        <Stack.Screen name="Result" component={Blank} />
-        <Stack.Screen name="Gun" component={Blank} />
-        <Stack.Screen name="Settings" component={KeySettings} />
-      </Stack.Navigator>
-    </NavigationContainer>,
-  );
+  Object.values(actions).forEach((action) => action.mockClear());
+  renderScreens({ Home: Blank, Capture, Result: Blank, Gun: Blank, Settings: KeySettings });
 });
 
 afterEach(async () => {
@@ -56,7 +39,7 @@ afterEach(async () => {
 test("on Capture volume-down records and volume-up starts, at the time of the press, and the volume stays", async () => {
   const { volume } = speaker;
   await go("Capture");
-  const pressMs = clock.now();
+  const pressMs = now();
   await press("volumeDown");
   expect(counts()).toEqual([0, 1]);
   expect(Math.abs(actions.record.mock.calls[0][0] - pressMs)).toBeLessThan(20);
@@ -114,12 +97,12 @@ test.each([[["Home"]], [["Result"]], [["Capture", "Settings"]], [["Capture", "Ho
 
 test("the gun's own change of volume is no key, even from one step below the top", async () => {
   const volume = (speaker.volume = 1 - 1 / speaker.volumeSteps);
-  const { restore } = raiseVolume();
+  const { restore } = app.devices.systemVolume.raiseVolume();
   await go("Capture");
   expect(speaker.volume).toBe(1);
   restore();
   await pass(1000);
-  const recall = raiseVolume();
+  const recall = app.devices.systemVolume.raiseVolume();
   await pass(1000);
   recall.restore();
   await pass(1000);
@@ -132,7 +115,7 @@ test("the gun's own change of volume is no key, even from one step below the top
 test("Settings exchanges two keys rather than give one both actions", async () => {
   await go("Settings");
   fireEvent.press(screen.getAllByRole("radio", { name: "Volume up" })[1]);
-  expect(useSettingsStore.getState().keyMap).toEqual({ startStop: "volumeDown", record: "volumeUp" });
+  expect(app.settings.store.getState().keyMap).toEqual({ startStop: "volumeDown", record: "volumeUp" });
   await go("Home");
   await go("Capture");
   await press("volumeUp");
@@ -141,8 +124,8 @@ test("Settings exchanges two keys rather than give one both actions", async () =
 
 test("with no key mapped the volume keys are the system's on Capture too", async () => {
   const { volume } = speaker;
-  assignKey("startStop", "none");
-  assignKey("record", "none");
+  app.settings.assignKey("startStop", "none");
+  app.settings.assignKey("record", "none");
   await go("Capture");
   await press("volumeUp");
   expect(counts()).toEqual([0, 0]);
@@ -173,7 +156,7 @@ onlyOn("ios")("on iOS", () => {
   test("the keys still work after the microphone has shut the session", async () => {
     await go("Capture");
     speaker.session.isActive = false;
-    await setMicrophoneOpen(false);
+    await app.devices.audioSession.setMicrophoneOpen(false);
     await press("volumeDown");
     expect(counts()).toEqual([0, 1]);
   });
@@ -181,8 +164,8 @@ onlyOn("ios")("on iOS", () => {
 
 onlyOn("android")("on Android", () => {
   test("a headset's button and a remote's Enter can be mapped", async () => {
-    assignKey("startStop", "headset");
-    assignKey("record", "enter");
+    app.settings.assignKey("startStop", "headset");
+    app.settings.assignKey("record", "enter");
     await go("Capture");
     await press("headset");
     await press("enter");
@@ -190,17 +173,17 @@ onlyOn("android")("on Android", () => {
   });
 
   test("an Enter whose going down the system kept still acts, at the time it went down", async () => {
-    assignKey("record", "enter");
+    app.settings.assignKey("record", "enter");
     await go("Capture");
     sendKeyEvent(66, 1, performance.now() - 150);
-    expect(actions.record.mock.calls).toEqual([[expect.closeTo(clock.now() - 150, -0.5)]]);
+    expect(actions.record.mock.calls).toEqual([[expect.closeTo(now() - 150, -0.5)]]);
   });
 
   test("a press that arrives late keeps its time, also after a month of uptime", async () => {
     jest.advanceTimersByTime(2 ** 31 + 1000);
     await go("Capture");
     sendKeyEvent(24, 0, performance.now() - 400);
-    expect(actions.startStop.mock.calls).toEqual([[expect.closeTo(clock.now() - 400, -0.5)]]);
+    expect(actions.startStop.mock.calls).toEqual([[expect.closeTo(now() - 400, -0.5)]]);
   });
 
   test.each([

@@ -1,4 +1,4 @@
-// The phone's disk. It lives on the global object, so that it outlasts a restart made with `jest.resetModules`.
+// The phone's disk.
 
 const blank = () => ({
   /** Bytes by URI. */
@@ -11,7 +11,7 @@ const blank = () => ({
   onWrite: null,
 });
 
-export const disk = (globalThis.fakeDisk ??= {
+export const disk = {
   ...blank(),
   used: () => [...disk.files.values()].reduce((sum, bytes) => sum + bytes.length, 0),
   free: () => Math.max(disk.capacity - disk.used(), 0),
@@ -20,4 +20,4 @@ export const disk = (globalThis.fakeDisk ??= {
     if (bytes > disk.free()) throw new Error("No space left on device");
   },
   wipe: () => Object.assign(disk, blank()),
-});
+};

@@ -44,14 +44,13 @@ const usual = () => ({
   fail: null,
 });
 
-/** On the global object, so that it outlasts a restart made with `jest.resetModules`. */
-export const camera = (globalThis.fakeCamera ??= {
+export const camera = {
   ...usual(),
   reset() {
     camera.stopStream?.();
     Object.assign(camera, usual());
   },
-});
+};
 
 const stampOffsetMs = () => ({ boot: motion.sleptMs, monotonic: 0 })[camera.clock] ?? camera.clock;
 const FIRST_FRAME_MS = 50;

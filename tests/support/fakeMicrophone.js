@@ -16,10 +16,10 @@ const blank = () => ({
   streams: new Set(),
 });
 
-export const microphone = (globalThis.fakeMicrophone ??= {
+export const microphone = {
   ...blank(),
   reset: () => Object.assign(microphone, blank()),
-});
+};
 
 /** iOS asks once, and Android twice. */
 const canAskAgain = () => microphone.status !== "denied" || (Platform.OS === "android" && microphone.timesAsked < 2);

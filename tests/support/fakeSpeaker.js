@@ -17,13 +17,13 @@ const blank = () => ({
   heard: [],
 });
 
-export const speaker = (globalThis.fakeSpeaker ??= {
+export const speaker = {
   ...blank(),
   reset: () => Object.assign(speaker, blank()),
   failIf(fault) {
     if (speaker.faults.has(fault)) throw new Error(`The ${fault} fault is set`);
   },
-});
+};
 
 /** How much of a sound iOS's session lets out. */
 export function sessionGain() {

@@ -1,4 +1,5 @@
 // Time and the app's state, on Jest's fake timers.
+import { AppState } from "react-native";
 
 const STEP_MS = 500;
 
@@ -11,8 +12,6 @@ export const passInSteps = (act) => async (ms) => {
 
 /** Sends the app to the "background", or makes it "active". */
 export function setAppState(state) {
-  // Required late, since a restart replaces the module.
-  const { AppState } = require("react-native");
   AppState.currentState = state;
   AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === "change" && listener(state));
 }

@@ -1,39 +1,22 @@
 // The Result screen over stored captures, whose times are all given from START_MS.
-import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Profiler } from "react";
-import { View } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { writeFine, writeSlit, writeVideo } from "../../src/capture/writeCapture.js";
 import { encodePng } from "../../src/device/encodePng";
 import { createRaster } from "../../src/scan/colour.js";
 import ResultScreen from "../../src/screens/ResultScreen";
-import { captureFiles } from "../../src/state/captureFiles";
-import { captureById, folderOf, putCapture, updateCapture, useCaptureStore } from "../../src/state/captureStore";
-import { useMarkStore } from "../../src/state/markStore";
-import { createRace, useRaceStore } from "../../src/state/raceStore";
-import { hideToast } from "../../src/state/toastStore";
+import { folderOf } from "../../src/state/captures/schema";
+import { app } from "./phone";
 import { greyBand } from "./plainBands";
+import { Blank, navigation, renderScreens } from "./screens";
 
 export const START_MS = Date.UTC(2026, 4, 9, 12);
 export const FRAME_MS = 40;
-export const navigation = createNavigationContainerRef();
-export const onRender = jest.fn();
 
-const Stack = createNativeStackNavigator();
-const Blank = () => <View />;
-const jobFor = (id) => ({ files: captureFiles, encodePng, folder: folderOf(id), offsetMs: START_MS });
+const jobFor = (id) => ({ files: app.captures.files, encodePng, folder: folderOf(id), offsetMs: START_MS });
 const frameTimes = (pressMs) => Array.from({ length: 100 }, (_, n) => pressMs - 2000 + n * FRAME_MS);
 
 export const addRace = (fields) =>
-  createRace({ name: "Heat 1", state: "running", startEpochMs: START_MS, clockOffsetMs: 0, ...fields });
-
-export function forgetEverything() {
-  useMarkStore.setState({ marks: {} });
-  useCaptureStore.setState({ captures: {} });
-  useRaceStore.setState({ races: {}, currentId: null });
-  hideToast();
-}
+  app.races.createRace({ name: "Heat 1", state: "running", startEpochMs: START_MS, clockOffsetMs: 0, ...fields });
 
 /** A 25 fps capture that has only its slit image so far, without the frames for which `isDropped(ms)`. */
 export async function addCapture(id, race, { pressMs = 12000, isDropped = () => false, ...fields } = {}) {
@@ -41,12 +24,12 @@ export async function addCapture(id, race, { pressMs = 12000, isDropped = () => 
   const window = { pressMs, endMs: pressMs + 2000 };
   const slit = await writeSlit(jobFor(id), window, bands, { slitWidthPx: 2, direction: "ltr" });
   const rest = { guideX: 0.5, isDemo: false, shiftMs: 0, pending: ["fine", "video"], savedToLibrary: false };
-  putCapture({ id, raceId: race.id, ...slit, ...rest, createdAt: race.createdAt, ...fields });
+  app.captures.putCaptures([{ id, raceId: race.id, ...slit, ...rest, createdAt: race.createdAt, ...fields }]);
 }
 
 /** `torsos` are `[ms, y]`. */
 export async function addFine(id, torsos, direction = "ltr") {
-  const fromMs = captureById(id).windowStartMs - START_MS;
+  const fromMs = app.captures.captureById(id).windowStartMs - START_MS;
   const fine = {
     raster: createRaster(3961, 4),
     times: Float64Array.from({ length: 3961 }, (_, n) => fromMs + n),
@@ -55,15 +38,15 @@ export async function addFine(id, torsos, direction = "ltr") {
     coarse: [],
     suggestions: torsos.map(([epochMs, y]) => ({ epochMs, y })),
   };
-  updateCapture(id, { ...(await writeFine(jobFor(id), fine)), pending: [] });
+  app.captures.updateCapture(id, { ...(await writeFine(jobFor(id), fine)), pending: [] });
 }
 
 export async function addVideo(id, gaps = []) {
   async function cut(path) {
-    await captureFiles.writeBytes(path, new Uint8Array(8));
-    return { times: frameTimes(captureById(id).pressEpochMs - START_MS), gaps };
+    await app.captures.files.writeBytes(path, new Uint8Array(8));
+    return { times: frameTimes(app.captures.captureById(id).pressEpochMs - START_MS), gaps };
   }
-  updateCapture(id, await writeVideo(jobFor(id), cut));
+  app.captures.updateCapture(id, await writeVideo(jobFor(id), cut));
 }
 
 /** Lets files load and animations end. */
@@ -73,18 +56,7 @@ export async function settle() {
 
 /** Opens Result over the screens named in `below`. */
 export async function openResult(params, below = ["Home", "Capture"]) {
-  render(
-    <Profiler id="app" onRender={onRender}>
-      <NavigationContainer ref={navigation} initialState={{ routes: below.map((name) => ({ name })) }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Home" component={Blank} />
-          <Stack.Screen name="Gallery" component={Blank} />
-          <Stack.Screen name="Capture" component={Blank} />
-          <Stack.Screen name="Result" component={ResultScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </Profiler>,
-  );
+  renderScreens({ Home: Blank, Gallery: Blank, Capture: Blank, Result: ResultScreen }, below);
   act(() => navigation.navigate("Result", params));
   await settle();
 }

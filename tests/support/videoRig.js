@@ -1,15 +1,13 @@
 // A camera for the video's tests: it feeds the ring and a fake recorder as virtual time passes.
-import { clock } from "../../src/device/clock";
 import { files } from "../../src/device/files";
 import { VIDEO_OUTPUT_OPTIONS } from "../../src/device/video/outputOptions";
-import { ring, useCameraStore } from "../../src/state/cameraStore";
-import { holdVideo } from "../../src/state/video";
 import { bandOf, crossingScene, SCENE } from "./crossingScene";
 import { disk } from "./disk";
 import { readStamp } from "./fakeEncoder";
 import { createFakeVideoOutput } from "./fakeRecorder";
-import { readShown } from "./recordedClips";
+import { app, now } from "./phone";
 import { pass } from "./phoneTime";
+import { readShown } from "./recordedClips";
 
 const LATENCY_MS = 30;
 let clips = 0;
@@ -32,14 +30,14 @@ export function openCamera(fps = 30) {
       const near = crossings.filter((crossingMs) => Math.abs(crossingMs - timeMs) < 400);
       const scene = crossingScene(near);
       const lumaAt = (x, y) => scene(x, y, timeMs);
-      stepTimes.push(clock.fromMonotonic(timeMs));
+      stepTimes.push(app.devices.clock.fromMonotonic(timeMs));
       output.pushFrame({ timestampMs: timeMs, ...SCENE, lumaAt });
-      ring.push({ ...(near.length ? bandOf(lumaAt, 0, fps) : still), timestampMs: stepTimes.at(-1) });
+      app.camera.ring.push({ ...(near.length ? bandOf(lumaAt, 0, fps) : still), timestampMs: stepTimes.at(-1) });
     }
   }
   const timer = setInterval(deliver, 20);
   output.connect();
-  useCameraStore.setState({ source: { fps, video: { kind: "camera", output } } });
+  app.camera.store.setState({ source: { fps, video: { kind: "camera", output } } });
 
   function interrupt() {
     clearInterval(timer);
@@ -51,15 +49,15 @@ export function openCamera(fps = 30) {
     interrupt,
     close() {
       interrupt();
-      useCameraStore.setState({ source: null });
+      app.camera.store.setState({ source: null });
     },
   };
 }
 
 /** Holds the video from `beforeMs` ago, and cuts it `afterMs` from now. `result` is undefined until the cut is done. */
 export function press(beforeMs = 2000, afterMs = 2000) {
-  const pressed = { startMs: clock.now() - beforeMs, endMs: clock.now() + afterMs, path: `clips/${clips++}.mp4` };
-  const hold = holdVideo(pressed.startMs);
+  const pressed = { startMs: now() - beforeMs, endMs: now() + afterMs, path: `clips/${clips++}.mp4` };
+  const hold = app.video.holdVideo(pressed.startMs);
   setTimeout(async () => (pressed.result = await hold.cut(pressed)), afterMs);
   return pressed;
 }
@@ -68,4 +66,4 @@ export const readClip = async ({ path }) => readShown(await files.readBytes(path
 
 /** When the sensor really took each frame that a clip of stand-in packets shows. */
 export const trueTimes = async (pressed) =>
-  (await readClip(pressed)).shown.map(({ data }) => clock.fromMonotonic(readStamp(data)));
+  (await readClip(pressed)).shown.map(({ data }) => app.devices.clock.fromMonotonic(readStamp(data)));

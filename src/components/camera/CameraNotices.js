@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { selectIsTooSlow, useCameraStore } from "../../state/cameraStore";
+import { selectIsTooSlow } from "../../state/camera/createCamera";
 import { MIN_FPS } from "../../timing/frameRate.js";
 import { fallsShort, formatAccuracy } from "../../timing/rateMeter.js";
+import { useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 import CameraProblem from "./CameraProblem";
 import Level from "./Level";
@@ -34,7 +35,7 @@ const selectStatus = ({ source, fps, wantedFps, problem, clockMapping }) => ({
 
 /** What the timer should know about the camera. Touches pass through all but the permission card. */
 export default function CameraNotices() {
-  const { source, fps, wantedFps, isDelayUnknown } = useCameraStore(useShallow(selectStatus));
+  const { source, fps, wantedFps, isDelayUnknown } = useAppStore("camera", useShallow(selectStatus));
   const isFocused = useIsFocused();
   if (!source) return <CameraProblem />;
   const isDemo = source.kind === "demo";

@@ -1,17 +1,16 @@
 import { ScrollView } from "react-native";
 import { HOW_TO_ALLOW, openPermissionSettings } from "../../device/camera/permission";
-import { useCameraStore } from "../../state/cameraStore";
-import { showToast } from "../../state/toastStore";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Label from "../common/Label";
 import Pill from "../common/Pill";
 
-const openSettings = () => openPermissionSettings().catch((error) => showToast(error.message, "warning"));
-
 /** Says why there are no frames, if there are none. The camera is tried again by itself. */
 export default function CameraProblem() {
-  const problem = useCameraStore((state) => state.problem);
+  const { showToast } = useApp().toasts;
+  const openSettings = () => openPermissionSettings().catch((error) => showToast(error.message, "warning"));
+  const problem = useAppStore("camera", (state) => state.problem);
   if (!problem) return null;
   const { reason, message } = problem;
   if (reason === "stopped")

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { placeFrame } from "../../scan/guide.js";
-import { useCameraStore } from "../../state/cameraStore";
+import { useAppStore } from "../common/appContext";
 import FocusArea from "./FocusArea";
 import GuideLine from "./GuideLine";
 
@@ -9,8 +9,8 @@ import GuideLine from "./GuideLine";
 export default function CameraStage({ race }) {
   const window = useWindowDimensions();
   const [layout, setLayout] = useState(null);
-  const source = useCameraStore((state) => state.source);
-  const frameSize = useCameraStore((state) => state.frameSize);
+  const source = useAppStore("camera", (state) => state.source);
+  const frameSize = useAppStore("camera", (state) => state.frameSize);
   const screen = layout?.width ? layout : window;
   const box = placeFrame(screen, frameSize, race.guideX);
   return (

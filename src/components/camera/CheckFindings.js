@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { verdictOf } from "../../capture/cameraReport.js";
-import { shareFindings } from "../../state/cameraCheck";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Label from "../common/Label";
@@ -10,6 +10,7 @@ const GOOD = { tone: "green", icon: "checkmark-circle" };
 const WEAK = { tone: "orange", icon: "warning" };
 
 export default function CheckFindings({ findings }) {
+  const { shareFindings } = useApp().cameraCheck;
   return (
     <Card title="Report">
       {findings.map((finding) => (

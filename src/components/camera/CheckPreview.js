@@ -1,6 +1,6 @@
 import { useNavigationState } from "@react-navigation/native";
 import { View } from "react-native";
-import { useCameraStore } from "../../state/cameraStore";
+import { useAppStore } from "../common/appContext";
 
 const HEIGHT_PX = 160;
 
@@ -10,8 +10,8 @@ const HEIGHT_PX = 160;
  */
 export default function CheckPreview() {
   const isOverCapture = useNavigationState(({ routes }) => routes.some(({ name }) => name === "Capture"));
-  const source = useCameraStore((state) => state.source);
-  const { width, height } = useCameraStore((state) => state.frameSize);
+  const source = useAppStore("camera", (state) => state.source);
+  const { width, height } = useAppStore("camera", (state) => state.frameSize);
   if (isOverCapture) return null;
   return (
     <View className="self-center bg-black" style={{ height: HEIGHT_PX, width: (HEIGHT_PX * width) / height }}>

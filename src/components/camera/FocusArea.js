@@ -2,9 +2,9 @@ import { useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import { haptics } from "../../device/haptics";
 import { inFrame } from "../../scan/guide.js";
-import { selectIsWindowOpen } from "../../state/camera";
-import { useRecordStore } from "../../state/recordStore";
+import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { colours } from "../../utils/theme.js";
+import { useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 
 const RING_PX = 72;
@@ -16,7 +16,7 @@ const LOOKS = {
 
 /** Lies over the whole screen. A tap, also on a child, holds focus and exposure on that spot. A ring shows where, and how it went. */
 export default function FocusArea({ source, box, children }) {
-  const isRecording = useRecordStore(selectIsWindowOpen);
+  const isRecording = useAppStore("recorder", selectIsWindowOpen);
   const [ring, setRing] = useState(null);
   const taps = useRef(0);
   if (!source.focusAt) return children;

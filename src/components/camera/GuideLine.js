@@ -5,10 +5,9 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 import { scheduleOnRN } from "react-native-worklets";
 import { haptics } from "../../device/haptics";
 import { guideOnScreen, guideRange, inFrame } from "../../scan/guide.js";
-import { selectIsWindowOpen } from "../../state/camera";
-import { updateRace } from "../../state/raceStore";
-import { useRecordStore } from "../../state/recordStore";
+import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { colours, sizes } from "../../utils/theme.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Icon from "../common/Icon";
 
 const GRIP_PX = sizes.touch + 24;
@@ -23,7 +22,9 @@ const ACTIONS = [
 
 /** The line over the sampled column. It is dragged, or stepped by a screen reader or the arrow keys. */
 export default function GuideLine({ race, box, frameWidth, screenWidth }) {
-  const isLocked = useRecordStore(selectIsWindowOpen);
+  const { updateRace } = useApp().races;
+  const { recorder } = useApp();
+  const isLocked = useAppStore("recorder", selectIsWindowOpen);
   const lineX = guideOnScreen(box, frameWidth, race.guideX);
   const [low, high] = guideRange(box, screenWidth);
   const x = useSharedValue(lineX);
@@ -31,7 +32,7 @@ export default function GuideLine({ race, box, frameWidth, screenWidth }) {
 
   function moveTo(screenX) {
     // Record may have been pressed since the finger landed.
-    const isRefused = selectIsWindowOpen(useRecordStore.getState());
+    const isRefused = selectIsWindowOpen(recorder.store.getState());
     const guideX = isRefused ? race.guideX : inFrame(box, clamp(screenX, low, high)).x;
     x.set(guideOnScreen(box, frameWidth, guideX));
     if (isRefused) return;

@@ -4,8 +4,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { imageFromRaster } from "../../media/png.js";
 import { createStrip } from "../../scan/strip.js";
-import { ring } from "../../state/cameraStore";
-import { useSettingsStore } from "../../state/settingsStore";
+import { useApp, useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 
 const REDRAW_MS = 100;
@@ -14,6 +13,7 @@ const LINGER_MS = 1000;
 const SHARE_OF_SCREEN = 0.065;
 
 function useStripImage(direction) {
+  const { ring } = useApp().camera;
   const isFocused = useIsFocused();
   const [image, setImage] = useState(null);
   useEffect(() => {
@@ -23,14 +23,14 @@ function useStripImage(direction) {
       if (strip.advance(ring.since(strip.nextMs()))) setImage(imageFromRaster(Skia, strip.raster));
     }, REDRAW_MS);
     return () => clearInterval(timer);
-  }, [direction, isFocused]);
+  }, [ring, direction, isFocused]);
   useEffect(() => () => void (image && setTimeout(() => image.dispose(), LINGER_MS)), [image]);
   return image;
 }
 
 /** What has crossed the guide in the last four seconds. It shows that the slit is working. */
 export default function LiveStrip() {
-  const direction = useSettingsStore((state) => state.direction);
+  const direction = useAppStore("settings", (state) => state.direction);
   const image = useStripImage(direction);
   const screen = useWindowDimensions();
   const height = Math.round(screen.height * SHARE_OF_SCREEN);

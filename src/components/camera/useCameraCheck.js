@@ -1,10 +1,12 @@
 import { useState } from "react";
-import { clock } from "../../device/clock";
-import { CHECK_LENGTH_MS, checkCamera } from "../../state/cameraCheck";
+import { CHECK_LENGTH_MS } from "../../state/camera/createCameraCheck";
+import { useApp } from "../common/appContext";
 import { useTicking } from "../common/useTicking";
 
 /** `secondsLeft` is null unless a check is running. The last one leaves `findings` or an `error`. */
 export function useCameraCheck() {
+  const { clock } = useApp().devices;
+  const { checkCamera } = useApp().cameraCheck;
   const [{ endMs, findings, error }, setCheck] = useState({});
   const nowMs = useTicking(250, Boolean(endMs));
 

@@ -1,7 +1,8 @@
 import { useEffect } from "react";
-import { holdCamera } from "../../state/camera";
+import { useApp } from "../common/appContext";
 
 /** Keeps the camera on while the caller is mounted. The options are `holdCamera`'s. */
 export function useCameraSession({ realCamera, steady } = {}) {
-  useEffect(() => holdCamera({ realCamera, steady }), [realCamera, steady]);
+  const { holdCamera } = useApp().camera;
+  useEffect(() => holdCamera({ realCamera, steady }), [holdCamera, realCamera, steady]);
 }

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { haptics } from "../../device/haptics";
-import { setKeepRecording } from "../../state/record";
-import { useRecordStore } from "../../state/recordStore";
-import { pressStartStop } from "../../state/stopwatch";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import SwitchRow from "../common/SwitchRow";
 import MarkStartButton from "../start/MarkStartButton";
@@ -12,14 +10,15 @@ import Shutter from "./Shutter";
 const START = { label: "Start", icon: "play", tone: "green" };
 const STOP = { label: "Stop", icon: "stop", tone: "orange" };
 
-function startOrStop(atMs) {
-  pressStartStop(atMs);
-  haptics.thump();
-}
-
 export default function CaptureControls({ race }) {
+  const { pressStartStop } = useApp().races;
+  function startOrStop(atMs) {
+    pressStartStop(atMs);
+    haptics.thump();
+  }
+  const { setKeepRecording } = useApp().recorder;
   const navigation = useNavigation();
-  const keepRecording = useRecordStore((state) => state.keepRecording);
+  const keepRecording = useAppStore("recorder", (state) => state.keepRecording);
   return (
     <View className="w-full max-w-page gap-2 self-center px-3 py-2">
       <View className="flex-row items-center justify-between gap-2">

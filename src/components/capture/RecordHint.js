@@ -1,4 +1,4 @@
-import { useRecordStore } from "../../state/recordStore";
+import { useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 
 function selectHint({ presses, keepRecording }) {
@@ -8,7 +8,7 @@ function selectHint({ presses, keepRecording }) {
 }
 
 export default function RecordHint() {
-  const hint = useRecordStore(selectHint);
+  const hint = useAppStore("recorder", selectHint);
   return (
     hint && (
       <Pill aria-live="polite" tone="red" icon="radio-button-on" className="self-center">

@@ -1,10 +1,9 @@
 import { View } from "react-native";
 import { AFTER_PRESS_MS } from "../../capture/window.js";
-import { selectIsTooSlow, useCameraStore } from "../../state/cameraStore";
-import { pressRecord } from "../../state/record";
-import { useRecordStore } from "../../state/recordStore";
+import { selectIsTooSlow } from "../../state/camera/createCamera";
 import { classNames } from "../../utils/classNames.js";
 import { colours, sizes } from "../../utils/theme.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
 import { useScale } from "../common/useScale";
@@ -21,8 +20,9 @@ function Countdown({ pressMs, size }) {
 
 /** The Record button, which counts down the seconds that the phone must still be held steady. */
 export default function Shutter({ compact = false }) {
-  const press = useRecordStore(({ presses }) => presses.findLast(({ isOpen }) => isOpen));
-  const isTooSlow = useCameraStore(selectIsTooSlow);
+  const { pressRecord } = useApp().recorder;
+  const press = useAppStore("recorder", ({ presses }) => presses.findLast(({ isOpen }) => isOpen));
+  const isTooSlow = useAppStore("camera", selectIsTooSlow);
   const side = (compact ? sizes.touch + 8 : sizes.shutter) * useScale();
   return (
     <Touch

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { resumeRace, setTimeZero } from "../../state/stopwatch";
 import { formatClockTime } from "../../timing/format.js";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import Choice from "../common/Choice";
 import Dialog from "../common/Dialog";
@@ -16,6 +16,7 @@ const KINDS = {
 };
 
 export default function TimeZeroDialog({ race, onClose }) {
+  const { resumeRace, setTimeZero } = useApp().races;
   const { instants } = race;
   const options = instants.map((instant) => ({
     value: instant,

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { onRaceClock } from "../../state/raceStore";
+import { onRaceClock } from "../../state/races/createRaceBook";
 import { formatStopwatch } from "../../timing/format.js";
 import Label from "./Label";
 import { useTicking } from "./useTicking";

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { hideToast, useToastStore } from "../../state/toastStore";
 import { classNames } from "../../utils/classNames.js";
+import { useApp, useAppStore } from "./appContext";
 import Icon from "./Icon";
 import Label from "./Label";
 import { TONES } from "./tones";
@@ -19,7 +19,8 @@ const LOOKS = {
 
 /** Touches pass through it, so that it never stands between a finger and a button. */
 export default function Toast() {
-  const toast = useToastStore((state) => state.toast);
+  const { hideToast } = useApp().toasts;
+  const toast = useAppStore("toasts", (state) => state.toast);
   const { top } = useSafeAreaInsets();
   const scale = useScale();
 
@@ -27,7 +28,7 @@ export default function Toast() {
     if (!toast) return;
     const timer = setTimeout(hideToast, LOOKS[toast.tone].ms);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, hideToast]);
 
   if (!toast) return null;
   const { fill, text, icon } = LOOKS[toast.tone];

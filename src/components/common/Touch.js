@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import { Pressable } from "react-native";
-import { timeOfEvent } from "../../device/clock";
 import { haptics } from "../../device/haptics";
 import { sizes } from "../../utils/theme.js";
+import { useApp } from "./appContext";
 import { useScale } from "./useScale";
 
 /** `onPress` follows the lifting of a finger by less than this; a screen reader sends it alone. */
@@ -13,6 +13,7 @@ const SAME_TOUCH_MS = 300;
  * `onInstant(atMs)` is for presses that are timed. It fires as the finger lands, with that moment on the device clock.
  */
 export default function Touch({ label, onPress, onInstant, disabled = false, role = "button", style, ...props }) {
+  const { timeOfEvent } = useApp().devices.clock;
   const [isHeld, setIsHeld] = useState(false);
   const touch = useRef({ isDown: false, liftedMs: -Infinity });
   const side = sizes.touch * useScale();

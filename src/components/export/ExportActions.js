@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { saveVideo, selectIsSaving, useExportStore } from "../../state/exports";
+import { selectIsSaving } from "../../state/exports/createExports";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import { videoAction } from "./videoAction";
 
@@ -7,8 +8,10 @@ const LOOK = { stacked: true, className: "flex-1 px-0" };
 
 /** Result's buttons for saving and sharing. An image is seen as a preview first. */
 export default function ExportActions({ capture }) {
+  const { saveVideo } = useApp().exports;
+  const { showToast } = useApp().toasts;
   const navigation = useNavigation();
-  const isSavingVideo = useExportStore(selectIsSaving("video", capture));
+  const isSavingVideo = useAppStore("exports", selectIsSaving("video", capture));
   const preview = (intent) => () => navigation.navigate("Picture", { captureId: capture.id, intent });
   return (
     <>
@@ -20,7 +23,7 @@ export default function ExportActions({ capture }) {
         label="Save video"
         text={isSavingVideo ? "Saving…" : undefined}
         disabled={isSavingVideo}
-        onPress={videoAction(capture, saveVideo)}
+        onPress={videoAction(capture, saveVideo, showToast)}
       />
       <Button {...LOOK} tone="blue" icon="share-social" label="Share" onPress={preview("share")} />
     </>

@@ -1,12 +1,6 @@
 import { View } from "react-native";
-import {
-  savePicture,
-  selectIsSaving,
-  selectIsSharing,
-  sharePicture,
-  shareVideo,
-  useExportStore,
-} from "../../state/exports";
+import { selectIsSaving, selectIsSharing } from "../../state/exports/createExports";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import { videoAction } from "./videoAction";
 
@@ -14,8 +8,10 @@ const LOOK = { stacked: true, className: "flex-1" };
 
 /** The button for what the user came to do, `intent`, is the coloured one. `picture` is undefined until it is made. */
 export default function PictureActions({ capture, picture, intent }) {
-  const isSaving = useExportStore(selectIsSaving("image", capture));
-  const isSharing = useExportStore(selectIsSharing);
+  const { savePicture, sharePicture, shareVideo } = useApp().exports;
+  const { showToast } = useApp().toasts;
+  const isSaving = useAppStore("exports", selectIsSaving("image", capture));
+  const isSharing = useAppStore("exports", selectIsSharing);
   return (
     <View className="flex-row gap-2">
       <Button
@@ -40,7 +36,7 @@ export default function PictureActions({ capture, picture, intent }) {
         icon="videocam"
         label="Share video"
         disabled={isSharing}
-        onPress={videoAction(capture, shareVideo)}
+        onPress={videoAction(capture, shareVideo, showToast)}
       />
     </View>
   );

@@ -1,12 +1,11 @@
 import { useMemo } from "react";
 import { makeExportCopy } from "../../device/exportFolder";
-import { captureById } from "../../state/captureStore";
-import { makePicture } from "../../state/exportsPicture";
-import { useRaceResults } from "../common/useRaceResults";
+import { useApp } from "../common/appContext";
 import { useLoaded } from "../common/useLoaded";
+import { useRaceResults } from "../common/useRaceResults";
 
-async function load({ id, ...request }) {
-  const picture = await makePicture({ ...request, capture: captureById(id) });
+async function load({ exports, captures }, { id, ...request }) {
+  const picture = await exports.makePicture({ ...request, capture: captures.captureById(id) });
   return { picture, preview: await makeExportCopy(picture) };
 }
 
@@ -17,8 +16,9 @@ const release = ({ preview }) => preview.remove();
  * still being made, and is made again when `attempt` changes.
  */
 export function usePicture(race, { id, pending }, view, attempt) {
+  const app = useApp();
   const results = useRaceResults(race);
   const isWaiting = view !== "slit" && pending.includes("fine");
   const request = useMemo(() => ({ id, race, results, view, attempt }), [id, race, results, view, attempt]);
-  return useLoaded(!isWaiting && request, () => load(request), release);
+  return useLoaded(!isWaiting && request, () => load(app, request), release);
 }

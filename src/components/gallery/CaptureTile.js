@@ -1,19 +1,21 @@
 import { format } from "date-fns/format";
 import { memo } from "react";
 import { Image, View } from "react-native";
-import { useMarkStore } from "../../state/markStore";
-import { useRaceStore } from "../../state/raceStore";
 import { classNames } from "../../utils/classNames.js";
 import { counted } from "../../utils/counted.js";
+import { useAppStore } from "../common/appContext";
 import Label from "../common/Label";
 import Pill from "../common/Pill";
 import Touch from "../common/Touch";
 import { useFileUri } from "../common/useFileUri";
 
 function CaptureTile({ capture, columns, isSelected, onPress, onLongPress }) {
-  const raceName = useRaceStore(({ races }) => races[capture.raceId]?.name);
+  const raceName = useAppStore("races", ({ races }) => races[capture.raceId]?.name);
   const marks = counted(
-    useMarkStore((state) => state.marks[capture.id]?.length ?? 0),
+    useAppStore(
+      "races",
+      ({ races }) => races[capture.raceId]?.marks.filter(({ captureId }) => captureId === capture.id).length,
+    ),
     "mark",
   );
   const uri = useFileUri(capture.thumbnailPath ?? capture.imagePath);

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { deleteRace } from "../../state/captureActions";
-import { openRace } from "../../state/raceStore";
 import { counted } from "../../utils/counted.js";
 import { useGoToCapture } from "../capture/useGoToCapture";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import DeleteDialog from "../common/DeleteDialog";
 import IconButton from "../common/IconButton";
@@ -11,6 +10,7 @@ import ShareResultsButton from "../export/ShareResultsButton";
 
 /** Reopen, share or delete the race that the gallery is filtered by. */
 export default function RaceActions({ race, captureCount }) {
+  const { deleteRace, openRace } = useApp().races;
   const goToCapture = useGoToCapture();
   const [isDeleting, setIsDeleting] = useState(false);
 

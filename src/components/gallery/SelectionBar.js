@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { deleteCaptures } from "../../state/captureActions";
 import { counted } from "../../utils/counted.js";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import DeleteDialog from "../common/DeleteDialog";
 import Label from "../common/Label";
 
 export default function SelectionBar({ ids, onDone }) {
+  const { deleteCaptures } = useApp().captures;
   const [isDeleting, setIsDeleting] = useState(false);
 
   function remove() {

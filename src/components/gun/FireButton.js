@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useGunStore } from "../../state/gunStore";
 import { classNames } from "../../utils/classNames.js";
 import { colours } from "../../utils/theme.js";
+import { useAppStore } from "../common/appContext";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
 
@@ -24,7 +24,7 @@ function lookOf({ stage, cue, lastShot }) {
 
 /** All the free space of the screen is the button. Its disc shows the count or the command. */
 export default function FireButton({ onPress }) {
-  const gun = useGunStore();
+  const gun = useAppStore("gun");
   const [side, setSide] = useState(0);
   const { text, share, fill, colour } = lookOf(gun);
   const measure = ({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height, MAX_SIDE));

@@ -1,12 +1,12 @@
 import { View } from "react-native";
-import { cancelShot } from "../../state/gun";
-import { useGunStore } from "../../state/gunStore";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import WayToFire from "./WayToFire";
 
 /** The way to fire, which gives its place to Cancel while a shot is on its way. Nothing moves when it does. */
 export default function GunControls() {
-  const stage = useGunStore((state) => state.stage);
+  const { cancelShot } = useApp().gun;
+  const stage = useAppStore("gun", (state) => state.stage);
   const isBusy = stage !== "ready";
   return (
     <View>

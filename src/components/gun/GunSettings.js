@@ -1,6 +1,5 @@
-import { previewSound } from "../../state/gun";
-import { changeSettings, useSettingsStore } from "../../state/settingsStore";
 import { GUN_DELAY_MS, GUN_SOUNDS } from "../../timing/gunPlan.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
 import Stepper from "../common/Stepper";
@@ -9,13 +8,14 @@ import SwitchRow from "../common/SwitchRow";
 const SOUND_NAMES = { pistol: "Pistol", tone: "Start tone", horn: "Horn" };
 const SOUNDS = GUN_SOUNDS.map((value) => ({ value, label: SOUND_NAMES[value] }));
 
-function chooseSound(gunSound) {
-  changeSettings({ gunSound });
-  previewSound(gunSound);
-}
-
 export default function GunSettings() {
-  const { gunSound, torchFlash, autoStartWithGun, gunDelayMs } = useSettingsStore();
+  const { changeSettings } = useApp().settings;
+  const { previewSound } = useApp().gun;
+  function chooseSound(gunSound) {
+    changeSettings({ gunSound });
+    previewSound(gunSound);
+  }
+  const { gunSound, torchFlash, autoStartWithGun, gunDelayMs } = useAppStore("settings");
   return (
     <Card title="Starting gun">
       <Choice

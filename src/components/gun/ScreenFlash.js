@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { useGunStore } from "../../state/gunStore";
+import { useAppStore } from "../common/appContext";
 
 export default function ScreenFlash() {
-  const isFlashing = useGunStore((state) => state.isFlashing);
+  const isFlashing = useAppStore("gun", (state) => state.isFlashing);
   return isFlashing && <View testID="screen-flash" className="absolute inset-0 bg-white" />;
 }

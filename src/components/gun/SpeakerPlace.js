@@ -1,8 +1,6 @@
 import { View } from "react-native";
-import { useGunStore } from "../../state/gunStore";
-import { updateRace } from "../../state/raceStore";
-import { useSettingsStore } from "../../state/settingsStore";
 import { zeroWhenFiring } from "../../timing/sound.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Icon from "../common/Icon";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
@@ -26,8 +24,9 @@ function describeZero(metres, gunDelayMs) {
 
 /** Where the gun's speaker stands, what that does to time zero, and the dialog that asks. */
 export default function SpeakerPlace({ race, isAsking, setIsAsking }) {
-  const gunDelayMs = useSettingsStore((state) => state.gunDelayMs);
-  const isBusy = useGunStore(({ stage }) => stage !== "ready");
+  const { updateRace } = useApp().races;
+  const gunDelayMs = useAppStore("settings", (state) => state.gunDelayMs);
+  const isBusy = useAppStore("gun", ({ stage }) => stage !== "ready");
   const metres = race.speakerDistanceM;
   return (
     <>

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { changeSettings, useSettingsStore } from "../../state/settingsStore";
 import { WAYS_TO_FIRE } from "../../timing/gunPlan.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Label from "../common/Label";
 
@@ -11,7 +11,8 @@ const WAYS = {
 };
 
 export default function WayToFire() {
-  const chosen = useSettingsStore((state) => state.wayToFire);
+  const { changeSettings } = useApp().settings;
+  const chosen = useAppStore("settings", (state) => state.wayToFire);
   return (
     <View className="gap-2">
       <View role="radiogroup" aria-label="Way to fire" className="flex-row gap-2">

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { updateRace } from "../../state/raceStore";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
@@ -18,6 +18,7 @@ const STATES = {
 };
 
 export default function CurrentRace({ race }) {
+  const { updateRace } = useApp().races;
   const navigation = useNavigation();
   const [isRenaming, setIsRenaming] = useState(false);
   const { text, ...look } = STATES[race.state];

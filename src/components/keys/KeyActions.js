@@ -1,17 +1,16 @@
 import { useNavigationState } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { View } from "react-native";
-import { takeKeys } from "../../device/keys/keys";
-import { useSettingsStore } from "../../state/settingsStore";
-import { useIsAppActive } from "../common/useIsAppActive";
+import { useApp, useAppStore } from "../common/appContext";
 
 const ACTIONS_BY_SCREEN = { Capture: ["startStop", "record"], Result: ["record"] };
 
 /** For Capture: runs `actions.startStop` and `actions.record` on their keys, each with the time of the press. */
 export default function KeyActions({ actions }) {
+  const { takeKeys } = useApp().devices.keys;
   const screen = useNavigationState(({ routes }) => routes.at(-1).name);
-  const keyMap = useSettingsStore((state) => state.keyMap);
-  const isAppActive = useIsAppActive();
+  const keyMap = useAppStore("settings", (state) => state.keyMap);
+  const isAppActive = useAppStore("presence", ({ isActive }) => isActive);
   const names = useMemo(
     () => (ACTIONS_BY_SCREEN[screen] ?? []).filter((name) => keyMap[name] !== "none"),
     [screen, keyMap],
@@ -21,7 +20,7 @@ export default function KeyActions({ actions }) {
     if (!isAppActive || names.length === 0) return;
     const actionByKey = Object.fromEntries(names.map((name) => [keyMap[name], actions[name]]));
     return takeKeys(Object.keys(actionByKey), (key, atMs) => actionByKey[key](atMs));
-  }, [actions, names, keyMap, isAppActive]);
+  }, [takeKeys, actions, names, keyMap, isAppActive]);
 
   // Android keeps the keys from the system while this view exists (plugins/withHardwareKeys.js). On Gun a headset's
   // button would otherwise reach the media session of a loaded sound, and play it.

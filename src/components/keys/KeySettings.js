@@ -1,5 +1,5 @@
 import { KEYS, KEYS_NOTE } from "../../device/keys/keys";
-import { assignKey, useSettingsStore } from "../../state/settingsStore";
+import { useApp, useAppStore } from "../common/appContext";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
 import Label from "../common/Label";
@@ -15,7 +15,8 @@ const KEY_NAMES = {
 const OPTIONS = [...KEYS, "none"].map((value) => ({ value, label: KEY_NAMES[value] }));
 
 export default function KeySettings() {
-  const keyMap = useSettingsStore((state) => state.keyMap);
+  const { assignKey } = useApp().settings;
+  const keyMap = useAppStore("settings", (state) => state.keyMap);
   return (
     <Card title="Key mapping">
       {Object.entries(ACTIONS).map(([action, label]) => (

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { whyNoVideo } from "../../media/viewer/notices.js";
-import { showToast } from "../../state/toastStore";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import ExportActions from "../export/ExportActions";
 import VideoPlayerDialog from "../video/VideoPlayerDialog";
@@ -10,6 +10,7 @@ const BUTTON_WIDTH = 56;
 
 /** The video's and the export's buttons: in one row, or in two where large text needs it. */
 export default function ActionRow({ capture, race, scans, showsFrames, onToggleFrames }) {
+  const { showToast } = useApp().toasts;
   const [isPlaying, setIsPlaying] = useState(false);
   const { fontScale } = useWindowDimensions();
   const refusal = whyNoVideo(capture, scans);

@@ -85,7 +85,7 @@ export default function Finish({ capture, race, target }) {
           </>
         )}
       </View>
-      {editor.opened && <MarkDialog key={editor.opened.id} editor={editor} />}
+      {editor.opened && <MarkDialog race={race} key={editor.opened.id} editor={editor} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { captureById } from "../../state/captureStore";
-import { resultsOfRace } from "../../state/markStore";
+import { rankMarks } from "../../timing/results.js";
 import { MARK_LABEL, readText } from "../../utils/typed.js";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
@@ -11,9 +10,9 @@ import SwitchRow from "../common/SwitchRow";
 const SOURCES = { fine: "the fine scan", slit: "the slit image" };
 
 /** Names the editor's opened mark. However it is left, short of Remove, what was typed is kept. */
-export default function MarkDialog({ editor }) {
-  const { id, captureId, isNew } = editor.opened;
-  const [mark] = useState(() => resultsOfRace(captureById(captureId).raceId).find((row) => row.id === id));
+export default function MarkDialog({ race, editor }) {
+  const { id, isNew } = editor.opened;
+  const [mark] = useState(() => rankMarks(race.marks, race).find((row) => row.id === id));
   const [text, setText] = useState(mark.label);
   const [counts, setCounts] = useState(mark.counts);
   const { value: label, error } = readText(text, MARK_LABEL);

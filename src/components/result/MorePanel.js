@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
-import { deleteCaptures } from "../../state/captureActions";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import DeleteDialog from "../common/DeleteDialog";
 import Label from "../common/Label";
@@ -9,6 +9,7 @@ import MoveCaptureDialog from "./MoveCaptureDialog";
 
 /** What is seldom needed. It takes the legend's place, so that the picture shows while it is adjusted. */
 export default function MorePanel({ capture, notices, look }) {
+  const { deleteCaptures } = useApp().captures;
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
 

@@ -1,7 +1,6 @@
 import { format } from "date-fns";
-import { moveCapture } from "../../state/captureActions";
-import { newestFirst, useRaceStore } from "../../state/raceStore";
-import { showToast } from "../../state/toastStore";
+import { newestFirst } from "../../utils/records.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
 
@@ -10,7 +9,9 @@ const describe = ({ name, eventLabel, createdAt }) =>
 
 /** Drawn finishes stay in demo races, and real ones out of them. */
 export default function MoveCaptureDialog({ capture, onClose }) {
-  const races = useRaceStore((state) => state.races);
+  const { moveCapture } = useApp().captures;
+  const { showToast } = useApp().toasts;
+  const races = useAppStore("races", (state) => state.races);
   const others = newestFirst(races).filter(({ id, isDemo }) => id !== capture.raceId && isDemo === capture.isDemo);
 
   function moveTo(race) {

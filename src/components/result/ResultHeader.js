@@ -1,11 +1,11 @@
-import { useCameraStore } from "../../state/cameraStore";
 import Shutter from "../capture/Shutter";
+import { useAppStore } from "../common/appContext";
 import Header from "../common/Header";
 import IconButton from "../common/IconButton";
 import ShareResultsButton from "../export/ShareResultsButton";
 
 export default function ResultHeader({ race, showsMore, onToggleMore }) {
-  const canRecord = useCameraStore((state) => state.isOn);
+  const canRecord = useAppStore("camera", (state) => state.isOn);
   return (
     <Header title={race.name}>
       <ShareResultsButton race={race} />

@@ -1,9 +1,7 @@
 import { View } from "react-native";
-import { clock } from "../../device/clock";
-import { useRaceStore } from "../../state/raceStore";
-import { openNextHeat } from "../../state/stopwatch";
 import TimeZeroButton from "../capture/TimeZeroButton";
 import { useGoToCapture } from "../capture/useGoToCapture";
+import { useApp, useAppStore } from "../common/appContext";
 import Icon from "../common/Icon";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
@@ -21,8 +19,10 @@ function BarButton({ label, text = label, icon, ...props }) {
 
 /** The head of the legend. Only the current race has a next heat: an old one's would take the camera from it. */
 export default function ResultsBar({ race, isExpanded, onToggle }) {
+  const { clock } = useApp().devices;
+  const { openNextHeat } = useApp().races;
   const goToCapture = useGoToCapture();
-  const isCurrent = useRaceStore((state) => state.currentId === race.id);
+  const isCurrent = useAppStore("races", (state) => state.currentId === race.id);
 
   function nextHeat() {
     openNextHeat(race.id, clock.now());

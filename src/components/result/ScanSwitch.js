@@ -1,11 +1,12 @@
 import { View } from "react-native";
-import { showToast } from "../../state/toastStore";
+import { useApp } from "../common/appContext";
 import Icon from "../common/Icon";
 import Label from "../common/Label";
 import Touch from "../common/Touch";
 
 /** Names the picture that shows and the rate that it came from, and changes to the other unless there is a `refusal`. */
 export default function ScanSwitch({ kind, capture, refusal, onChange }) {
+  const { showToast } = useApp().toasts;
   const isFine = kind === "fine";
   const rate = `${Math.round(capture.fps)} fps`;
   const detail = isFine ? `from ${rate}` : capture.pending.includes("fine") ? "refining…" : rate;

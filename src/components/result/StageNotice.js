@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { changeSettings, useSettingsStore } from "../../state/settingsStore";
-import { showToast } from "../../state/toastStore";
 import { colours } from "../../utils/theme.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
@@ -12,7 +11,9 @@ const WAYS = { ltr: "left to right", rtl: "right to left" };
 
 /** The offer to correct the direction setting, where athletes were seen to run against it. */
 function useDirectionOffer({ fineDirection, direction, isDemo }, hasAthletes) {
-  const setting = useSettingsStore((state) => state.direction);
+  const { changeSettings } = useApp().settings;
+  const { showToast } = useApp().toasts;
+  const setting = useAppStore("settings", (state) => state.direction);
   if (isDemo || !hasAthletes || fineDirection === direction || fineDirection === setting) return [];
   function correct() {
     changeSettings({ direction: fineDirection });

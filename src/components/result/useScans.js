@@ -4,11 +4,11 @@ import { decodeScan } from "../../device/decodeScan";
 import { placeScan } from "../../media/draw/placeScan.js";
 import { disposeTiles } from "../../media/draw/tiles.js";
 import { readingAt } from "../../media/viewer/reading.js";
-import { captureFiles } from "../../state/captureFiles";
-import { afterDrawing } from "./afterDrawing";
+import { useApp } from "../common/appContext";
 import { useLoaded } from "../common/useLoaded";
+import { afterDrawing } from "./afterDrawing";
 
-async function open(read, capture) {
+async function open(captureFiles, read, capture) {
   const { png, ...stored } = await read(captureFiles, capture);
   const tiles = await decodeScan(png, { steps: stored.times.length, stepPx: stored.stepPx });
   if (!tiles) throw new Error("The picture is damaged.");
@@ -22,9 +22,10 @@ const close = ({ tiles }) => afterDrawing(disposeTiles, tiles);
  * `videoTimes`. Each is null until it has loaded, and `damaged` says which never will.
  */
 export function useScans(capture) {
+  const captureFiles = useApp().captures.files;
   const keyOf = (path) => path && `${path} ${capture.shiftMs}`;
-  const slit = useLoaded(keyOf(capture.imagePath), () => open(readSlit, capture), close);
-  const fine = useLoaded(keyOf(capture.finePath), () => open(readFine, capture), close);
+  const slit = useLoaded(keyOf(capture.imagePath), () => open(captureFiles, readSlit, capture), close);
+  const fine = useLoaded(keyOf(capture.finePath), () => open(captureFiles, readFine, capture), close);
   const video = useLoaded(keyOf(capture.videoPath), () => readVideoTimes(captureFiles, capture));
   const direction = capture.fineDirection ?? capture.direction;
 

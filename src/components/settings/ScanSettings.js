@@ -1,7 +1,7 @@
 import { AFTER_PRESS_MS, BEFORE_PRESS_MS } from "../../capture/window.js";
 import { MAX_SLIT_IMAGE_PX, maxSlitSteps } from "../../scan/slit.js";
-import { useCameraStore } from "../../state/cameraStore";
-import { changeSettings, SLIT_WIDTH_PX, TARGET_RATES, useSettingsStore } from "../../state/settingsStore";
+import { SLIT_WIDTH_PX, TARGET_RATES } from "../../state/settings/createSettings";
+import { useApp, useAppStore } from "../common/appContext";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
 import Stepper from "../common/Stepper";
@@ -20,8 +20,9 @@ function slitHint(slitWidthPx, fps) {
 }
 
 export default function ScanSettings() {
-  const { slitWidthPx, direction, targetFps } = useSettingsStore();
-  const cameraFps = useCameraStore(({ source }) => source?.fps);
+  const { changeSettings } = useApp().settings;
+  const { slitWidthPx, direction, targetFps } = useAppStore("settings");
+  const cameraFps = useAppStore("camera", ({ source }) => source?.fps);
   return (
     <Card title="Photo finish">
       <Stepper

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { firstMoment, frameBeside, likelyStart, nextSound } from "../../capture/start/picks.js";
-import { useCameraStore } from "../../state/cameraStore";
-import { useRaceStore } from "../../state/raceStore";
 import Shutter from "../capture/Shutter";
+import { useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
@@ -20,8 +19,8 @@ function chosenBefore({ selectedFrameEpochMs, selectedSoundEpochMs }) {
 /** `contents` is what `readClip` gives. */
 export default function ClipFinder({ clip, contents }) {
   const { frames, sound } = contents;
-  const race = useRaceStore(({ races }) => races[clip.raceId]);
-  const isCameraOn = useCameraStore(({ isOn }) => isOn);
+  const race = useAppStore("races", ({ races }) => races[clip.raceId]);
+  const isCameraOn = useAppStore("camera", ({ isOn }) => isOn);
   const [chosen, setPick] = useState(() => chosenBefore(clip) ?? likelyStart(contents));
   const [isClose, setIsClose] = useState(false);
   const pick = chosen ?? firstMoment(contents);

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { newestFirst } from "../../state/raceStore";
-import { useStartClipStore } from "../../state/startClipStore";
 import { formatClockTime } from "../../timing/format.js";
+import { newestFirst } from "../../utils/records.js";
+import { useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 
 /** One button for each of the race's start clips. `onOpen` is called before Start-finder opens. */
 export default function StartClipList({ race, onOpen }) {
   const navigation = useNavigation();
-  const clips = useStartClipStore((state) => state.clips);
+  const clips = useAppStore("startClips", (state) => state.clips);
 
   function open(clipId) {
     onOpen();

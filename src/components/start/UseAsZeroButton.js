@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { zeroAtFrame, zeroAtSound } from "../../state/startClips";
-import { showToast } from "../../state/toastStore";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import DistanceDialog from "../gun/DistanceDialog";
 
 const PRESETS = [{ label: "Beside the gun", metres: 0 }];
 
 export default function UseAsZeroButton({ clip, pick }) {
+  const { zeroAtFrame, zeroAtSound } = useApp().startClips;
+  const { showToast } = useApp().toasts;
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
 

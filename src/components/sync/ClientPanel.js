@@ -1,10 +1,8 @@
 import { format } from "date-fns";
 import { Linking, View } from "react-native";
-import { clock } from "../../device/clock";
-import { endSync } from "../../state/sync";
-import { useSyncStore } from "../../state/syncStore";
 import { isStale } from "../../sync/offset.js";
 import { formatAddress } from "../../sync/typedAddress.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Label from "../common/Label";
@@ -20,7 +18,9 @@ const STATUSES = {
 };
 
 export default function ClientPanel() {
-  const { serverHost, port, status, offsetMs, rttMs, quality, lastSyncAt } = useSyncStore();
+  const { clock } = useApp().devices;
+  const { endSync } = useApp().sync;
+  const { serverHost, port, status, offsetMs, rttMs, quality, lastSyncAt } = useAppStore("sync");
   const nowMs = useTicking(1000);
   const lastSyncMs = Date.parse(lastSyncAt);
   const { text, ...look } = STATUSES[status];

@@ -1,13 +1,13 @@
 import { useState } from "react";
-import { becomeClient } from "../../state/sync";
-import { useSyncStore } from "../../state/syncStore";
 import { CODE_MISMATCH, VERSION_MISMATCH } from "../../sync/protocol.js";
 import { formatAddress, parseAddress, parseCode } from "../../sync/typedAddress.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Field from "../common/Field";
 
 export default function JoinForm() {
-  const last = useSyncStore();
+  const { becomeClient } = useApp().sync;
+  const last = useAppStore("sync");
   const [addressText, setAddressText] = useState(last.serverHost && formatAddress(last.serverHost, last.port));
   const [codeText, setCodeText] = useState(last.serverHost && last.code);
   const [wasSubmitted, setWasSubmitted] = useState(false);

@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { becomeServer } from "../../state/sync";
-import { useSyncStore } from "../../state/syncStore";
+import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Choice from "../common/Choice";
@@ -13,7 +12,9 @@ const ROLES = [
 ];
 
 export default function RoleChoice() {
-  const [role, setRole] = useState(useSyncStore.getState().refusal ? "client" : "server");
+  const { becomeServer } = useApp().sync;
+  const { sync } = useApp();
+  const [role, setRole] = useState(sync.store.getState().refusal ? "client" : "server");
   return (
     <Card title="One clock, several phones">
       <Label soft>The phone at the start is the server. Phones at the finish are clients, and start with it.</Label>

@@ -1,7 +1,6 @@
-import { selectCurrentRace, useRaceStore } from "../../state/raceStore";
-import { endSync } from "../../state/sync";
-import { useSyncStore } from "../../state/syncStore";
+import { selectCurrentRace } from "../../state/races/createRaceBook";
 import { counted } from "../../utils/counted.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Label from "../common/Label";
@@ -15,8 +14,9 @@ function describeRace(race) {
 }
 
 export default function ServerPanel({ address }) {
-  const { port, code, status, clients } = useSyncStore();
-  const race = useRaceStore(selectCurrentRace);
+  const { endSync } = useApp().sync;
+  const { port, code, status, clients } = useAppStore("sync");
+  const race = useAppStore("races", selectCurrentRace);
   return (
     <Card title="This phone is the server">
       <Label soft>Keep it at the start, with the app open. {describeRace(race)}</Label>

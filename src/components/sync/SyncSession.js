@@ -1,5 +1,5 @@
-import { selectCurrentRace, useRaceStore } from "../../state/raceStore";
-import { useSyncStore } from "../../state/syncStore";
+import { selectCurrentRace } from "../../state/races/createRaceBook";
+import { useAppStore } from "../common/appContext";
 import CurrentRace from "../home/CurrentRace";
 import ClientPanel from "./ClientPanel";
 import NoNetwork from "./NoNetwork";
@@ -8,9 +8,9 @@ import ServerPanel from "./ServerPanel";
 import { useLocalAddress } from "./useLocalAddress";
 
 export default function SyncSession() {
-  const role = useSyncStore((state) => state.role);
-  const isConnected = useSyncStore(({ status }) => status === "synced");
-  const race = useRaceStore(selectCurrentRace);
+  const role = useAppStore("sync", (state) => state.role);
+  const isConnected = useAppStore("sync", ({ status }) => status === "synced");
+  const race = useAppStore("races", selectCurrentRace);
   const address = useLocalAddress();
   return (
     <>

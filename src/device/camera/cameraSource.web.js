@@ -1,16 +1,15 @@
 // The FrameSource for a browser's camera.
 import { cutBand } from "../../scan/band.js";
 import { watchFrameClock } from "../../timing/frameClock.js";
-import { clock } from "../clock";
-import { openStream } from "./webStream";
 import { createFrameReader } from "./webFrames";
+import { openStream } from "./webStream";
 
 /** Frames wait here while the page is busy. */
 const QUEUED_FRAMES = 120;
 
 const FILL = { width: "100%", height: "100%", objectFit: "fill" };
 
-export async function openCameraSource({ guideX, targetFps, mayAsk, onBand, onError }) {
+async function openCameraSource(clock, { guideX, targetFps, mayAsk, onBand, onError }) {
   const stream = await openStream({ targetFps, mayAsk });
   const [track] = stream.getVideoTracks();
   const { width, height, frameRate } = track.getSettings();
@@ -65,3 +64,5 @@ export async function openCameraSource({ guideX, targetFps, mayAsk, onBand, onEr
   pump().catch(onError);
   return source;
 }
+
+export const createCameraOpener = (clock) => (options) => openCameraSource(clock, options);

@@ -15,13 +15,10 @@ const FRAME_OUTPUT_OPTIONS = {
   allowDeferredStart: false,
 };
 
-let frameOutput, frameRuntime;
-
-/** One for the app's life: its thread and that thread's JS runtime are never freed. */
-function getFrameOutput() {
-  frameOutput ??= VisionCamera.createFrameOutput(FRAME_OUTPUT_OPTIONS);
-  frameRuntime ??= provider.createRuntimeForThread(frameOutput.thread);
-  return frameOutput;
+/** Make one for the app's life: its thread and that thread's JS runtime are never freed. */
+export function createFrameOutput() {
+  const frames = VisionCamera.createFrameOutput(FRAME_OUTPUT_OPTIONS);
+  return { frames, frameRuntime: provider.createRuntimeForThread(frames.thread) };
 }
 
 /** Weightiest first. Stabilisation would move the picture against the guide, and HDR blends two exposures. */
@@ -37,11 +34,10 @@ const constraintsFor = (fps, frames) => [
  * Makes a session that is not yet bound. Each opening has its own, since Android's dies with the activity.
  * `release` must have settled before the next one is bound.
  */
-export async function createPhoneSession(device) {
+export async function createPhoneSession(device, { frames, frameRuntime }) {
   const session = await VisionCamera.createCameraSession(false);
   const orientation = VisionCamera.createOrientationManager("interface");
   const preview = VisionCamera.createPreviewOutput();
-  const frames = getFrameOutput();
   let subscriptions = [];
   let controller;
 

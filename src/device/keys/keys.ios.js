@@ -1,8 +1,5 @@
 // iOS hands an app no volume key. It only reports the new volume, which is then put back.
 import { VolumeManager } from "react-native-volume-manager";
-import { refreshAudioSession } from "../audioSession";
-import { clock } from "../clock";
-import { adoptVolume, holdVolume, restingLevel, settleVolume } from "../systemVolume";
 
 export const KEYS = ["volumeUp", "volumeDown"];
 export const KEYS_NOTE =
@@ -13,36 +10,41 @@ const STEP = { min: 0.03, max: 0.11 };
 /** A held key repeats sooner than this. */
 const REPEAT_MS = 700;
 
-// It outlasts each `takeKeys`, since a key may still be held when the screen changes.
-let last = { key: null, atMs: -Infinity };
+export function createKeys({ clock, audioSession, systemVolume }) {
+  const { adoptVolume, holdVolume, restingLevel, settleVolume } = systemVolume;
+  // It outlasts each `takeKeys`, since a key may still be held when the screen changes.
+  let last = { key: null, atMs: -Infinity };
 
-/** Gives each press of one of `keys` to `onPress(key, atMs)`, until the returned function is called. */
-export function takeKeys(keys, onPress) {
-  let lastLevel = null;
+  /** Gives each press of one of `keys` to `onPress(key, atMs)`, until the returned function is called. */
+  function takeKeys(keys, onPress) {
+    let lastLevel = null;
 
-  function notice({ volume }) {
-    const atMs = clock.now();
-    const restLevel = restingLevel();
-    const jump = Math.min(Math.abs(volume - restLevel), Math.abs(volume - (lastLevel ?? restLevel)));
-    lastLevel = restLevel === null ? null : volume;
-    // The app's own changes are reported too: the gun's, and each return to rest.
-    if (restLevel === null || Math.abs(volume - restLevel) < STEP.min) return;
-    // More than a step is another output, with a volume of its own.
-    if (jump > STEP.max) return adoptVolume(volume);
+    function notice({ volume }) {
+      const atMs = clock.now();
+      const restLevel = restingLevel();
+      const jump = Math.min(Math.abs(volume - restLevel), Math.abs(volume - (lastLevel ?? restLevel)));
+      lastLevel = restLevel === null ? null : volume;
+      // The app's own changes are reported too: the gun's, and each return to rest.
+      if (restLevel === null || Math.abs(volume - restLevel) < STEP.min) return;
+      // More than a step is another output, with a volume of its own.
+      if (jump > STEP.max) return adoptVolume(volume);
 
-    settleVolume();
-    const key = volume > restLevel ? "volumeUp" : "volumeDown";
-    const isRepeat = key === last.key && atMs - last.atMs < REPEAT_MS;
-    last = { key, atMs };
-    if (!isRepeat && keys.includes(key)) onPress(key, atMs);
+      settleVolume();
+      const key = volume > restLevel ? "volumeUp" : "volumeDown";
+      const isRepeat = key === last.key && atMs - last.atMs < REPEAT_MS;
+      last = { key, atMs };
+      if (!isRepeat && keys.includes(key)) onPress(key, atMs);
+    }
+
+    // A call in progress refuses the session, and has the volume keys for itself.
+    audioSession.refreshAudioSession().catch(() => {});
+    const releaseVolume = holdVolume();
+    const subscription = VolumeManager.addVolumeListener(notice);
+    return () => {
+      subscription.remove();
+      releaseVolume();
+    };
   }
 
-  // A call in progress refuses the session, and has the volume keys for itself.
-  refreshAudioSession().catch(() => {});
-  const releaseVolume = holdVolume();
-  const subscription = VolumeManager.addVolumeListener(notice);
-  return () => {
-    subscription.remove();
-    releaseVolume();
-  };
+  return { takeKeys };
 }

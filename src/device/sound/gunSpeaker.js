@@ -1,5 +1,4 @@
 import { sleep } from "../../utils/waiting.js";
-import { claimSpeaker, refreshAudioSession } from "../audioSession";
 import { openSound } from "./player";
 
 const REHEARSAL_MS = 80;
@@ -10,9 +9,9 @@ const DRAIN_MS = 60;
  * Loads the gun's sounds and warms the way to the speaker. `ready` resolves to the delay from `play` to sound that a
  * muted rehearsal of the shot showed, and rejects if that failed.
  */
-export function openGunSpeaker(soundName) {
-  const sounds = { shot: openSound(soundName), marks: openSound("marks"), set: openSound("set") };
-  const silence = openSound("silence");
+export function openGunSpeaker({ clock, audioSession: { claimSpeaker, refreshAudioSession } }, soundName) {
+  const sounds = { shot: openSound(clock, soundName), marks: openSound(clock, "marks"), set: openSound(clock, "set") };
+  const silence = openSound(clock, "silence");
   const releaseSpeaker = claimSpeaker();
   const closing = new AbortController();
   const { signal } = closing;

@@ -1,16 +1,15 @@
 import { sleep } from "../../utils/waiting.js";
-import { claimSpeaker, refreshAudioSession } from "../audioSession";
 import { openSound } from "./player";
 
 const BURST_MS = 280;
 const GAP_MS = 120;
 
 /** Loads a sound, plays it `times` over in quick succession, and lets it go. Rejects if it does not play. */
-export async function playBriefly(name, { times = 1, volume, signal }) {
-  const sound = openSound(name);
-  const releaseSpeaker = claimSpeaker();
+export async function playBriefly({ clock, audioSession }, name, { times = 1, volume, signal }) {
+  const sound = openSound(clock, name);
+  const releaseSpeaker = audioSession.claimSpeaker();
   try {
-    await refreshAudioSession();
+    await audioSession.refreshAudioSession();
     for (let played = 0; played < times; played++) {
       await sound.cue(signal);
       if (played > 0) await sleep(GAP_MS, signal);

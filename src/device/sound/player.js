@@ -1,7 +1,6 @@
 import { createAudioPlayer } from "expo-audio";
 import { estimateOnset } from "../../timing/gunOnset.js";
 import { sleep } from "../../utils/waiting.js";
-import { clock } from "../clock";
 import { soundFiles } from "./soundFiles";
 
 const POLL_MS = 4;
@@ -13,7 +12,7 @@ const AUDIBLE_MS = 30;
 const FEWEST_READINGS = 6;
 
 /** One bundled sound. `close` it when done: a paused player would play on when the app returns to the front. */
-export function openSound(name) {
+export function openSound(clock, name) {
   // Otherwise iOS shuts the session after each sound, which cools the speaker and hides the volume keys.
   const player = createAudioPlayer(soundFiles[name], { keepAudioSessionActive: true });
   let isClosed = false;

@@ -5,7 +5,7 @@ import { startCameraRecording } from "./cameraRecording";
 const RETRY_MS = 1000;
 
 /** Records a VisionCamera video output without a break, in short files. */
-export function createCameraRecorder({ output }, onChange) {
+export function createCameraRecorder(clock, { output }, onChange) {
   const decide = Platform.OS === "ios" ? overlapRecorders : restartRecorder;
   let latest;
   return {
@@ -17,7 +17,7 @@ export function createCameraRecorder({ output }, onChange) {
       if (start && latest?.hasFailed && needs.waitingSinceMs !== null) open[0]?.stop();
       const hasJustEnded = latest?.isOver && needs.nowMs - latest.fromMs < RETRY_MS;
       if (!start || hasJustEnded) return null;
-      latest = startCameraRecording(output, onChange);
+      latest = startCameraRecording(clock, output, onChange);
       return latest;
     },
     close() {},

@@ -4,7 +4,6 @@ import { openTrack } from "../../media/video/openTrack.js";
 import { LONGEST_FILE_MS } from "../../media/video/rotation.js";
 import { tiedPart } from "../../media/video/tiedPart.js";
 import { within } from "../../utils/within.js";
-import { clock } from "../clock";
 import { files } from "../files";
 import { createFrameDecoder } from "./frameDecoder";
 
@@ -17,7 +16,7 @@ const SETTINGS = { maxDuration: LONGEST_FILE_MS / 1000 + 30 };
 const ANDROID_LAG_MS = 100;
 
 /** `onChange` is called when it is over. */
-export function startCameraRecording(output, onChange) {
+export function startCameraRecording(clock, output, onChange) {
   // iOS cancels a recorder that JavaScript lets go of.
   let recorder;
   let uri;

@@ -1,6 +1,5 @@
 // In a browser the frames pass through the app, so it encodes them itself, and keeps the packets in memory.
 import { EXACT_TIE } from "../../media/video/tie.js";
-import { clock } from "../clock";
 
 /** H.264 baseline at level 5.2, which reaches past 720p at 240 fps. */
 const ENCODING = { codec: "avc1.420034", bitrate: 8e6 };
@@ -73,7 +72,7 @@ function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, {
   return recording;
 }
 
-export function createEncoderRecorder(source) {
+export function createEncoderRecorder(clock, source) {
   const started = [];
   let latest;
   let lastFrameMs = Infinity;

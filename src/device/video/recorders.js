@@ -5,8 +5,8 @@ import { createCameraRecorder } from "./cameraRecorder";
 import { createLoopRecorder } from "./loopRecorder";
 
 /** The recorder for a frame source that has `video`. */
-export const createRecorder = ({ video }, onChange) =>
-  video.kind === "loop" ? createLoopRecorder(video) : createCameraRecorder(video, onChange);
+export const createRecorder = (clock, { video }, onChange) =>
+  video.kind === "loop" ? createLoopRecorder(video) : createCameraRecorder(clock, video, onChange);
 
 /** Deletes what a crash left where VisionCamera records. On iOS it cannot be told to record elsewhere. */
 export async function clearLeftoverRecordings() {

@@ -1,21 +1,13 @@
 // The gun and the keys in the whole app, with the camera's own torch and the microphone.
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
-import App from "../../../App";
-import { clock } from "../../../src/device/clock";
-import { ring } from "../../../src/state/cameraStore";
-import { capturesOfRace } from "../../../src/state/captureStore";
-import { currentRace } from "../../../src/state/raceStore";
-import { changeSettings } from "../../../src/state/settingsStore";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { camera } from "../../support/fakeCamera";
 import { pressKey } from "../../support/fakeKeys";
 import { microphone } from "../../support/fakeMicrophone";
 import { speaker } from "../../support/fakeSpeaker";
-import { passInSteps } from "../../support/phoneTime";
+import { app, currentRace, now } from "../../support/phone";
+import { launchWhole, pass } from "../../support/wholeApp";
 
 const SPEAKER_LATE_MS = 150;
-
-const pass = passInSteps(act);
 
 async function press(name, ms = 500) {
   fireEvent.press(screen.getByRole("button", { name }));
@@ -43,13 +35,11 @@ async function zeroTest() {
 
 test("Fire sounds, flashes and starts; the zero test finds a speaker's delay; volume-down records", async () => {
   jest.useFakeTimers();
-  AppState.currentState = "active";
   camera.frameSize = { width: 36, height: 64 };
   microphone.soundAt = bangAt;
   speaker.isSilentSwitchOn = true;
   const { volume } = speaker;
-  render(<App />);
-  await pass(1500);
+  await launchWhole();
   await press("New race");
   fireEvent.changeText(screen.getByLabelText("Race name"), "Heat 1");
   await press("Create race", 1500);
@@ -62,16 +52,16 @@ test("Fire sounds, flashes and starts; the zero test finds a speaker's delay; vo
   expect(currentRace()).toMatchObject({ state: "running", startSource: "gun" });
   expect(screen.getByRole("button", { name: "Recall" })).toBeTruthy();
   expect(camera.starts).toHaveLength(1);
-  expect(ring.since(0)[0].timestampMs).toBeLessThan(clock.now() - 2000);
+  expect(app.camera.ring.since(0)[0].timestampMs).toBeLessThan(now() - 2000);
   await pass(1000);
 
   expect(Math.abs((await zeroTest()) - SPEAKER_LATE_MS)).toBeLessThan(10);
-  act(() => changeSettings({ gunDelayMs: SPEAKER_LATE_MS }));
+  act(() => app.settings.changeSettings({ gunDelayMs: SPEAKER_LATE_MS }));
   expect(Math.abs(await zeroTest())).toBeLessThan(10);
 
   act(() => pressKey("volumeDown"));
   await pass(3000);
-  expect(capturesOfRace(currentRace().id)).toHaveLength(1);
+  expect(app.captures.capturesOfRace(currentRace().id)).toHaveLength(1);
   expect(currentRace().state).toBe("running");
   expect(speaker.volume).toBe(volume);
 });

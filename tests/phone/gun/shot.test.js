@@ -1,25 +1,18 @@
-import { heardNames, pass, setAppState, toast, torch, zeroAfter } from "../../support/gunRig";
+import { heardNames, pass, setAppState, torch, zeroAfter } from "../../support/gunRig";
 import { requestRecordingPermissionsAsync } from "expo-audio";
 import * as fc from "fast-check";
 import { Platform } from "react-native";
-import { openMicrophone } from "../../../src/device/microphone";
-import { useCameraStore } from "../../../src/state/cameraStore";
-import { putCapture } from "../../../src/state/captureStore";
-import { armGun, cancelShot, fireGun, previewSound, recallStart } from "../../../src/state/gun";
-import { useGunStore } from "../../../src/state/gunStore";
-import { currentRace, raceById, updateRace } from "../../../src/state/raceStore";
-import { changeSettings } from "../../../src/state/settingsStore";
-import { startRace } from "../../../src/state/stopwatch";
 import { felt } from "../../fakes/expo-haptics";
 import { livePlayers } from "../../support/fakePlayer";
 import { speaker } from "../../support/fakeSpeaker";
+import { app, currentRace, toast } from "../../support/phone";
 
 let disarm;
 let ownVolume;
 
 beforeEach(async () => {
   ownVolume = speaker.volume;
-  disarm = armGun();
+  disarm = app.gun.armGun();
   await pass(1000);
 });
 
@@ -31,12 +24,12 @@ afterEach(async () => {
   expect(speaker.volume).toBeCloseTo(ownVolume, 5);
   expect(speaker.showsVolume).toBe(true);
   expect(livePlayers.size).toBe(0);
-  expect(useGunStore.getState()).toEqual({ stage: "ready", cue: null, isFlashing: false, lastShot: null });
+  expect(app.gun.store.getState()).toEqual({ stage: "ready", cue: null, isFlashing: false, lastShot: null });
 });
 
 async function fire(ms = 2500) {
   const pressMs = performance.now();
-  fireGun();
+  app.gun.fireGun();
   await pass(ms);
   return pressMs;
 }
@@ -44,7 +37,7 @@ async function fire(ms = 2500) {
 async function rearm(change) {
   disarm();
   change();
-  disarm = armGun();
+  disarm = app.gun.armGun();
   await pass(1000);
 }
 
@@ -84,14 +77,14 @@ describe("a shot", () => {
   });
 
   test("reaches athletes 100 m away 0.29 s later, and time zero waits for it", async () => {
-    updateRace(currentRace().id, { speakerDistanceM: 100 });
+    app.races.updateRace(currentRace().id, { speakerDistanceM: 100 });
     await fire();
     expect(zeroAfter(shot().atMs)).toBeCloseTo(291.5, -1);
     expect(torch.switches[0].atMs - shot().atMs).toBeLessThan(15);
   });
 
   test("through a slow speaker moves time zero and the flash by the gun delay", async () => {
-    changeSettings({ gunDelayMs: 250 });
+    app.settings.changeSettings({ gunDelayMs: 250 });
     await fire();
     expect(zeroAfter(shot().atMs)).toBeCloseTo(250, -1);
     expect(Math.abs(torch.switches[0].atMs - shot().atMs - 250)).toBeLessThan(10);
@@ -110,7 +103,7 @@ describe("a shot", () => {
   });
 
   test("uses the chosen sound, and leaves the torch alone where that is off", async () => {
-    await rearm(() => changeSettings({ gunSound: "horn", torchFlash: false }));
+    await rearm(() => app.settings.changeSettings({ gunSound: "horn", torchFlash: false }));
     await fire();
     expect(heardNames()).toEqual(["horn"]);
     expect(torch.switches).toEqual([]);
@@ -124,19 +117,19 @@ describe("a shot", () => {
   });
 
   test("without Auto start changes no clock, and is kept as a possible time zero", async () => {
-    changeSettings({ autoStartWithGun: false });
+    app.settings.changeSettings({ autoStartWithGun: false });
     await fire();
     expect(heardNames()).toEqual(["pistol"]);
     expect(currentRace()).toMatchObject({ state: "idle", startEpochMs: null, instants: [{ kind: "shot" }] });
   });
 
   test("after finishes opens the next heat, with the same distance", async () => {
-    updateRace(currentRace().id, { speakerDistanceM: 60 });
+    app.races.updateRace(currentRace().id, { speakerDistanceM: 60 });
     await fire();
     const { id, startEpochMs } = currentRace();
-    putCapture({ id: "finish", raceId: id, windowEndMs: startEpochMs + 1 });
+    app.captures.putCaptures([{ id: "finish", pending: [], raceId: id, windowEndMs: startEpochMs + 1 }]);
     await fire();
-    expect(raceById(id).startEpochMs).toBe(startEpochMs);
+    expect(app.races.raceById(id).startEpochMs).toBe(startEpochMs);
     expect(currentRace()).toMatchObject({ name: "Heat 2", state: "running", speakerDistanceM: 60 });
   });
 });
@@ -157,7 +150,7 @@ describe("the sound is full", () => {
 
   test("while the microphone listens, and afterwards", async () => {
     await requestRecordingPermissionsAsync();
-    const closeMicrophone = await openMicrophone(() => {});
+    const closeMicrophone = await app.devices.microphone.openMicrophone(() => {});
     await fire();
     if (Platform.OS === "ios") expect(speaker.session.category).toBe("playAndRecord");
     closeMicrophone();
@@ -169,11 +162,11 @@ describe("the sound is full", () => {
 describe("the countdown", () => {
   test.each([20, 300])("is shown and felt, and sounds 3 s after the press through a delay of %d ms", async (ms) => {
     await rearm(() => (speaker.delayMs = () => ms));
-    changeSettings({ wayToFire: "countdown" });
+    app.settings.changeSettings({ wayToFire: "countdown" });
     felt.length = 0;
     const pressMs = await fire(500);
     for (const count of ["3", "2", "1"]) {
-      expect(useGunStore.getState().cue).toBe(count);
+      expect(app.gun.store.getState().cue).toBe(count);
       await pass(1000);
     }
     expect(Math.abs(shot().atMs - pressMs - 3000)).toBeLessThan(10);
@@ -182,7 +175,7 @@ describe("the countdown", () => {
 });
 
 test("spoken commands come at full volume, with a hold that differs each time", async () => {
-  changeSettings({ wayToFire: "commands" });
+  app.settings.changeSettings({ wayToFire: "commands" });
   const holds = [];
   for (const chance of [0, 0.99]) {
     jest.spyOn(Math, "random").mockReturnValueOnce(chance);
@@ -208,12 +201,12 @@ const STAGES = [
 ];
 
 describe.each([
-  ["Cancel", () => cancelShot()],
+  ["Cancel", () => app.gun.cancelShot()],
   ["leaving the screen", () => disarm()],
   ["leaving the app", () => setAppState("background")],
 ])("%s", (_, interrupt) => {
   test.each(STAGES)("stops a shot fired %s after %d ms", async (wayToFire, ms) => {
-    changeSettings({ wayToFire });
+    app.settings.changeSettings({ wayToFire });
     await fire(ms);
     await interrupt();
     const heardBefore = heardNames();
@@ -250,7 +243,7 @@ test("leaving the app just before the sound comes out stops it", async () => {
 
 test("Fire works again straight after Cancel", async () => {
   await fire(20);
-  cancelShot();
+  app.gun.cancelShot();
   await pass(0);
   await fire();
   expect(speaker.heard).toMatchObject([{ name: "pistol", level: 1 }]);
@@ -259,8 +252,8 @@ test("Fire works again straight after Cancel", async () => {
 describe("Recall", () => {
   test.each([500, 9000])("after %d ms gives a double shot and returns the race to idle", async (ms) => {
     await fire(ms);
-    recallStart();
-    recallStart();
+    app.gun.recallStart();
+    app.gun.recallStart();
     expect(currentRace()).toMatchObject({ state: "idle", startEpochMs: null, instants: [{ kind: "shot" }] });
     await pass(3000);
     const [, first, second] = speaker.heard;
@@ -271,15 +264,15 @@ describe("Recall", () => {
 
   test("is over 10 s after the shot", async () => {
     await fire(10600);
-    recallStart();
+    app.gun.recallStart();
     expect(currentRace().state).toBe("running");
   });
 
   test("without Auto start sounds, and leaves a hand start running", async () => {
-    changeSettings({ autoStartWithGun: false });
-    startRace(1000);
+    app.settings.changeSettings({ autoStartWithGun: false });
+    app.races.startRace(1000);
     await fire();
-    recallStart();
+    app.gun.recallStart();
     await pass(3000);
     expect(speaker.heard).toHaveLength(3);
     expect(currentRace()).toMatchObject({ state: "running", startSource: "manual" });
@@ -288,7 +281,7 @@ describe("Recall", () => {
   test("says so when it cannot sound", async () => {
     await fire();
     speaker.faults.add("stall");
-    recallStart();
+    app.gun.recallStart();
     await pass(3000);
     expect(currentRace().state).toBe("idle");
     expect(toast()).toMatchObject({ tone: "error", text: expect.stringMatching(/did not sound/) });
@@ -298,7 +291,7 @@ describe("Recall", () => {
 describe("when a device fails", () => {
   describe.each(["session", "load", "play", "stall"])("with a %s fault", (fault) => {
     test.each(["atOnce", "commands"])("a shot fired %s starts no race, says so, and works later", async (wayToFire) => {
-      changeSettings({ wayToFire });
+      app.settings.changeSettings({ wayToFire });
       await rearm(() => speaker.faults.add(fault));
       await fire(6000);
       expectNoStart();
@@ -344,8 +337,8 @@ describe("when a device fails", () => {
   const refuseOnce = () => jest.fn().mockResolvedValueOnce().mockRejectedValueOnce(new Error("Busy"));
   const lightLate = (isOn) => isOn && new Promise((resolve) => setTimeout(resolve, 600));
   test.each([
-    ["no camera", () => useCameraStore.setState({ source: null })],
-    ["no torch", () => useCameraStore.setState({ source: {} })],
+    ["no camera", () => app.camera.store.setState({ source: null })],
+    ["no torch", () => app.camera.store.setState({ source: {} })],
     ["a torch that refuses", () => (torch.before = () => Promise.reject(new Error("Too hot")))],
     ["a torch that will not go off at first", () => (torch.before = refuseOnce())],
     ["a torch that lights late", () => (torch.before = lightLate)],
@@ -358,9 +351,9 @@ describe("when a device fails", () => {
 });
 
 test("a preview is gentle, and gives way to the next", async () => {
-  previewSound("horn");
+  app.gun.previewSound("horn");
   await pass(10);
-  previewSound("tone");
+  app.gun.previewSound("tone");
   await pass(2000);
   expect(heardNames()).toEqual(["tone"]);
   expect(shot().level).toBeLessThan(ownVolume / 5);

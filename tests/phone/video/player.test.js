@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 import { Platform } from "react-native";
 import VideoFrame from "../../../src/components/video/VideoFrame";
@@ -6,6 +6,8 @@ import VideoPlayerDialog from "../../../src/components/video/VideoPlayerDialog";
 import { files } from "../../../src/device/files";
 import { videoPlayers } from "../../fakes/expo-video";
 import { disk } from "../../support/disk";
+import { buildApp } from "../../support/phone";
+import { renderInApp } from "../../support/screens";
 
 const START_MS = 1.8e12;
 const path = "clip.mp4";
@@ -24,13 +26,14 @@ function shownIndex(times) {
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  buildApp();
   disk.wipe();
   await files.writeBytes(path, Uint8Array.from(readFileSync("tests/fixtures/h264-turned.mp4")));
 });
 
 test.each([30, 240])("at %d fps every frame can be shown, also one asked for before the file loaded", async (fps) => {
   const times = timesAt(fps);
-  render(<VideoFrame path={path} times={times} index={77} />);
+  renderInApp(<VideoFrame path={path} times={times} index={77} />);
   await settle();
   expect(shownIndex(times)).toBe(77);
   for (const index of [...Array(49).keys(), times.length - 1]) {
@@ -43,7 +46,7 @@ test.each([30, 240])("at %d fps every frame can be shown, also one asked for bef
 });
 
 test("a file that lies on its side is boxed upright, with the guide across that box", async () => {
-  render(<VideoFrame path={path} times={timesAt(30)} index={0} guideX={0.25} />);
+  renderInApp(<VideoFrame path={path} times={timesAt(30)} index={0} guideX={0.25} />);
   await settle();
   fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 300, height: 200 } } });
   expect(screen.root.children[0]).toHaveProperty("props.style", { width: 100, height: 200 });
@@ -52,7 +55,7 @@ test("a file that lies on its side is boxed upright, with the guide across that 
 
 test.each(["missing.mp4", "damaged.mp4"])("%s is reported", async (name) => {
   await files.writeBytes("damaged.mp4", new Uint8Array(999));
-  render(<VideoFrame path={name} times={timesAt(30)} index={0} />);
+  renderInApp(<VideoFrame path={name} times={timesAt(30)} index={0} />);
   await settle();
   expect(screen.getByText(/cannot be shown/)).toBeTruthy();
 });
@@ -61,7 +64,9 @@ test("Play video plays, slows, pauses, and gives the time of the frame that it s
   const times = timesAt(25).filter((_, n) => n < 50 || n >= 60);
   const race = { name: "Heat 1", startEpochMs: START_MS, startSource: "gun" };
   const onClose = jest.fn();
-  render(<VideoPlayerDialog capture={{ videoPath: path, guideX: 0.5 }} race={race} times={times} onClose={onClose} />);
+  renderInApp(
+    <VideoPlayerDialog capture={{ videoPath: path, guideX: 0.5 }} race={race} times={times} onClose={onClose} />,
+  );
   await settle();
   expect(player()).toMatchObject({ playing: true, playbackRate: 1, loop: true });
 

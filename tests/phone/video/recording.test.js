@@ -1,13 +1,10 @@
 import { Platform } from "react-native";
-import { clock } from "../../../src/device/clock";
 import { files } from "../../../src/device/files";
 import { clearLeftoverRecordings } from "../../../src/device/video/recorders";
-import { ring } from "../../../src/state/cameraStore";
-import { useRecordStore } from "../../../src/state/recordStore";
-import { holdVideo, watchVideo } from "../../../src/state/video";
 import { videoPlayers } from "../../fakes/expo-video";
 import { disk } from "../../support/disk";
 import { recorders } from "../../support/fakeRecorder";
+import { app, launch, now } from "../../support/phone";
 import { FIXTURES, footageOf, readFixture } from "../../support/recordedClips";
 import { openCamera, pass, press, readClip, recordingFiles, trueTimes } from "../../support/videoRig";
 
@@ -34,15 +31,15 @@ async function expectWhole(pressed) {
   await expectTrueTimes(pressed);
 }
 
-beforeAll(() => {
+beforeAll(async () => {
   jest.useFakeTimers();
-  watchVideo();
+  await launch();
 });
 
 beforeEach(() => {
   disk.wipe();
   recorders.reset();
-  ring.clear();
+  app.camera.ring.clear();
 });
 
 // Whatever happened, nothing is left behind.
@@ -50,7 +47,7 @@ afterEach(async () => {
   camera?.close();
   camera = null;
   disk.onWrite = null;
-  useRecordStore.setState({ keepRecording: false });
+  app.recorder.store.setState({ keepRecording: false });
   await pass(12000);
   expect([recordingFiles(), recorders.writing.size, videoPlayers.open.size]).toEqual([[], 0, 0]);
   expect(jest.getTimerCount()).toBe(0);
@@ -94,7 +91,9 @@ describe("a Record", () => {
     await pass(3000);
     const { shown, format } = await readClip(pressed);
     const [frames] = recorders.recorded.values();
-    const first = frames.findIndex(({ frame }) => clock.fromMonotonic(frame.timestampMs) >= pressed.startMs);
+    const first = frames.findIndex(
+      ({ frame }) => app.devices.clock.fromMonotonic(frame.timestampMs) >= pressed.startMs,
+    );
     expect(shown.map(({ data }) => data)).toEqual(recorders.footage.pictures.slice(first, first + 4 * fps));
     expect([[...pressed.result.times], format.rotation]).toEqual([stepsIn(pressed), rotation]);
   });
@@ -143,7 +142,7 @@ describe("several holds", () => {
   test("Keep recording for two minutes loses no crossing, and keeps few files", async () => {
     camera = openCamera();
     await pass(5010);
-    useRecordStore.setState({ keepRecording: true });
+    app.recorder.store.setState({ keepRecording: true });
     const presses = [];
     for (let n = 0; n < 40; n++) {
       presses.push(finish());
@@ -151,7 +150,7 @@ describe("several holds", () => {
       expect(recordingFiles().length).toBeLessThanOrEqual(4);
       expect(recorders.writing.size).toBeLessThanOrEqual(2);
     }
-    useRecordStore.setState({ keepRecording: false });
+    app.recorder.store.setState({ keepRecording: false });
     await pass(5000);
     for (const pressed of presses) {
       const crossingMs = pressed.startMs + 2450;
@@ -181,13 +180,12 @@ describe("several holds", () => {
 
   test("a hold that is released, or forgotten, keeps nothing", async () => {
     camera = openCamera();
-    const released = holdVideo(clock.now());
-    const forgotten = holdVideo(clock.now());
+    const released = app.video.holdVideo(now());
+    const forgotten = app.video.holdVideo(now());
     released.release();
     await pass(80000);
     expect(recordingFiles()).toHaveLength(1);
-    for (const hold of [released, forgotten])
-      expect(await hold.cut({ endMs: clock.now(), path: "clips/a" })).toBeNull();
+    for (const hold of [released, forgotten]) expect(await hold.cut({ endMs: now(), path: "clips/a" })).toBeNull();
   });
 });
 
@@ -298,7 +296,7 @@ describe("trouble", () => {
   });
 
   test("with no source there is no clip, at once", async () => {
-    expect(await holdVideo(clock.now()).cut({ endMs: clock.now() + 2000, path: "clips/a" })).toBeNull();
+    expect(await app.video.holdVideo(now()).cut({ endMs: now() + 2000, path: "clips/a" })).toBeNull();
   });
 
   test("the recordings that a crash left are deleted, and other files are not", async () => {

@@ -1,0 +1,194 @@
+// Builds the services, and holds all the wiring between them. A service is `{ store, ...actions }`.
+import { createStore } from "zustand";
+import { counted } from "../utils/counted.js";
+import { once } from "../utils/once.js";
+import { createCamera } from "./camera/createCamera";
+import { createCameraCheck } from "./camera/createCameraCheck";
+import { createVideo } from "./camera/createVideo";
+import { createCaptures } from "./captures/createCaptures";
+import { createFinisher } from "./captures/createFinisher";
+import { CAPTURES } from "./captures/schema";
+import { createClockKeeper } from "./createClockKeeper";
+import { createExports } from "./exports/createExports";
+import { createGun } from "./gun/createGun";
+import { createMarks } from "./races/createMarks";
+import { createRaceBook, onRaceClock, selectCurrentRace } from "./races/createRaceBook";
+import { createStarts } from "./races/createStarts";
+import { RACES } from "./races/schema";
+import { createRecorder, selectIsRecording, selectIsWindowOpen } from "./recorder/createRecorder";
+import { createSettings } from "./settings/createSettings";
+import { createMarkStart } from "./startClips/createMarkStart";
+import { createStartClips } from "./startClips/createStartClips";
+import { START_CLIPS } from "./startClips/schema";
+import { createStorage } from "./storage/createStorage";
+import { recoverRecords } from "./storage/recovery";
+import { createSync } from "./sync/createSync";
+
+/** Stop only freezes the display, and the rest of the field may finish for this long after it. */
+const AFTER_STOP_MS = 60000;
+
+function createToasts() {
+  const store = createStore(() => ({ toast: null }));
+  return {
+    store,
+    /** `tone` is "info", "success", "warning" or "error". A new toast replaces the one on screen. */
+    showToast: (text, tone = "info") => store.setState({ toast: { text, tone } }),
+    hideToast: () => store.setState({ toast: null }),
+  };
+}
+
+/** "inactive" is a prompt, a call or a swipe from the edge on iOS. The app is still in front, and the camera runs on. */
+const presenceIn = (state) => ({
+  isInFront: state !== "background",
+  isActive: state !== "background" && state !== "inactive",
+});
+
+function buildServices(devices) {
+  const toasts = createToasts();
+  const { showToast } = toasts;
+  const presence = { store: createStore(() => presenceIn(devices.appState.currentState)) };
+  const storage = createStorage(devices, { showToast });
+  const settings = createSettings({ storage });
+  const clockKeeper = createClockKeeper(devices, { storage, presence });
+  const { clockSettled } = clockKeeper;
+
+  const readClockOffsetMs = () => sync.store.getState().offsetMs ?? devices.clock.wallLeadMs();
+  const raceBook = createRaceBook(devices, { storage, readClockOffsetMs });
+  const captures = createCaptures(devices, { storage, raceBook });
+  const hasFinishes = ({ id, startEpochMs }) =>
+    recorder.store.getState().presses.some(({ raceId }) => raceId === id) ||
+    captures.capturesOfRace(id).some(({ windowEndMs }) => windowEndMs > startEpochMs) ||
+    sync.store.getState().finishesElsewhere[id] > startEpochMs;
+  const idsOf = (records) => records.map(({ id }) => id);
+  const races = {
+    ...raceBook,
+    ...createMarks(devices, raceBook),
+    ...createStarts(raceBook, { showToast, hasFinishes }),
+    /** Resolves when its files are gone. */
+    deleteRace(id) {
+      clips.deleteClips(idsOf(clips.clipsOfRace(id)));
+      captures.deleteCaptures(idsOf(captures.capturesOfRace(id)));
+      raceBook.putRaces([], { removedIds: [id] });
+      return storage.flush();
+    },
+  };
+  const clips = createStartClips(devices, { storage, races });
+
+  const isRecordingFinish = () => selectIsRecording(recorder.store.getState());
+  const activity = {
+    isWindowOpen: () => selectIsWindowOpen(recorder.store.getState()),
+    isRecording: () =>
+      isRecordingFinish() || Object.values(captures.store.getState().captures).some(CAPTURES.isUnfinished),
+    isRaceUnderWay(race = races.currentRace()) {
+      if (race?.state === "stopped") return onRaceClock(race, devices.clock.now()) - race.stopEpochMs < AFTER_STOP_MS;
+      // A race whose start was recorded stays idle until its time zero is picked.
+      return race?.state === "running" || clips.clipsOfRace(race?.id).length > 0;
+    },
+  };
+  const camera = createCamera(devices, { presence, races, settings, clockSettled, activity });
+  const video = createVideo(devices, { camera, isRepeating: () => recorder.store.getState().keepRecording });
+  const finishCapture = createFinisher(devices, { captures, storage, ring: camera.ring, showToast });
+  const recorder = createRecorder(devices, { camera, video, races, settings, finishCapture, showToast });
+  const markStart = createMarkStart(devices, { startClips: clips, camera, video, races, isRecordingFinish, showToast });
+  const sync = createSync(devices, { storage, presence, clockSettled, races, captures, recorder, showToast });
+
+  return {
+    toasts,
+    presence,
+    storage,
+    settings,
+    clockKeeper,
+    races,
+    captures,
+    camera,
+    cameraCheck: createCameraCheck(devices, { camera, video, showToast }),
+    video,
+    recorder,
+    startClips: { ...clips, ...markStart },
+    gun: createGun(devices, { races, settings, camera, showToast }),
+    sync,
+    exports: createExports(devices, { captures, races, settings, showToast }),
+  };
+}
+
+/** Calls `react(value)` whenever what `select` gives of a service's store changes. */
+const onChange = ({ store }, select, react) =>
+  store.subscribe((state, before) => select(state) !== select(before) && react(select(state)));
+
+function wire(
+  devices,
+  { presence, settings, clockKeeper, races, captures, camera, video, recorder, gun, sync, exports },
+) {
+  devices.appState.addEventListener("change", (state) => presence.store.setState(presenceIn(state)));
+  onChange(
+    presence,
+    ({ isInFront }) => isInFront,
+    (isInFront) => {
+      // The clock goes first: whatever stamps frames or messages waits for it.
+      if (isInFront) clockKeeper.wake();
+      else clockKeeper.rest();
+      if (!isInFront) gun.silence();
+      camera.update();
+      sync.runRole();
+    },
+  );
+  // A reading goes with every stored time, in case the wall clock is changed and the app then killed.
+  for (const { store } of [races, captures]) store.subscribe(clockKeeper.noteReading);
+
+  for (const { store } of [races, settings, recorder]) store.subscribe(camera.update);
+  onChange(camera, ({ source }) => source, video.followSource);
+  onChange(
+    camera,
+    ({ isOn }) => isOn,
+    (isOn) => isOn || recorder.closeWindows(),
+  );
+  camera.ring.subscribe(video.addBand);
+
+  captures.store.subscribe(exports.saveNewVideos);
+  settings.store.subscribe(exports.askAsSwitchedOn);
+  onChange(sync, ({ role }) => role, sync.runRole);
+
+  for (const [reason, service, isNeeded] of [
+    ["camera", camera, ({ isOn }) => isOn],
+    ["race", races, (state) => selectCurrentRace(state)?.state === "running"],
+    ["sync", sync, ({ role }) => role !== "none"],
+  ]) {
+    if (isNeeded(service.store.getState())) devices.holdScreenAwake(reason, true);
+    onChange(service, isNeeded, (isHeld) => devices.holdScreenAwake(reason, isHeld));
+  }
+}
+
+async function recover({ files }, { storage, races, captures, startClips }) {
+  const recovered = (kind, records) => recoverRecords({ files, storage }, kind, records);
+  const { currentId, races: storedRaces } = races.store.getState();
+  races.putRaces(await recovered(RACES, storedRaces), { currentId });
+  captures.putCaptures(await recovered(CAPTURES, captures.store.getState().captures));
+  startClips.putClips(await recovered(START_CLIPS, startClips.store.getState().clips));
+  races.standInForLostRaces(
+    [captures.store.getState().captures, startClips.store.getState().clips].flatMap(Object.values),
+  );
+}
+
+export function createApp(devices) {
+  const services = buildServices(devices);
+  const { storage, presence, clockKeeper, camera, sync, toasts } = services;
+
+  async function start() {
+    const { damaged, newer } = await storage.open();
+    await Promise.all([clockKeeper.wake(), recover(devices, services), devices.clearLeftovers()]);
+    wire(devices, services);
+    presence.store.setState(presenceIn(devices.appState.currentState));
+    camera.update();
+    sync.runRole();
+    if (newer > 0) toasts.showToast("A later version of the app stored some races. Update it to see them.", "warning");
+    else if (damaged > 0)
+      toasts.showToast(`${counted(damaged, "stored record")} could not be read. The rest is whole.`, "warning");
+  }
+
+  return {
+    ...services,
+    devices,
+    /** Opens what is stored, once however often it is called. Rejects, with nothing written, if storage is shut. */
+    start: once(start),
+  };
+}

@@ -1,0 +1,35 @@
+import * as z from "zod/mini";
+
+const text = z.optional(z.string());
+
+const StartClip = z.object({
+  id: z.string(),
+  raceId: z.string(),
+  fromMs: z.number(),
+  toMs: z.number(),
+  guideX: z.number(),
+  frameTimestampsPath: text,
+  brightnessPath: text,
+  videoPath: text,
+  videoTimestampsPath: text,
+  audioPeaksPath: text,
+  /** When the first peak begins. There is one for each millisecond. */
+  audioStartMs: z.optional(z.number()),
+  selectedFrameEpochMs: z.optional(z.number()),
+  /** Where time zero was taken from a sound: when it was heard, and how far away the gun was. */
+  selectedSoundEpochMs: z.optional(z.number()),
+  gunDistanceM: z.optional(z.number()),
+  /** While its video is on its way. */
+  isCutting: z._default(z.boolean(), false),
+  createdAt: z.string(),
+});
+
+export const START_CLIPS = {
+  prefix: "startClip",
+  folder: "starts",
+  copyName: "start.json",
+  schema: StartClip,
+  holdsEvidence: (names) => names.includes("brightness.f32") || names.includes("peaks.f32"),
+  isUnfinished: ({ isCutting }) => isCutting,
+  settle: (clip, copy) => ({ ...copy, ...clip, isCutting: false }),
+};

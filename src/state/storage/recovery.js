@@ -1,0 +1,45 @@
+// Puts right what a crash, a failed write, a damaged record or a restored backup left behind.
+import { readJson } from "../../capture/readCapture.js";
+import { FORMAT_VERSION } from "../../utils/formatVersion.js";
+import { pathsOf } from "../../utils/records.js";
+import { copyPathOf, folderOfRecord } from "./kinds";
+
+/**
+ * Goes through the folders of one `kind` of record, given the `records` that were read. Resolves to the records that
+ * were restored from their copies, and those that were left unfinished and are now settled. The kind says:
+ * - `holdsEvidence(names)`: whether a folder with these files is worth more than its room, even with no record at all
+ * - `isUnfinished(record)`: whether files were still being written, so that those it does not name are half written
+ * - `settle(record, copy)`: what an unfinished record becomes
+ */
+export async function recoverRecords({ files, storage }, kind, records) {
+  async function readCopy(id, present) {
+    const { version, ...copy } = await readJson(files, copyPathOf(kind, id)).catch(() => ({}));
+    const isThere = ([key, value]) => !key.endsWith("Path") || present.includes(value);
+    const { data } = kind.schema.safeParse(Object.fromEntries(Object.entries(copy).filter(isThere)));
+    return { copy: version <= FORMAT_VERSION ? data : undefined, isNewer: version > FORMAT_VERSION };
+  }
+
+  async function recover(id) {
+    const folder = folderOfRecord(kind, id);
+    const names = await files.list(folder);
+    const present = names.map((name) => `${folder}/${name}`);
+    const { copy, isNewer } = await readCopy(id, present);
+    const record = records[id] ?? copy;
+    if (!record) {
+      if (!isNewer && !storage.isDamaged(kind, id) && !kind.holdsEvidence?.(names)) await files.remove(folder);
+      return null;
+    }
+    if (!kind.isUnfinished?.(record)) return record;
+    const settled = kind.settle(record, copy);
+    const named = [...pathsOf(settled), copyPathOf(kind, id)];
+    await Promise.all(present.filter((path) => !named.includes(path)).map(files.remove));
+    return settled;
+  }
+
+  const ids = (await files.list(kind.folder)).filter(
+    (id) => !storage.isNewer(kind, id) && (!records[id] || kind.isUnfinished?.(records[id])),
+  );
+  // What cannot be put right now is tried again at the next start.
+  const outcomes = await Promise.allSettled(ids.map(recover));
+  return outcomes.map(({ value }) => value).filter(Boolean);
+}

@@ -1,0 +1,181 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+import { formatClockTime } from "../../../src/timing/format.js";
+import { app, buildApp, currentRace, marksOfCapture } from "../../support/phone";
+import {
+  addCapture,
+  addFine,
+  addRace,
+  addVideo,
+  control,
+  openResult,
+  press,
+  readout,
+  rows,
+  settle,
+  START_MS,
+} from "../../support/resultRig";
+import { navigation } from "../../support/screens";
+
+const says = (words) => screen.queryByText(words) !== null;
+
+async function open() {
+  jest.useFakeTimers();
+  await openResult({ captureId: "a" });
+}
+
+async function fineArrives() {
+  await act(() => addFine("a", [[11204, 0.7]]));
+  await settle();
+}
+
+beforeEach(() => void buildApp());
+afterEach(() => jest.useRealTimers());
+
+test("it opens on the slit image, and goes to the first athlete when the fine scan is ready", async () => {
+  await addCapture("a", addRace());
+  await open();
+  expect([readout(), says("Slit image"), says("refining…")]).toEqual(["0:12.00", true, true]);
+  await fineArrives();
+  expect([readout(), says("Fine scan"), says("from 25 fps")]).toEqual(["0:11.21", true, true]);
+});
+
+test("a cursor that has been moved stays where it is when the fine scan arrives", async () => {
+  await addCapture("a", addRace());
+  await open();
+  await press("Nudge earlier");
+  expect(readout()).toBe("0:11.96");
+  await fineArrives();
+  expect([readout(), says("Fine scan")]).toEqual(["0:11.96", true]);
+  await press("Nudge later");
+  expect(readout()).toBe("0:11.97");
+});
+
+test.each([
+  [null, "no start set", formatClockTime(START_MS + 12000), "Place 1"],
+  [START_MS + 13000, "hand start", "before start", "No place"],
+])("with time zero at %s it says %s, and reads %s", async (startEpochMs, badge, time, place) => {
+  await addCapture("a", addRace({ startEpochMs }));
+  await open();
+  await press("Add mark");
+  await press("Done");
+  expect([says(badge), readout(), rows()]).toEqual([true, time, [`${place}, ${time}`]]);
+});
+
+test("Frame step moves one video frame, and the frame follows the cursor", async () => {
+  await addCapture("a", addRace());
+  await addFine("a", [
+    [11204, 0.7],
+    [13000, 0.5],
+  ]);
+  await addVideo("a");
+  await open();
+  await press("Frame step");
+  expect(says("Frame 31 of 100")).toBe(true);
+  await press("Next frame");
+  expect([says("Frame 32 of 100"), readout()]).toEqual([true, "0:11.24"]);
+  await press("Next athlete");
+  await press("Previous frame");
+  expect([says("Frame 75 of 100"), readout()]).toEqual([true, "0:12.96"]);
+});
+
+test("a wrong direction setting can be corrected", async () => {
+  await addCapture("a", addRace());
+  await addFine("a", [[11204, 0.7]], "rtl");
+  await open();
+  await press("Correct the setting");
+  expect([app.settings.store.getState().direction, control("Correct the setting")]).toEqual(["rtl", null]);
+});
+
+test("it says what a capture lacks, the gravest first", async () => {
+  const isDropped = (ms) => ms > 11000 && ms < 11200;
+  await addCapture("a", addRace(), { isDropped, pending: [], isUnsaved: true, isDemo: true });
+  await addVideo("a", [{ fromMs: 0, toMs: 300 }]);
+  await open();
+  expect(says("Demo")).toBe(true);
+  for (const words of [/^Not saved yet/, /has no fine scan/, /dropped 4 frames/, /video lacks 0.30 s/]) {
+    expect(says(words)).toBe(true);
+    await press("Dismiss");
+  }
+  expect(control("Dismiss")).toBeNull();
+});
+
+test("a damaged fine scan leaves the slit image, and Play video says why it cannot", async () => {
+  await addCapture("a", addRace());
+  await addFine("a", [[11204, 0.7]]);
+  await app.captures.files.writeBytes(app.captures.captureById("a").finePath, new Uint8Array(99));
+  await open();
+  expect([readout(), says(/fine scan's file is missing or damaged/)]).toEqual(["0:12.00", true]);
+  await press("Play video");
+  expect(says(/has no video/)).toBe(true);
+});
+
+test("a finish without its picture says so, and is deleted only after a question", async () => {
+  await addCapture("a", addRace(), { pending: [] });
+  await app.captures.files.remove(app.captures.captureById("a").imagePath);
+  await open();
+  expect(says(/picture is missing or damaged/)).toBe(true);
+  await press("More");
+  await press("Delete");
+  await press("Cancel");
+  expect(app.captures.captureById("a")).not.toBeNull();
+  await press("Delete");
+  fireEvent.press(control("Delete for good"));
+  // The dialog goes first, since iOS cannot dismiss it and the screen at once.
+  expect([control("Delete for good"), navigation.getCurrentRoute().name]).toEqual([null, "Result"]);
+  await settle();
+  expect([app.captures.captureById("a"), navigation.getCurrentRoute().name]).toEqual([null, "Capture"]);
+});
+
+test("a capture moves to a race on another clock, with its marks and beyond the reach of Undo", async () => {
+  addRace({ name: "Final", clockOffsetMs: 5000, startEpochMs: START_MS + 5000 + 1000 });
+  await addCapture("a", addRace());
+  await addFine("a", [[11204, 0.7]]);
+  await open();
+  await press("Accept all");
+  await press("More");
+  await press("Move to another race");
+  await press(/^Final/);
+  expect([readout(), marksOfCapture("a")[0].raceTimeMs, control(/^Undo/)]).toEqual(["0:10.21", 10204, null]);
+  await press("More");
+  expect([control("Accept all"), control("Next heat")]).toEqual([null, null]);
+});
+
+test("Record shows while the camera is on, and Next heat returns to it in one tap", async () => {
+  await addCapture("a", addRace());
+  await open();
+  expect(control("Record")).toBeNull();
+  act(() => app.camera.store.setState({ isOn: true }));
+  expect(control("Record")).not.toBeNull();
+  await press("Next heat");
+  expect([currentRace().name, navigation.getCurrentRoute().name]).toEqual(["Heat 2", "Capture"]);
+});
+
+test("Next heat from the gallery opens Capture above Home, and not above a modal screen", async () => {
+  await addCapture("a", addRace());
+  jest.useFakeTimers();
+  await openResult({ captureId: "a" }, ["Home", "Gallery"]);
+  await press("Next heat");
+  expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual(["Home", "Capture"]);
+});
+
+test("the Time zero dialog closes when another screen opens over it", async () => {
+  await addCapture("a", addRace());
+  await open();
+  await press("Time zero");
+  expect(control("Done")).not.toBeNull();
+  act(() => navigation.navigate("Gallery"));
+  act(() => navigation.goBack());
+  await settle();
+  expect([control("Done"), navigation.getCurrentRoute().name]).toEqual([null, "Result"]);
+});
+
+test("the back button closes an open panel before it leaves the screen", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await addCapture("a", addRace());
+  await open();
+  await press("More");
+  const [, onBack] = listen.mock.lastCall;
+  act(() => expect(onBack()).toBe(true));
+  expect([control("Delete"), navigation.getCurrentRoute().name]).toEqual([null, "Result"]);
+});

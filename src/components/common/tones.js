@@ -7,5 +7,7 @@ export const TONES = {
   orange: { fill: "bg-orange", text: colours.ink },
   red: { fill: "bg-red-deep", text: colours.white },
   violet: { fill: "bg-violet", text: colours.white },
+  /** No fill, for a black screen's lesser actions. */
+  quiet: { fill: "", text: colours.mist },
   scrim: { fill: "bg-scrim", text: colours.white },
 };

@@ -17,8 +17,10 @@ import GunScreen from "./src/screens/GunScreen";
 import HomeScreen from "./src/screens/HomeScreen";
 import PictureScreen from "./src/screens/PictureScreen";
 import ResultScreen from "./src/screens/ResultScreen";
+import ResultsScreen from "./src/screens/ResultsScreen";
 import SettingsScreen from "./src/screens/SettingsScreen";
 import StartFinderScreen from "./src/screens/StartFinderScreen";
+import StartListScreen from "./src/screens/StartListScreen";
 import SyncScreen from "./src/screens/SyncScreen";
 import { createApp } from "./src/state/createApp";
 
@@ -34,8 +36,10 @@ function Screens() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="StartList" component={StartListScreen} />
         <Stack.Group screenOptions={OVER_CAMERA}>
           <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="Results" component={ResultsScreen} />
           <Stack.Screen name="Picture" component={PictureScreen} />
           <Stack.Screen name="Gun" component={GunScreen} />
           <Stack.Screen name="StartFinder" component={StartFinderScreen} />

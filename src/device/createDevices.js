@@ -15,6 +15,7 @@ import { keyValue } from "./keyValue";
 import { createMicrophone } from "./microphone";
 import { net } from "./network";
 import { addToLibrary, mayAddToLibrary } from "./photoLibrary";
+import { pickFile } from "./pickFile";
 import { holdScreenAwake } from "./screenAwake";
 import { shareFile, shareText } from "./share";
 import { openGunSpeaker } from "./sound/gunSpeaker";
@@ -63,6 +64,7 @@ export function createDevices() {
 
     addToLibrary,
     mayAddToLibrary,
+    pickFile,
     shareFile,
     shareText,
   };

@@ -1,8 +1,11 @@
 import { Directory, Paths } from "expo-file-system";
 import { files } from "./files";
 
+export const dropTemporaryFile = (uri) => files.remove(uri);
+
 /** Reads a file that a library left for us, and deletes it. */
-export const takeTemporaryFile = (uri) => files.readBytes(uri).finally(() => files.remove(uri));
+export const takeTemporaryFile = (uri) => files.readBytes(uri).finally(() => dropTemporaryFile(uri));
 
 /** Deletes those that a crash left behind. */
-export const clearTemporaryFiles = () => files.remove(new Directory(Paths.cache, "ImageManipulator").uri);
+export const clearTemporaryFiles = () =>
+  Promise.all(["ImageManipulator", "DocumentPicker"].map((name) => files.remove(new Directory(Paths.cache, name).uri)));

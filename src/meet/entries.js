@@ -1,4 +1,4 @@
-// The athletes of a heat: `{ id, lane, bib, name, club, status }`.
+// The athletes of a heat: `{ id, lane, bib, name, lastName, club, status, isTyped }`.
 
 export const STATUSES = ["DNS", "DNF", "DQ"];
 

@@ -25,13 +25,8 @@ export function findEntry(entries, text) {
 /** The entry for a bib or name that is on no list. */
 export function typedEntry(id, text) {
   const isBib = /^\d{1,6}[a-z]?$/i.test(text);
-  return { id, lane: null, bib: isBib ? text : "", name: isBib ? "" : text, lastName: "", club: "", status: null };
-}
-
-/** An athlete who was only ever typed leaves the heat with their last mark, so a slip leaves nothing behind. */
-export function withoutStrays(entries, marks, isListed) {
-  const named = new Set(marks.map(({ entryId }) => entryId));
-  return entries.filter((entry) => isListed(entry) || entry.status !== null || named.has(entry.id));
+  const [bib, name] = isBib ? [text, ""] : ["", text];
+  return { id, lane: null, bib, name, lastName: "", club: "", status: null, isTyped: true };
 }
 
 /** The remembered names, each `{ name, usedMs }`, with `texts` used in a race at `usedMs`. */
@@ -51,9 +46,21 @@ export const inOrderOfUse = (names) =>
 export function athletesToOffer(race, names) {
   const remembered = race.listing ? [] : names.map((label) => ({ label, entry: findEntry(race.entries, label) }));
   const offered = new Set(remembered.map(({ entry }) => entry));
+  const namedIds = new Set(race.marks.map(({ entryId }) => entryId));
+  // A name that was typed and then taken off its mark was a slip.
   const others = race.entries
-    .filter((entry) => !offered.has(entry))
+    .filter((entry) => !offered.has(entry) && (!entry.isTyped || entry.status !== null || namedIds.has(entry.id)))
     .sort((a, b) => (a.lane ?? Number.MAX_VALUE) - (b.lane ?? Number.MAX_VALUE))
     .map((entry) => ({ label: labelOf(entry), entry }));
   return [...remembered, ...others];
+}
+
+/** Those of `athletes` whose bib or name holds the typed `text`. */
+export const matching = (athletes, text) =>
+  athletes.filter(({ label, entry }) => folded(`${label} ${entry?.bib ?? ""}`).includes(folded(text)));
+
+/** The names of a list that has nothing else, and so is a training squad. Null for any other list. */
+export function squadOf([{ event, entries }, ...others]) {
+  const isBare = others.length === 0 && !event && entries.every(({ lane, bib, name }) => name && !bib && !lane);
+  return isBare && entries.length <= MAX_REMEMBERED ? entries.map(({ name }) => name) : null;
 }

@@ -31,9 +31,7 @@ export function raceFieldsOfHeat(list, index) {
   };
 }
 
-/** Whether anything has been timed or noted in a race. */
-export const isBegun = (race) =>
-  race.startEpochMs !== null || race.marks.length > 0 || race.entries.some(({ status }) => status !== null);
+export const isBegun = (race) => race.startEpochMs !== null || race.marks.length > 0;
 
 /** The race that each heat of a `list` was opened as, by index. Of several, one that was begun. */
 export function racesOfList(list, races) {

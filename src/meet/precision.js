@@ -26,11 +26,11 @@ function describeTimes(race, captures, readingMs) {
   if (startEpochMs === null) return "no start set";
   if (isHandStart(race)) return "hand times (about ±0.2 s)";
   const delays = captures.map(({ clockErrorMs }) => clockErrorMs);
-  const isUnknown = startErrorMs === null || delays.includes(null);
+  const isUnknown = [startErrorMs, syncErrorMs, ...delays].includes(null);
   const causes = [
     (startErrorMs === null || startErrorMs >= WEAK_START_MS) && "estimated start",
     delays.includes(null) && "camera delay unknown",
-    syncErrorMs >= WEAK_SYNC_MS && "weak sync",
+    (syncErrorMs === null || syncErrorMs >= WEAK_SYNC_MS) && "weak sync",
   ].filter(Boolean);
   const bound = isUnknown ? "unsure" : plusMinus(readingMs + startErrorMs + syncErrorMs + largest(delays));
   return `times ${bound}${causes.length > 0 ? ` (${causes.join(", ")})` : ""}`;

@@ -68,7 +68,7 @@ function givePlaces(finishers) {
  * A race's result, for the screen, the picture, the text and the files alike:
  * - `marks`: every mark in time order, to draw
  * - `rows`: the table. Finishers by place, then athletes with a status, then marks that don't count
- * - `waiting`: the entries that have neither a mark nor a status
+ * - `waiting`: the listed entries that have neither a mark nor a status
  *
  * Each mark and row has its mark's fields (an athlete with no mark has only an `id`), and:
  * - `role`: "finish", "split", "uncounted" (set not to count, or before the start) or "absent" (no mark)
@@ -125,6 +125,6 @@ export function rankRace(race) {
   return {
     marks,
     rows: [...finishers, ...withStatus, ...marks.filter(({ role }) => role === "uncounted")],
-    waiting: entries.filter(({ id, status }) => status === null && !finishOf.has(id)),
+    waiting: entries.filter(({ id, status, isTyped }) => status === null && !isTyped && !finishOf.has(id)),
   };
 }

@@ -5,11 +5,7 @@ import { ListError } from "./startList/fields.js";
 import { readTable } from "./startList/table.js";
 
 export const MAX_LIST_BYTES = 5e6;
-
-export function checkListSize(size) {
-  if (size > MAX_LIST_BYTES)
-    throw new ListError(`A start list can have ${MAX_LIST_BYTES / 1e6} MB, and this has more.`);
-}
+export const TOO_LARGE = `A start list can have ${MAX_LIST_BYTES / 1e6} MB, and this has more.`;
 
 /** Excel and FinishLynx save UTF-8, UTF-16 with a byte order mark, or Windows-1252, which is not valid UTF-8. */
 function encodingOf(bytes) {
@@ -18,7 +14,7 @@ function encodingOf(bytes) {
 }
 
 export function textOfFile(bytes) {
-  checkListSize(bytes.length);
+  if (bytes.length > MAX_LIST_BYTES) throw new ListError(TOO_LARGE);
   const text = textDecode(bytes, encodingOf(bytes));
   if (/\0|^(%PDF|\{\\rtf|\s*<)/.test(text)) {
     throw new ListError("This is not a CSV or EVT file. Save it as CSV UTF-8, or copy its cells and paste them.");
@@ -33,7 +29,7 @@ export function textOfFile(bytes) {
 export function previewStartList(typed, choice) {
   let columns = null;
   try {
-    checkListSize(typed.length);
+    if (typed.length > MAX_LIST_BYTES) throw new ListError(TOO_LARGE);
     const text = typed.replace(/^\ufeff/, "").replace(/\r+\n|\r/g, "\n");
     if (text.trim() === "") throw new ListError("The list is empty.");
     if (isEvt(text)) return { heats: readEvt(text), columns };

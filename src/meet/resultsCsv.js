@@ -12,6 +12,7 @@ const TITLES = "Event,Race,Place,Lane,Bib,Name,Club,Time,Gap,Wind,Splits,Note,St
  * into a date, and would run a name that begins like a formula.
  */
 function asText(text) {
+  if (/^[1-9]\d{0,9}$/.test(text)) return text;
   if (/^[+-]?\.?\d[\d .:/eE%-]{0,200}$|^(true|false)$/i.test(text)) return `="${text}"`;
   return text.replace(/(^|[,;]\s*)(?=["\s]*[=+\-@])/g, "$1'");
 }

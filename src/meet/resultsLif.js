@@ -52,8 +52,8 @@ function resultFields(race) {
     const name = splitName(row.entryId === null ? row.label : row.name, lastNames.get(row.entryId));
     const athlete = [row.place ?? row.status, row.bib, row.lane, ...name, row.club];
     if (row.status) return [...athlete, "", "", ""];
-    const laps = row.splits.length > 0 ? ["", lapsOf([...row.splits, row])] : [];
-    return [...athlete, since(row), "", since(row, rows[index - 1]), ...laps];
+    // The splits end with the finish, also where there is no lap: CrossMgr takes its times from them alone.
+    return [...athlete, since(row), "", since(row, rows[index - 1]), "", lapsOf([...row.splits, row])];
   });
 }
 

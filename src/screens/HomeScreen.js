@@ -10,7 +10,17 @@ import CurrentRace from "../components/home/CurrentRace";
 import RaceDialog from "../components/home/RaceDialog";
 import { selectCurrentRace } from "../state/races/createRaceBook";
 
-const PLACES = { Gallery: "images", Sync: "sync", Settings: "settings" };
+const PLACES = [
+  [
+    { route: "StartList", label: "Start list", icon: "people" },
+    { route: "Results", icon: "podium" },
+    { route: "Gallery", icon: "images" },
+  ],
+  [
+    { route: "Sync", icon: "sync" },
+    { route: "Settings", icon: "settings" },
+  ],
+];
 
 export default function HomeScreen({ navigation }) {
   const { createRace } = useApp().races;
@@ -38,18 +48,20 @@ export default function HomeScreen({ navigation }) {
         </Card>
       )}
       <Button tone="blue" icon="add" label="New race" className="py-4" onPress={() => setIsNaming(true)} />
-      <View className="flex-row gap-3">
-        {Object.entries(PLACES).map(([name, icon]) => (
-          <Button
-            key={name}
-            stacked
-            icon={icon}
-            label={name}
-            className="flex-1 gap-1 py-4"
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </View>
+      {PLACES.map((row, index) => (
+        <View key={index} className="flex-row gap-3">
+          {row.map(({ route, label = route, icon }) => (
+            <Button
+              key={route}
+              stacked
+              icon={icon}
+              label={label}
+              className="flex-1 gap-1 py-4"
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </View>
+      ))}
       <Button
         icon="play-circle-outline"
         label="Try the demo race"

@@ -11,6 +11,8 @@ import { CAPTURES } from "./captures/schema";
 import { createClockKeeper } from "./createClockKeeper";
 import { createExports } from "./exports/createExports";
 import { createGun } from "./gun/createGun";
+import { createMeet } from "./meet/createMeet";
+import { createResultSharing } from "./meet/createResultSharing";
 import { createMarks } from "./races/createMarks";
 import { createRaceBook, onRaceClock, selectCurrentRace } from "./races/createRaceBook";
 import { createStarts } from "./races/createStarts";
@@ -63,7 +65,7 @@ function buildServices(devices) {
   const races = {
     ...raceBook,
     ...createMarks(devices, raceBook),
-    ...createStarts(raceBook, { showToast, hasFinishes }),
+    ...createStarts(raceBook, { showToast, hasFinishes, listedAfter: (race) => meet.listedAfter(race) }),
     /** Resolves when its files are gone. */
     deleteRace(id) {
       clips.deleteClips(idsOf(clips.clipsOfRace(id)));
@@ -91,6 +93,8 @@ function buildServices(devices) {
   const recorder = createRecorder(devices, { camera, video, races, settings, finishCapture, showToast });
   const markStart = createMarkStart(devices, { startClips: clips, camera, video, races, isRecordingFinish, showToast });
   const sync = createSync(devices, { storage, presence, clockSettled, races, captures, recorder, showToast });
+  const exports = createExports(devices, { captures, races, settings, showToast });
+  const meet = createMeet(devices, { storage, races, showToast });
 
   return {
     toasts,
@@ -107,7 +111,8 @@ function buildServices(devices) {
     startClips: { ...clips, ...markStart },
     gun: createGun(devices, { races, settings, camera, showToast }),
     sync,
-    exports: createExports(devices, { captures, races, settings, showToast }),
+    exports,
+    meet: { ...meet, ...createResultSharing(devices, { captures, share: exports.share }) },
   };
 }
 

@@ -1,8 +1,8 @@
 // A phone whose time a test controls, and the app's services on it, without screens.
 import { AppState } from "react-native";
 import { createDevices } from "../../src/device/createDevices";
+import { rankRace } from "../../src/meet/rankRace.js";
 import { createApp } from "../../src/state/createApp";
-import { rankMarks } from "../../src/timing/results.js";
 import { newestFirst, pathsOf } from "../../src/utils/records.js";
 import { felt } from "../fakes/expo-haptics";
 import { holders } from "../fakes/expo-keep-awake";
@@ -83,10 +83,7 @@ export const currentRace = () => app.races.currentRace();
 /** Newest first. */
 export const allCaptures = () => newestFirst(app.captures.store.getState().captures);
 
-export function resultsOfRace(raceId) {
-  const race = app.races.raceById(raceId);
-  return rankMarks(race.marks, race);
-}
+export const resultsOfRace = (raceId) => rankRace(app.races.raceById(raceId)).marks;
 
 export const marksOfCapture = (id) =>
   Object.values(app.races.store.getState().races).flatMap(({ marks }) =>

@@ -84,6 +84,7 @@ export function createExports(devices, { captures, races: { raceById }, settings
   return {
     store,
     makePicture: createPictureMaker(devices, captures.files),
+    share,
     savePicture,
     sharePicture,
     saveVideo,

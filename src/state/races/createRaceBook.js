@@ -1,7 +1,7 @@
 // The stored races, and which of them is open. Every change goes through `putRaces`, once for each action.
 import * as z from "zod/mini";
 import { createStore } from "zustand";
-import { rankMarks } from "../../timing/results.js";
+import { rankRace } from "../../meet/rankRace.js";
 import { byId, without } from "../../utils/records.js";
 import { Race, RACES } from "./schema";
 
@@ -12,7 +12,7 @@ export const onRaceClock = (race, deviceMs) => deviceMs + race.clockOffsetMs;
 
 /** Brings the times and places that are stored with a race's marks up to date. */
 function withPlaces(race) {
-  const rows = byId(rankMarks(race.marks, race));
+  const rows = byId(rankRace(race).marks);
   const isStale = ({ id, raceTimeMs, place }) => raceTimeMs !== rows[id].raceTimeMs || place !== rows[id].place;
   if (!race.marks.some(isStale)) return race;
   const refresh = (mark) => ({ ...mark, raceTimeMs: rows[mark.id].raceTimeMs, place: rows[mark.id].place });

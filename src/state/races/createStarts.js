@@ -36,14 +36,18 @@ function stopped(race, atMs) {
 }
 
 /** `hasFinishes(race)` says whether anyone has been filmed since the race's time zero. */
-export function createStarts(book, { showToast, hasFinishes }) {
+export function createStarts(book, { showToast, hasFinishes, listedAfter }) {
   const { currentRace, raceById, putRaces, updateRace } = book;
 
-  function draftNextHeat({ name, eventLabel, guideX, speakerDistanceM, isDemo, createdAt }) {
+  function draftNextHeat(previous) {
+    const { name, eventLabel, guideX, speakerDistanceM, isDemo, createdAt } = previous;
     const taken = Object.values(book.store.getState().races)
       .filter((race) => race.eventLabel === eventLabel && race.createdAt >= createdAt)
       .map((race) => race.name);
-    return book.draftRace({ name: nextHeatName(name, taken), eventLabel, guideX, speakerDistanceM, isDemo });
+    const heat = listedAfter(previous) ?? { name: nextHeatName(name, taken), eventLabel };
+    // Another event may start at another mark, so the speaker's distance is asked again.
+    const distance = heat.eventLabel === eventLabel && { speakerDistanceM };
+    return book.draftRace({ ...heat, ...distance, guideX, isDemo });
   }
 
   /** Opens a new race like this one, and stops this one's watch. */

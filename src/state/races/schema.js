@@ -1,7 +1,11 @@
 import * as z from "zod/mini";
+import { STATUSES } from "../../meet/entries.js";
+import { tidyText } from "../../utils/typed.js";
 
 const StartSource = z.enum(["manual", "gun", "startFrame", "syncServer"]);
 const orNull = (schema) => z._default(z.nullable(schema), null);
+/** Tidied as it is read, since format 1 kept the controls that reverse text. */
+const TypedText = z.pipe(z.string(), z.transform(tidyText));
 
 /** The bound on a reading of the fine scan. */
 const FINE_ERROR_MS = 4;
@@ -28,7 +32,7 @@ export const FinishMark = z.object({
   errorMs: z._default(z.number(), FINE_ERROR_MS),
   /** The athlete's height in the picture, from 0 at the top to 1. */
   y: z.number(),
-  label: z._default(z.string(), ""),
+  label: z._default(TypedText, ""),
   entryId: orNull(z.string()),
   counts: z._default(z.boolean(), true),
   /** The judge's word on a gap that is too close to call, to the mark just ahead. */
@@ -39,19 +43,29 @@ export const FinishMark = z.object({
   place: orNull(z.int()),
 });
 
-const Entry = z.object({
-  id: z.string(),
-  lane: z.nullable(z.union([z.number(), z.string()])),
+/** An athlete as a start list has them. `lastName` is empty unless the list set it apart. */
+export const Athlete = z.object({
+  lane: z.nullable(z.number()),
   bib: z.string(),
   name: z.string(),
+  lastName: z._default(z.string(), ""),
   club: z.string(),
-  status: orNull(z.enum(["DNS", "DNF", "DQ"])),
 });
+
+const Entry = z.extend(Athlete, {
+  id: z.string(),
+  status: orNull(z.enum(STATUSES)),
+  /** Named at the finish, and on no start list. */
+  isTyped: z._default(z.boolean(), false),
+});
+
+/** What the meet's software knows a heat by. */
+export const HeatNumbers = z.object({ eventNumber: z.string(), round: z.int(), heat: z.int(), distance: z.string() });
 
 export const Race = z.object({
   id: z.string(),
-  name: z.string(),
-  eventLabel: z._default(z.string(), ""),
+  name: TypedText,
+  eventLabel: z._default(TypedText, ""),
   state: z._default(z.enum(["idle", "running", "stopped"]), "idle"),
   startEpochMs: orNull(z.number()),
   startSource: z._default(StartSource, "manual"),
@@ -77,7 +91,7 @@ export const Race = z.object({
   /** In m/s. */
   wind: orNull(z.number()),
   /** The heat's place in a start list. */
-  listing: orNull(z.looseObject({})),
+  listing: orNull(z.extend(HeatNumbers, { listId: z.string(), index: z.int() })),
   createdAt: z.string(),
 });
 

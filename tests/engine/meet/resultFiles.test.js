@@ -60,7 +60,7 @@ test("a LIF has its start list's numbers, 11 heat fields and a line for each res
   expect(lifLines(HEAT)).toEqual([
     "7,1,2,400 m,-0.4,M/S,,,,400,14:25:33.4360",
     '1,007,2,van Álpha,Runner,"South, East",55.39,,55.39,,"27.11 (27.11),55.39 (28.28)"',
-    "2,18B,3,Bravo,Runner,,1:01.68,,6.29",
+    "2,18B,3,Bravo,Runner,,1:01.68,,6.29,,1:01.68 (1:01.68)",
     "DQ,,4,Charlie,,,,,",
     "DNS,,5,Delta,,,,,",
     "",
@@ -92,7 +92,7 @@ test("a CSV keeps accents, bibs and times as they are written", () => {
 });
 
 test("a hand time never passes for an automatic one", () => {
-  expect(lifLines(named("A", HAND))[1]).toBe("1,,,A,,,12.4,,12.4");
+  expect(lifLines(named("A", HAND))[1]).toBe("1,,,A,,,12.4,,12.4,,12.4 (12.4)");
   expect(csvRows(named("A", HAND))[0]).toMatchObject({ Time: "12.4h", Start: "hand start" });
 });
 

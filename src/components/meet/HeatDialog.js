@@ -1,0 +1,110 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { labelOf, STATUSES } from "../../meet/entries.js";
+import { isSameName } from "../../meet/naming.js";
+import { parseWind } from "../../meet/typedResults.js";
+import { formatWind } from "../../timing/format.js";
+import { useApp } from "../common/appContext";
+import Button from "../common/Button";
+import Dialog from "../common/Dialog";
+import Field from "../common/Field";
+import Label from "../common/Label";
+import StopwatchZero from "./StopwatchZero";
+import { useAthletes } from "./useAthletes";
+
+function StatusRow({ label, entry, onChange }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Label numberOfLines={2} className="flex-1">
+        {label}
+      </Label>
+      {STATUSES.map((status) => (
+        <Button
+          key={status}
+          stacked
+          role="checkbox"
+          aria-checked={entry?.status === status}
+          label={`${status} for ${label}`}
+          text={status}
+          tone={entry?.status === status ? "orange" : undefined}
+          onPress={() => onChange(entry?.status === status ? null : status)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Statuses({ race }) {
+  const { setStatus } = useApp().meet;
+  const [typed, setTyped] = useState("");
+  const { athletes, exact, error } = useAthletes(race, typed);
+  const found = exact?.entry ? { ...exact, label: labelOf(exact.entry) } : exact;
+  const rows = found
+    ? [found, ...athletes.filter(({ label }) => !isSameName(label, found.label))]
+    : athletes.filter(({ entry }) => entry);
+  return (
+    <View className="gap-1.5">
+      <Field
+        label="Find or add an athlete"
+        autoCapitalize="words"
+        value={typed}
+        error={error}
+        onChangeText={setTyped}
+      />
+      {rows.map((athlete, index) => (
+        <StatusRow key={index} {...athlete} onChange={(status) => setStatus(race.id, athlete, status)} />
+      ))}
+    </View>
+  );
+}
+
+/** A heat's wind, its DNS, DNF and DQ, and a time zero from a stopwatch. */
+export default function HeatDialog({ race, onClose }) {
+  const { updateRace } = useApp().races;
+  const [typedWind, setTypedWind] = useState(race.wind === null ? "" : formatWind(race.wind));
+  const [windError, setWindError] = useState();
+  const [isZeroing, setIsZeroing] = useState(false);
+
+  function saveWindThen(next) {
+    const { value, error } = parseWind(typedWind);
+    setWindError(error);
+    if (error) return;
+    if (value !== race.wind) updateRace(race.id, { wind: value });
+    next();
+  }
+  const finish = () => saveWindThen(onClose);
+
+  // One Dialog holds both steps: iOS drops a modal that is shown while another is leaving.
+  return (
+    <Dialog
+      icon={isZeroing ? "stopwatch" : "list"}
+      title={isZeroing ? "Time zero from a stopwatch" : race.name}
+      onClose={finish}
+    >
+      {isZeroing ? (
+        <StopwatchZero race={race} onDone={onClose} onCancel={() => setIsZeroing(false)} />
+      ) : (
+        <>
+          <Statuses race={race} />
+          <Field
+            label="Wind (m/s)"
+            placeholder="+1.2"
+            keyboardType="numbers-and-punctuation"
+            value={typedWind}
+            error={windError}
+            onChangeText={setTypedWind}
+            onSubmitEditing={finish}
+          />
+          {race.marks.some(({ counts }) => counts) && (
+            <Button
+              icon="stopwatch-outline"
+              label="Use a stopwatch time"
+              onPress={() => saveWindThen(() => setIsZeroing(true))}
+            />
+          )}
+          <Button tone="blue" label="Done" onPress={finish} />
+        </>
+      )}
+    </Dialog>
+  );
+}

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import Button from "../common/Button";
 import Choice from "../common/Choice";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
+import Overlay from "../common/overlay/Overlay";
 import StartBadge from "../common/StartBadge";
 import Surface from "../common/Surface";
 import { useSafePadding } from "../common/useSafePadding";
@@ -21,7 +22,7 @@ export default function VideoPlayerDialog({ capture, race, times, onClose }) {
   const [isPlaying, setIsPlaying] = useState(true);
   const shown = { times, guideX: capture.guideX, startEpochMs: race.startEpochMs, speed, isPlaying };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Overlay onClose={onClose}>
       <Surface dark className="flex-1 bg-black" style={useSafePadding()}>
         <View className="flex-row items-center gap-1 py-1 pl-2 pr-3">
           <IconButton label="Close video" icon="close" onPress={onClose} />
@@ -43,6 +44,6 @@ export default function VideoPlayerDialog({ capture, race, times, onClose }) {
           />
         </View>
       </Surface>
-    </Modal>
+    </Overlay>
   );
 }

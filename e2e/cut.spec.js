@@ -1,8 +1,8 @@
 // The phone's cutting code on real recordings, judged by a real decoder.
 import { expect, test } from "@playwright/test";
-import { cutClip } from "../src/media/video/cutClip.js";
+import { cutVideo } from "../src/media/video/cutVideo.js";
 import { timesOf } from "../src/media/video/planCut.js";
-import { begunAt, FIXTURES, readFixture } from "../tests/support/recordedClips.js";
+import { begunAt, FIXTURES, readFixture } from "../tests/support/recordedVideos.js";
 import { frameNumbers, probeClip } from "./support/clips.js";
 
 const SIZE = { width: 48, height: 96 };
@@ -12,7 +12,7 @@ async function checkCut(recording, originsMs, startMs) {
   const { createNodeFiles } = await import("../scripts/lib/nodeFiles.mjs");
   const path = test.info().outputPath("clip.mp4");
   const parts = originsMs.map((originMs) => begunAt(recording, originMs));
-  const { times } = await cutClip(createNodeFiles("."), path, parts, { startMs, endMs: startMs + 4000 });
+  const { times } = await cutVideo(createNodeFiles("."), path, parts, { startMs, endMs: startMs + 4000 });
 
   const numberAt = (ms) => timesOf(parts[originsMs.findLastIndex((originMs) => originMs <= ms)].frames).indexOf(ms);
   expect(frameNumbers(path, SIZE)).toEqual([...times].map(numberAt));

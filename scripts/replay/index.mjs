@@ -8,7 +8,7 @@ import { rasterToPng } from "../../src/media/png.js";
 import { createRing } from "../../src/scan/ring.js";
 import { createNodeFiles } from "../lib/nodeFiles.mjs";
 import { loadSkia } from "../lib/nodeSkia.mjs";
-import { cutFromFile } from "./clip.mjs";
+import { cutFromFile } from "./cutFromFile.mjs";
 import { probeVideo, readBands } from "./fileSource.mjs";
 import { readOptions, USAGE } from "./options.mjs";
 import { writePicture } from "./picture.mjs";

@@ -43,7 +43,7 @@ function ofVideo({ times, hasVideo, clip }) {
   const name = "Video and scan";
   if (!hasVideo) return finding(name, false, "This camera cannot record video while it scans.");
   if (!clip) return finding(name, false, "No video was recorded.");
-  const { method, withinMs } = clip.tie;
+  const { method, withinMs } = clip.alignment;
   const isSure = withinMs < frameIntervalMs(times) / 2;
   const matched = clip.times.filter((ms) => Math.abs(times[nearestIndex(times, ms)] - ms) < SAME_FRAME_MS).length;
   const missingMs = Math.round(clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0));

@@ -14,6 +14,12 @@ async function handleAt(path, create) {
 const fileAt = async (path) => (await handleAt(path, false)).getFile();
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
+export const readerOf = (file) => ({
+  size: file.size,
+  read: (start, end) => bytesOf(file.slice(start, end)),
+  close: async () => {},
+});
+
 const ifMissing = (value) => (error) => {
   if (error.name === "NotFoundError") return value;
   throw error;
@@ -28,10 +34,7 @@ export const files = {
     await writer.close();
   },
 
-  async openReader(path) {
-    const file = await fileAt(path);
-    return { size: file.size, read: (start, end) => bytesOf(file.slice(start, end)), close: async () => {} };
-  },
+  openReader: async (path) => readerOf(await fileAt(path)),
 
   async openWriter(path) {
     const stream = await (await handleAt(path, true)).createWritable();

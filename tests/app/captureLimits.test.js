@@ -70,7 +70,7 @@ test("a camera without video keeps nothing of its frames but the ring", async ()
   newPhone();
   camera.refuses = "video";
   await launch();
-  const signing = jest.spyOn(require("../../src/media/video/signature.js"), "signatureOfBand");
+  const signing = jest.spyOn(require("../../src/media/video/align/signature.js"), "signatureOfBand");
   await beginRace();
   expect([app.camera.ring.since(0).length > 60, signing.mock.calls.length]).toEqual([true, 0]);
 });

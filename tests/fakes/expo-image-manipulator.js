@@ -8,10 +8,10 @@ let saved = 0;
 export const ImageManipulator = {
   manipulate(source) {
     const isFile = typeof source === "string";
-    let area;
+    let area, size;
     const context = {
       crop: (rect) => ((area = rect), context),
-      resize: () => context,
+      resize: (to) => ((size = to), context),
       release() {},
       async renderAsync() {
         const header = isFile && new DataView((await new File(source).bytes()).buffer);
@@ -31,7 +31,7 @@ export const ImageManipulator = {
           async saveAsync({ format }) {
             const file = new File(Paths.cache, `ImageManipulator/${saved++}.${format}`);
             file.create({ intermediates: true, overwrite: true });
-            file.write(isFile ? Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) : source.encode());
+            file.write(isFile ? Uint8Array.of(0xff, 0xd8, 0xff, 0xd9) : source.encode(size, area));
             return { uri: file.uri };
           },
         };

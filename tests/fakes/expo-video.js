@@ -4,10 +4,12 @@ import { Platform, View } from "react-native";
 import { rasterToPng } from "../../src/media/png.js";
 import { createRaster } from "../../src/scan/colour.js";
 import { disk } from "../support/disk";
+import { readStamp } from "../support/fakeEncoder";
 import { recorders } from "../support/fakeRecorder";
+import { readWhole } from "../support/recordedVideos";
 
-/** The players that have not been released. */
-export const videoPlayers = { open: new Set() };
+/** `open` are the players not yet released, and `scene(x, y, stampMs)` is the brightness that stand-in packets show. */
+export const videoPlayers = { open: new Set(), decoded: 0, scene: () => 128 };
 
 /** iOS takes the frame that is running at the time, and Android the closest. */
 function frameAt(frames, ms) {
@@ -15,15 +17,34 @@ function frameAt(frames, ms) {
   return frames.reduce((best, next) => (Math.abs(next.fileMs - ms) < Math.abs(best.fileMs - ms) ? next : best)).frame;
 }
 
-function thumbnailOf({ width, height, lumaAt = () => 128 }) {
-  function encode() {
-    const raster = createRaster(width, height);
+/** A recorder's own frames, or those of any other file of stand-in packets. This phone ignores edit lists. */
+async function framesOf(uri) {
+  if (recorders.recorded.has(uri)) return recorders.recorded.get(uri);
+  const { frames, uprightSize } = await readWhole(disk.files.get(uri));
+  const zeroMs = frames[0].timeMs;
+  return frames
+    .map(({ timeMs, data }) => {
+      const lumaAt = (x, y) => videoPlayers.scene(x, y, readStamp(data));
+      return { fileMs: timeMs - zeroMs, frame: { ...uprightSize, lumaAt } };
+    })
+    .sort((a, b) => a.fileMs - b.fileMs);
+}
+
+function thumbnailOf({ width, height, lumaAt = () => 128 }, requestedTime, { maxWidth = width, maxHeight = height }) {
+  const scale = Math.min(maxWidth / width, maxHeight / height, 1);
+  const thumbnail = { width: Math.floor(width * scale), height: Math.floor(height * scale), requestedTime };
+  /** `area` is cropped out of the picture at `size`. */
+  function encode(size = thumbnail, area = { originX: 0, originY: 0, ...size }) {
+    const raster = createRaster(area.width, area.height);
     raster.words.forEach((_, at) => {
-      raster.words[at] = 0xff000000 | (Math.round(lumaAt(at % width, Math.floor(at / width))) * 0x010101);
+      const x = Math.floor(((area.originX + (at % area.width)) * width) / size.width);
+      const y = Math.floor(((area.originY + Math.floor(at / area.width)) * height) / size.height);
+      raster.words[at] = 0xff000000 | (Math.round(lumaAt(x, y)) * 0x010101);
     });
     return rasterToPng(Skia, raster);
   }
-  return { width, height, encode, release() {} };
+  videoPlayers.decoded++;
+  return { ...thumbnail, encode, release() {} };
 }
 
 export function createVideoPlayer(uri) {
@@ -52,10 +73,11 @@ export function createVideoPlayer(uri) {
       clearTimeout(loading);
       videoPlayers.open.delete(player);
     },
-    async generateThumbnailsAsync(times) {
+    async generateThumbnailsAsync(times, options = {}) {
       // iOS loads its item apart from the constructor, and until then answers with nothing.
       if (Platform.OS === "ios" && player.status !== "readyToPlay") return [];
-      return times.map((time) => thumbnailOf(frameAt(recorders.recorded.get(uri), time * 1000)));
+      const frames = await framesOf(uri);
+      return times.map((time) => thumbnailOf(frameAt(frames, time * 1000), time, options));
     },
   };
   const loading = setTimeout(() => {

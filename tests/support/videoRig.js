@@ -7,7 +7,7 @@ import { readStamp } from "./fakeEncoder";
 import { createFakeVideoOutput } from "./fakeRecorder";
 import { app, now } from "./phone";
 import { pass } from "./phoneTime";
-import { readShown } from "./recordedClips";
+import { readShown } from "./recordedVideos";
 
 const LATENCY_MS = 30;
 let clips = 0;

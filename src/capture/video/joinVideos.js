@@ -1,4 +1,4 @@
-import { cutClip } from "../../media/video/cutClip.js";
+import { cutVideo } from "../../media/video/cutVideo.js";
 import { openTrack } from "../../media/video/openTrack.js";
 import { placeFrames } from "../../media/video/placeFrames.js";
 import { readVideoTimes } from "../readCapture.js";
@@ -20,7 +20,7 @@ export async function joinVideos({ files, captures, fromMs, toMs, path }) {
       track.frames = placeFrames(await track.listFrames(-Infinity, Infinity), timesOfEach[index][0], allTimes);
     }
     const window = { startMs: Math.max(fromMs, allTimes[0]), endMs: toMs };
-    return await cutClip(files, path, parts, window, Infinity);
+    return await cutVideo(files, path, parts, window, Infinity);
   } finally {
     await Promise.allSettled(parts.map((part) => part.close()));
   }

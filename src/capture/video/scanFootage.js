@@ -1,5 +1,5 @@
 // From a stretch of a picked video to captures: the same stretches that Keep recording would have kept of it.
-import { cutClip } from "../../media/video/cutClip.js";
+import { cutVideo } from "../../media/video/cutVideo.js";
 import { MIN_FPS } from "../../timing/frameRate.js";
 import { makeCapture } from "../makeCapture.js";
 import { createMotionGate } from "../motionGate.js";
@@ -36,7 +36,7 @@ function cutterOf(footage, choice, files) {
   return async ({ path, startMs, endMs, limitBytes }) => {
     const listed = await track.listFrames(fileTimeOf(startMs), fileTimeOf(endMs));
     const frames = listed.map((frame) => ({ ...frame, timeMs: realTimeOf(footage, choice, frame.timeMs) }));
-    const video = await cutClip(files, path, [{ ...track, frames }], { startMs, endMs }, limitBytes);
+    const video = await cutVideo(files, path, [{ ...track, frames }], { startMs, endMs }, limitBytes);
     return video && { ...video, isAligned: true };
   };
 }

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { placeFrame } from "../../scan/guide.js";
-import { useAppStore } from "../common/appContext";
+import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
+import { useApp, useAppStore } from "../common/appContext";
 import FocusArea from "./FocusArea";
 import GuideLine from "./GuideLine";
 
@@ -11,8 +12,17 @@ export default function CameraStage({ race }) {
   const [layout, setLayout] = useState(null);
   const source = useAppStore("camera", (state) => state.source);
   const frameSize = useAppStore("camera", (state) => state.frameSize);
+  const isLocked = useAppStore("recorder", selectIsWindowOpen);
+  const { races, recorder } = useApp();
   const screen = layout?.width ? layout : window;
   const box = placeFrame(screen, frameSize, race.guideX);
+
+  function moveGuide(guideX) {
+    // Record may have been pressed since the finger landed.
+    if (selectIsWindowOpen(recorder.store.getState())) return false;
+    races.updateRace(race.id, { guideX });
+  }
+
   return (
     <View className="absolute inset-0 overflow-hidden" onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       {source && (
@@ -21,7 +31,14 @@ export default function CameraStage({ race }) {
             <source.Preview />
           </View>
           <FocusArea source={source} box={box}>
-            <GuideLine race={race} box={box} frameWidth={frameSize.width} screenWidth={screen.width} />
+            <GuideLine
+              guideX={race.guideX}
+              isLocked={isLocked}
+              onMove={moveGuide}
+              box={box}
+              frameWidth={frameSize.width}
+              screenWidth={screen.width}
+            />
           </FocusArea>
         </>
       )}

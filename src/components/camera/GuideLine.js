@@ -5,9 +5,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 import { scheduleOnRN } from "react-native-worklets";
 import { haptics } from "../../device/haptics";
 import { guideOnScreen, guideRange, inFrame } from "../../scan/guide.js";
-import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { colours, sizes } from "../../utils/theme.js";
-import { useApp, useAppStore } from "../common/appContext";
 import Icon from "../common/Icon";
 
 const GRIP_PX = sizes.touch + 24;
@@ -20,23 +18,20 @@ const ACTIONS = [
   { name: "decrement", label: "Move left" },
 ];
 
-/** The line over the sampled column. It is dragged, or stepped by a screen reader or the arrow keys. */
-export default function GuideLine({ race, box, frameWidth, screenWidth }) {
-  const { updateRace } = useApp().races;
-  const { recorder } = useApp();
-  const isLocked = useAppStore("recorder", selectIsWindowOpen);
-  const lineX = guideOnScreen(box, frameWidth, race.guideX);
+/**
+ * The line over the sampled column of a frame that lies in `box` (see scan/guide.js). It is dragged, or stepped by a
+ * screen reader or the arrow keys. `onMove(guideX)` returns false to refuse a move.
+ */
+export default function GuideLine({ guideX, isLocked = false, box, frameWidth, screenWidth, onMove }) {
+  const lineX = guideOnScreen(box, frameWidth, guideX);
   const [low, high] = guideRange(box, screenWidth);
   const x = useSharedValue(lineX);
   useEffect(() => x.set(lineX), [x, lineX]);
 
   function moveTo(screenX) {
-    // Record may have been pressed since the finger landed.
-    const isRefused = selectIsWindowOpen(recorder.store.getState());
-    const guideX = isRefused ? race.guideX : inFrame(box, clamp(screenX, low, high)).x;
-    x.set(guideOnScreen(box, frameWidth, guideX));
-    if (isRefused) return;
-    updateRace(race.id, { guideX });
+    const wanted = inFrame(box, clamp(screenX, low, high)).x;
+    if (onMove(wanted) === false) return x.set(lineX);
+    x.set(guideOnScreen(box, frameWidth, wanted));
     haptics.tap();
   }
   const step = (name) => STEPS[name] && moveTo(lineX + STEPS[name]);
@@ -63,7 +58,7 @@ export default function GuideLine({ race, box, frameWidth, screenWidth }) {
           aria-disabled={isLocked}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(race.guideX * 100)}
+          aria-valuenow={Math.round(guideX * 100)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
           onKeyDown={({ key }) => step(key)}

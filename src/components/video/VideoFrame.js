@@ -1,16 +1,15 @@
-import { useStillPlayer } from "../../device/video/player";
-import ClipPicture from "./ClipPicture";
-import ClipStage from "./ClipStage";
+import { useStoredVideo } from "./useStoredVideo";
+import { AlignmentNotice, StillPicture } from "./VideoPicture";
+import VideoStage from "./VideoStage";
 
-function Still({ uri, fileMs, guideX }) {
-  return <ClipPicture {...useStillPlayer(uri, fileMs)} guideX={guideX} />;
-}
-
-/** Exactly frame `index` of the clip at `path`, whose frames have `times`, letterboxed. `style` gives it a size. */
-export default function VideoFrame({ path, times, index, guideX, style }) {
+/**
+ * Exactly frame `index` of the video at `path`, whose frames have `times`, letterboxed. `style` gives it a size.
+ * `isAligned` is false or null where those times are not known to be the frames' own.
+ */
+export default function VideoFrame({ path, times, index, guideX, isAligned = true, style }) {
   return (
-    <ClipStage path={path} style={style}>
-      {(uri) => <Still uri={uri} fileMs={times[index] - times[0]} guideX={guideX} />}
-    </ClipStage>
+    <VideoStage video={useStoredVideo(path)} style={style} overlay={isAligned ? null : () => <AlignmentNotice />}>
+      {(uri) => <StillPicture uri={uri} fileMs={times[index] - times[0]} guideX={guideX} />}
+    </VideoStage>
   );
 }

@@ -8,18 +8,21 @@ import Overlay from "../common/overlay/Overlay";
 import StartBadge from "../common/StartBadge";
 import Surface from "../common/Surface";
 import { useSafePadding } from "../common/useSafePadding";
-import ClipStage from "./ClipStage";
-import PlayingClip from "./PlayingClip";
+import PlayingVideo from "./PlayingVideo";
+import { useStoredVideo } from "./useStoredVideo";
+import { AlignmentNotice } from "./VideoPicture";
+import VideoStage from "./VideoStage";
 
 const SPEEDS = [
   { value: 1, label: "Full speed" },
   { value: 0.25, label: "Slow" },
 ];
 
-/** Play video; mount it to show it. `times` are those of the clip's frames, on the race's clock. */
+/** Play video; mount it to show it. `times` are those of the video's frames, on the race's clock. */
 export default function VideoPlayerDialog({ capture, race, times, onClose }) {
   const [speed, setSpeed] = useState(1);
   const [isPlaying, setIsPlaying] = useState(true);
+  const video = useStoredVideo(capture.videoPath);
   const shown = { times, guideX: capture.guideX, startEpochMs: race.startEpochMs, speed, isPlaying };
   return (
     <Overlay onClose={onClose}>
@@ -31,9 +34,13 @@ export default function VideoPlayerDialog({ capture, race, times, onClose }) {
           </Label>
           <StartBadge race={race} />
         </View>
-        <ClipStage path={capture.videoPath} style={{ flex: 1 }}>
-          {(uri) => <PlayingClip uri={uri} {...shown} />}
-        </ClipStage>
+        <VideoStage
+          video={video}
+          overlay={capture.isVideoAligned ? null : () => <AlignmentNotice />}
+          style={{ flex: 1 }}
+        >
+          {(uri) => <PlayingVideo uri={uri} {...shown} />}
+        </VideoStage>
         <View className="w-full max-w-page gap-2 self-center p-3">
           <Choice options={SPEEDS} value={speed} onChange={setSpeed} />
           <Button

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { overlapRecorders, restartRecorder } from "../../media/video/rotation.js";
+import { overlapRecorders, restartRecorder } from "../../media/video/recorderSchedule.js";
 import { startCameraRecording } from "./cameraRecording";
 
 const RETRY_MS = 1000;
@@ -9,11 +9,11 @@ export function createCameraRecorder(clock, { output }, onChange) {
   const decide = Platform.OS === "ios" ? overlapRecorders : restartRecorder;
   let latest;
   return {
-    tend(needs, open) {
+    update(needs, open) {
       open.forEach((recording) => recording.watchStart());
       const { start, stop } = decide(needs, open);
       stop?.stop();
-      // No successor could be started, and a clip is not to wait for one.
+      // No successor could be started, and a video is not to wait for one.
       if (start && latest?.hasFailed && needs.waitingSinceMs !== null) open[0]?.stop();
       const hasJustEnded = latest?.isOver && needs.nowMs - latest.fromMs < RETRY_MS;
       if (!start || hasJustEnded) return null;

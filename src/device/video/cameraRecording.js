@@ -1,8 +1,8 @@
-// One file from one of VisionCamera's recorders, as a recording for src/media/video/deck.js.
+// One file from one of VisionCamera's recorders, as a recording for src/media/video/videoBuffer.js.
 import { Platform } from "react-native";
 import { openTrack } from "../../media/video/openTrack.js";
-import { LONGEST_FILE_MS } from "../../media/video/rotation.js";
-import { tiedPart } from "../../media/video/tiedPart.js";
+import { LONGEST_FILE_MS } from "../../media/video/recorderSchedule.js";
+import { alignedPart } from "../../media/video/align/alignedPart.js";
 import { within } from "../../utils/within.js";
 import { files } from "../files";
 import { createFrameDecoder } from "./frameDecoder";
@@ -75,8 +75,8 @@ export function startCameraRecording(clock, output, onChange) {
       const decoder = createFrameDecoder(uri);
       try {
         const guess = guessMs < Infinity ? guessMs : recording.runningSinceMs;
-        const part = await tiedPart({ track, guessMs: guess, decode: decoder.decode, known }, window, line);
-        known = { offsetMs: part.offsetMs, tie: part.tie };
+        const part = await alignedPart({ track, guessMs: guess, decode: decoder.decode, known }, window, line);
+        known = { offsetMs: part.offsetMs, alignment: part.alignment };
         return [part];
       } catch (error) {
         await track.close();

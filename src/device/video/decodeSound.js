@@ -3,8 +3,9 @@ const beingDecoded = new Set();
 
 /** Resolves to the Web Audio AudioBuffer of an AAC stream, given as an ArrayBuffer. */
 export function decodeSound(stream, sampleRate) {
-  // Importing the library starts an audio engine, which is kept away from the gun and the microphone until it is needed.
-  const { decodeAudioData } = require("react-native-audio-api");
+  // The library is loaded only now, and told to leave the audio session to the gun and the microphone.
+  const { AudioManager, decodeAudioData } = require("react-native-audio-api");
+  AudioManager.disableSessionManagement();
   beingDecoded.add(stream);
   return decodeAudioData(stream, sampleRate).finally(() => beingDecoded.delete(stream));
 }

@@ -1,5 +1,5 @@
 // In a browser the frames pass through the app, so it encodes them itself, and keeps the packets in memory.
-import { EXACT_TIE } from "../../media/video/tie.js";
+import { EXACT_ALIGNMENT } from "../../media/video/align/alignRecording.js";
 
 /** H.264 baseline at level 5.2, which reaches past 720p at 240 fps. */
 const ENCODING = { codec: "avc1.420034", bitrate: 8e6 };
@@ -10,7 +10,7 @@ const KEY_EVERY_MS = 500;
  * The demo has no such limit, and after a stall it catches up in bursts.
  */
 const LONGEST_QUEUE = { web: 8, demo: 120 };
-/** With no frame for this long the recording ends, so that a clip does not wait for ever. */
+/** With no frame for this long the recording ends, so that a video does not wait for ever. */
 const STALL_MS = 2000;
 const RETRY_MS = 1000;
 
@@ -59,7 +59,7 @@ function startEncoding({ displayWidth: width, displayHeight: height }, fromMs, {
         .then(() => (recording.isOver = true));
     },
 
-    partsOf: async () => [{ format, frames: [...frames], read: (frame) => frame.data, tie: EXACT_TIE }],
+    partsOf: async () => [{ format, frames: [...frames], read: (frame) => frame.data, alignment: EXACT_ALIGNMENT }],
 
     dropBefore(timeMs) {
       frames.splice(
@@ -89,7 +89,7 @@ export function createEncoderRecorder(clock, source) {
   });
 
   return {
-    tend({ nowMs }) {
+    update({ nowMs }) {
       if (nowMs - lastFrameMs > STALL_MS) latest?.stop();
       return started.shift();
     },

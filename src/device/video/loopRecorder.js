@@ -1,9 +1,9 @@
-// The demo race on a phone, which cannot encode what it draws: its clips are cut from a recording made beforehand.
+// The demo race on a phone, which cannot encode what it draws: its videos are cut from a recording made beforehand.
 import { Asset } from "expo-asset";
 import { openTrack } from "../../media/video/openTrack.js";
 import { placeFrames } from "../../media/video/placeFrames.js";
 import { framesBefore } from "../../media/video/planCut.js";
-import { EXACT_TIE } from "../../media/video/tie.js";
+import { EXACT_ALIGNMENT } from "../../media/video/align/alignRecording.js";
 import { files } from "../files";
 
 /** An origin this near is a start that has just been given, and the loop's first frame follows from it. */
@@ -29,7 +29,7 @@ function startLoopRecording({ asset, durationMs }, originMs, fromMs) {
         const placed = placeFrames(await track.listFrames(startMs - lapMs, endMs - lapMs), lapMs, sensorTimes);
         const ran = recording.isOver ? framesBefore(placed, recording.reachedMs) : placed;
         const firstAt = fromMs <= startMs ? 0 : ran.findIndex((frame) => frame.isKey && frame.timeMs >= fromMs);
-        parts.push({ ...track, frames: firstAt < 0 ? [] : ran.slice(firstAt), tie: EXACT_TIE });
+        parts.push({ ...track, frames: firstAt < 0 ? [] : ran.slice(firstAt), alignment: EXACT_ALIGNMENT });
       }
       return parts;
     },
@@ -40,7 +40,7 @@ function startLoopRecording({ asset, durationMs }, originMs, fromMs) {
 export function createLoopRecorder(video) {
   let latest;
   return {
-    tend({ nowMs }) {
+    update({ nowMs }) {
       const originMs = video.getOriginMs();
       if (originMs === latest?.originMs) {
         latest.reachedMs = Math.max(nowMs, latest.fromMs);

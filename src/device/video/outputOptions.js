@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 /** For VisionCamera's `createVideoOutput`. */
 export const VIDEO_OUTPUT_OPTIONS = {
   targetResolution: { width: 720, height: 1280 },
-  // The microphone belongs to start clips, and a clip is cut without sound.
+  // The microphone belongs to start clips, and a video is cut without sound.
   enableAudio: false,
   fileType: "mp4",
   // Only Android heeds it.

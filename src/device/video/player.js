@@ -1,7 +1,7 @@
-// expo-video, as the app's two ways of showing a clip need it.
+// expo-video, as the app's two ways of showing a video need it.
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useCallback, useEffect, useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { Platform } from "react-native";
 
 /**
@@ -10,10 +10,11 @@ import { Platform } from "react-native";
  */
 const SEEK_NUDGE_MS = Platform.OS === "android" ? -0.25 : 1;
 const TIME_UPDATE_S = 0.033;
-/** Clips have no sound, and by default an iOS player would stop whatever else is playing. */
+/** Videos have no sound, and by default an iOS player would stop whatever else is playing. */
 const SILENT = { audioMixingMode: "mixWithOthers", muted: true };
 
 const set = (player, properties) => Object.assign(player, properties);
+const seekToFrame = (player, fileMs) => set(player, { currentTime: Math.max(fileMs + SEEK_NUDGE_MS, 0) / 1000 });
 
 /** `isLoaded` stays true once it is, since a player also reads "loading" during each seek. */
 function useLoading(player) {
@@ -39,21 +40,26 @@ export function useStillPlayer(uri, fileMs) {
   );
   const { isLoaded, hasFailed } = useLoading(player);
   useEffect(() => {
-    if (isLoaded) set(player, { currentTime: Math.max(fileMs + SEEK_NUDGE_MS, 0) / 1000 });
+    if (isLoaded) seekToFrame(player, fileMs);
   }, [player, isLoaded, fileMs]);
   return { player, hasFailed };
 }
 
-/** A player that repeats the clip at `speed` while `isPlaying`. Returns `{ player, hasFailed }`. */
-export function useRepeatingPlayer(uri, { speed, isPlaying }) {
+/**
+ * A player that repeats the video at `speed` while `isPlaying`. Returns `{ player, hasFailed }`. A player that is merely
+ * paused may show either frame beside its position, so it is put on the one whose start `frameAt(fileMs)` gives.
+ */
+export function useRepeatingPlayer(uri, { speed, isPlaying, frameAt }) {
   const player = useVideoPlayer(uri, (created) => set(created, { ...SILENT, loop: true }));
   const { isLoaded, hasFailed } = useLoading(player);
+  const settle = useEffectEvent(() => seekToFrame(player, frameAt(player.currentTime * 1000)));
   useEffect(() => {
     if (!isLoaded) return;
     // Setting a rate starts an iOS player, so the rate comes first.
     set(player, { playbackRate: speed });
-    if (isPlaying) player.play();
-    else player.pause();
+    if (isPlaying) return void player.play();
+    player.pause();
+    settle();
   }, [player, isLoaded, speed, isPlaying]);
   return { player, hasFailed };
 }

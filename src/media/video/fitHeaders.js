@@ -41,7 +41,7 @@ function showAfterDecoding(view) {
   view.setUint32(findBox(view, [...TABLES, "cslg"]) - 4, codeOf("free"));
 }
 
-/** Makes the clip last `seconds`, and gives its times the form that every player reads alike. */
+/** Makes the video last `seconds`, and gives its times the form that every player reads alike. */
 export function fitHeaders(moov, seconds) {
   const view = new DataView(moov.buffer, moov.byteOffset, moov.length);
   endAfter(view, seconds);

@@ -1,4 +1,4 @@
-// Chooses the stored frames that make up a clip. A `part` is a stretch of one recording, `{ format, frames }`, whose
+// Chooses the stored frames that make up a video. A `part` is a stretch of one recording, `{ format, frames }`, whose
 // frames `{ timeMs, isKey, size }` are in stored order, begin with a keyframe, and are timed on the window's clock.
 
 export const timesOf = (frames) => Float64Array.from(frames, (frame) => frame.timeMs).sort();

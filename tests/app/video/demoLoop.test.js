@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { timesOf } from "../../../src/media/video/planCut.js";
 import { app, launch, now } from "../../support/phone";
-import { readWhole } from "../../support/recordedClips";
+import { readWhole } from "../../support/recordedVideos";
 import { pass, press, readClip } from "../../support/videoRig";
 
 const ASSET = require("../../../assets/demo-race.mp4");
@@ -37,7 +37,7 @@ test.each([5010, 9510, 31010])("a Record %d ms into the demo is cut from the loo
   await pass(ms);
   const pressed = press();
   await pass(2500);
-  expect(pressed.result).toMatchObject({ gaps: [], times: { length: 120 }, tie: { withinMs: 0 } });
+  expect(pressed.result).toMatchObject({ gaps: [], times: { length: 120 }, alignment: { withinMs: 0 } });
   await expectLoopFrames(pressed, () => originMs);
 });
 

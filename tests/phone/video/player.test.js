@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import VideoFrame from "../../../src/components/video/VideoFrame";
 import VideoPlayerDialog from "../../../src/components/video/VideoPlayerDialog";
 import { files } from "../../../src/device/files";
+import { formatInstant } from "../../../src/timing/format.js";
 import { videoPlayers } from "../../fakes/expo-video";
 import { disk } from "../../support/disk";
 import { buildApp } from "../../support/phone";
@@ -49,7 +50,7 @@ test("a file that lies on its side is boxed upright, with the guide across that 
   renderInApp(<VideoFrame path={path} times={timesAt(30)} index={0} guideX={0.25} />);
   await settle();
   fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 300, height: 200 } } });
-  expect(screen.root.children[0]).toHaveProperty("props.style", { width: 100, height: 200 });
+  expect(screen.root.children[0]).toHaveProperty("props.style", { left: 100, top: 0, width: 100, height: 200 });
   expect(screen.getByTestId("video-guide")).toHaveStyle({ left: "25%" });
 });
 
@@ -70,7 +71,7 @@ test("Play video plays, slows, pauses, and gives the time of the frame that it s
   await settle();
   expect(player()).toMatchObject({ playing: true, playbackRate: 1, loop: true });
 
-  act(() => player().emit("timeUpdate", { currentTime: 1.039 }));
+  act(() => player().emit("timeUpdate", { currentTime: 1.037 }));
   expect(screen.getByText("0:11.00")).toBeTruthy();
   act(() => player().emit("timeUpdate", { currentTime: 2.39 }));
   expect(screen.getByText("0:11.96")).toBeTruthy();
@@ -81,3 +82,29 @@ test("Play video plays, slows, pauses, and gives the time of the frame that it s
   fireEvent.press(screen.getByLabelText("Close video"));
   expect(onClose).toHaveBeenCalled();
 });
+
+test.each([30, 240])("at %d fps a paused video gives the time of the very frame that it shows", async (fps) => {
+  const times = timesAt(fps);
+  const race = { name: "Heat 1", startEpochMs: START_MS, startSource: "gun" };
+  renderInApp(<VideoPlayerDialog capture={{ videoPath: path, isVideoAligned: true }} race={race} times={times} />);
+  await settle();
+  for (const seconds of [0, 0.032, 0.0334, 0.35, 1.2345, 2.0667, 3.99]) {
+    player().currentTime = seconds;
+    fireEvent.press(screen.getByLabelText("Pause"));
+    act(() => player().emit("timeUpdate", { currentTime: player().currentTime }));
+    expect(screen.getByTestId("video-time")).toHaveTextContent(formatInstant(times[shownIndex(times)], START_MS));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    fireEvent.press(screen.getByLabelText("Play"));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  expect(screen.queryByText(/Not exact/)).toBeNull();
+});
+
+test.each([true, false, null])(
+  "a frame whose alignment is %s is shown as exact only if that is true",
+  async (isAligned) => {
+    renderInApp(<VideoFrame path={path} times={timesAt(30)} index={0} isAligned={isAligned} />);
+    await settle();
+    expect(screen.queryAllByText(/Not exact/)).toHaveLength(isAligned ? 0 : 1);
+  },
+);

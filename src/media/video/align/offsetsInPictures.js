@@ -1,9 +1,9 @@
 // Narrows a recording's possible offsets by decoding frames and comparing them with the steps that each offset lays
 // them on. Every frame is chosen to tell apart the offsets that are still in the running, so a few are enough.
-import { nearestIndex } from "../../timing/frameRate.js";
-import { runInSlices } from "../../utils/slices.js";
-import { createFit } from "./fit.js";
-import { SAME_FRAME_MS } from "./placeFrames.js";
+import { nearestIndex } from "../../../timing/frameRate.js";
+import { runInSlices } from "../../../utils/slices.js";
+import { createPictureFit } from "./pictureFit.js";
+import { SAME_FRAME_MS } from "../placeFrames.js";
 import { changeBetween, signatureOfPicture } from "./signature.js";
 
 const LEAST_PICTURES = 3;
@@ -27,7 +27,7 @@ function stillRunning(candidates) {
  * fit, best first, and how many frames were decoded. Where the pictures show nothing that fits, all offsets remain.
  */
 export async function offsetsInPictures({ fileTimes, steps, sensorTimes, offsets, decode }) {
-  const candidates = offsets.map((offsetMs) => ({ offsetMs, fit: createFit() }));
+  const candidates = offsets.map((offsetMs) => ({ offsetMs, fit: createPictureFit() }));
   const lively = [...steps].sort((a, b) => b.change - a.change).slice(0, LIVELY_STEPS);
   const decoded = new Set();
 

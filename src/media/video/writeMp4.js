@@ -56,7 +56,7 @@ async function writeWhole(files, path, write) {
  * Copies the frames of a plan from `planCut` into an MP4 that shows `plan.times`, the last of them until `untilMs`.
  * A frame's place in the file is its time less the first one's.
  */
-export function writeClip(files, path, plan, untilMs) {
+export function writeMp4(files, path, plan, untilMs) {
   const secondsAt = (ms) => secondsBetween(plan.times[0], ms);
   const lastS = secondsAt(untilMs) - secondsAt(plan.times[plan.times.length - 1]);
   return writeWhole(files, path, async (writer) => {

@@ -4,7 +4,7 @@ import { CELLS } from "./signature.js";
  * Sums up how well the signatures that were `expected` fit those `seen`, picture by picture. Only what varies between
  * pictures counts, so a decoder's other tone curve or a still background that is a pixel off does no harm.
  */
-export function createFit() {
+export function createPictureFit() {
   const errorSums = new Int32Array(CELLS);
   const seenSums = new Int32Array(CELLS);
   let errorSquares = 0;

@@ -1,5 +1,5 @@
 import { resolve } from "node:path";
-import { cutClip } from "../../src/media/video/cutClip.js";
+import { cutVideo } from "../../src/media/video/cutVideo.js";
 import { openTrack } from "../../src/media/video/openTrack.js";
 import { placeFrames } from "../../src/media/video/placeFrames.js";
 import { timesOf } from "../../src/media/video/planCut.js";
@@ -15,15 +15,15 @@ export async function cutFromFile({ files, video, footage, startMs, endMs, path 
     // Replay counts from the first frame that the file shows, and an edit list may hide earlier ones.
     const firstMs = timesOf(await track.listFrames(0, 0)).find((ms) => ms >= 0);
     const frames = await track.listFrames(window.startMs + firstMs, window.endMs + firstMs);
-    const clip = await cutClip(
+    const cut = await cutVideo(
       files,
       path,
       [{ ...track, frames: placeFrames(frames, -firstMs, footage.times) }],
       window,
     );
-    return clip && { ...clip, isAligned: true };
+    return cut && { ...cut, isAligned: true };
   } catch (error) {
-    console.warn(`No clip is written, since the video cannot be cut: ${error.message}`);
+    console.warn(`No clip.mp4 is written, since the video cannot be cut: ${error.message}`);
     await files.remove(path);
     return null;
   } finally {

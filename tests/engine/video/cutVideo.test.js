@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { cutClip } from "../../../src/media/video/cutClip.js";
+import { cutVideo } from "../../../src/media/video/cutVideo.js";
 import { planCut, timesOf } from "../../../src/media/video/planCut.js";
-import { begunAt, FIXTURES, readFixture, readShown, readWhole } from "../../support/recordedClips.js";
+import { begunAt, FIXTURES, readFixture, readShown, readWhole } from "../../support/recordedVideos.js";
 
 /** One file in memory. The write numbered `failAt` fails; opening is number 0. */
 function memoryFile(failAt = -1) {
@@ -31,7 +31,7 @@ function memoryFile(failAt = -1) {
 
 async function cut(parts, startMs, endMs = startMs + 4000) {
   const file = memoryFile();
-  const clip = await cutClip(file, "clip.mp4", parts, { startMs, endMs });
+  const clip = await cutVideo(file, "clip.mp4", parts, { startMs, endMs });
   return clip && { ...clip, size: file.bytes.length, ...(await readShown(file.bytes)) };
 }
 
@@ -124,7 +124,7 @@ test("at too high a bit rate the clip keeps the moments around the press, and sa
 test.each([0, 1, 2])("if write %d fails, the cut fails and leaves no file", async (failAt) => {
   const file = memoryFile(failAt);
   const parts = [await readFixture("h264-turned.mp4")];
-  await expect(cutClip(file, "clip.mp4", parts, { startMs: 500, endMs: 4500 })).rejects.toThrow("No space left");
+  await expect(cutVideo(file, "clip.mp4", parts, { startMs: 500, endMs: 4500 })).rejects.toThrow("No space left");
   expect(file.bytes).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 // An offset takes a recording's file time to the sensor's clock. Both cameras' outputs see the same frames, so the
 // right one lays frames of the file exactly on slit steps.
-import { frameIntervalMs, nearestIndex } from "../../timing/frameRate.js";
+import { frameIntervalMs, nearestIndex } from "../../../timing/frameRate.js";
 
 /** How far from its reported start a recording may really begin. */
 export const START_DOUBT_MS = 400;

@@ -1,33 +1,34 @@
-// Keeps the recordings that holds need, deletes the others, and cuts clips as soon as their frames can be read.
+// Keeps the recordings that holds need, deletes the others, and cuts videos as soon as their frames can be read.
 //
-// A recording is `{ fromMs, reachedMs, isOver, stop(), partsOf(window, line), dropBefore(timeMs) }`. It began no earlier
+// A recording is `{ fromMs, reachedMs, isOver, stop(), partsOf(window, lineLog), dropBefore(timeMs) }`. It began no earlier
 // than `fromMs`, and can be read up to `reachedMs`. Once it `isOver` it gains no more, and `dropBefore` past its end
-// frees it and returns true. `partsOf` resolves to parts for cutClip.js, each with a `tie` and perhaps `close()`.
+// frees it and returns true. `partsOf` resolves to parts for cutVideo.js, each with an `alignment` and perhaps `close()`.
 //
-// A recorder belongs to one frame source, and is `{ tend(needs, open), close() }`. It is given the recordings that are
+// A recorder belongs to one frame source, and is `{ update(needs, open), close() }`. It is given the recordings that are
 // not over, and returns one if it starts one.
-import { cutClip } from "./cutClip.js";
-import { createLineLog } from "./lineLog.js";
-import { TIE_REACH_MS } from "./tiedPart.js";
+import pLimit from "p-limit";
+import { cutVideo } from "./cutVideo.js";
+import { createLineLog } from "./align/lineLog.js";
+import { ALIGNMENT_REACH_MS } from "./align/alignedPart.js";
 
 /** A hold may begin 4.5 s before a press, and a press may be reported late. */
 const BEFORE_HOLD_MS = 6000;
 /** A hold that is neither cut nor released by then is let go, so that the disk cannot fill. */
 const LONGEST_HOLD_MS = 70000;
-const TEND_EVERY_MS = 100;
+const UPDATE_EVERY_MS = 100;
 /** How long after a window's end its last frame has surely reached the recorder. */
 const SETTLE_MS = 150;
 
 const least = (values) => (values.length ? Math.min(...values) : null);
 
 /** `now()` is the device clock, and `readCamera()` gives `{ fps, isRepeating }`. */
-export function createDeck({ files, now, readCamera }) {
-  const line = createLineLog();
+export function createVideoBuffer({ files, now, readCamera }) {
+  const lineLog = createLineLog();
   const holds = new Set();
+  const inTurn = pLimit(1);
   let recordings = [];
   let recorder = null;
   let timer = null;
-  let cutting = Promise.resolve();
 
   const openRecordings = () => recordings.filter((recording) => !recording.isOver);
 
@@ -43,12 +44,12 @@ export function createDeck({ files, now, readCamera }) {
       for (const recording of recordings) {
         if (recording.fromMs >= window.endMs || recording.reachedMs <= window.startMs) continue;
         // One damaged recording costs only its own frames.
-        parts.push(...(await recording.partsOf(window, line).catch(() => [])));
+        parts.push(...(await recording.partsOf(window, lineLog).catch(() => [])));
       }
-      const clip = await cutClip(files, path, parts, window, await limitBytes);
-      if (!clip) return null;
-      const [tie] = clip.parts.map((part) => part.tie).sort((a, b) => b.withinMs - a.withinMs);
-      return { times: clip.times, gaps: clip.gaps, tie, isAligned: tie.withinMs === 0 };
+      const video = await cutVideo(files, path, parts, window, limitBytes);
+      if (!video) return null;
+      const [alignment] = video.parts.map((part) => part.alignment).sort((a, b) => b.withinMs - a.withinMs);
+      return { times: video.times, gaps: video.gaps, alignment, isAligned: alignment.withinMs === 0 };
     } finally {
       await Promise.allSettled(parts.map((part) => part.close?.()));
     }
@@ -56,10 +57,10 @@ export function createDeck({ files, now, readCamera }) {
 
   function cutInTurn(hold) {
     hold.isCutting = true;
-    cutting = cutting.then(async () => {
-      const clip = await cut(hold).catch(() => null);
+    inTurn(async () => {
+      const video = await cut(hold).catch(() => null);
       holds.delete(hold);
-      hold.resolve(clip);
+      hold.resolve(video);
     });
   }
 
@@ -74,17 +75,17 @@ export function createDeck({ files, now, readCamera }) {
       waitingSinceMs: least(uncut.filter(isDue).map(({ window }) => window.endMs)),
       /** When the latest of the windows that are still filling was opened. */
       latestHoldMs: pending[pending.length - 1]?.openedMs ?? null,
-      isLineEmpty: line.isEmptyAt(nowMs),
+      isLineEmpty: lineLog.isEmptyAt(nowMs),
     };
   }
 
-  function tend() {
+  function update() {
     const nowMs = now();
     for (const hold of holds) {
       if (!hold.window && nowMs - hold.openedMs > LONGEST_HOLD_MS) holds.delete(hold);
       else if (hold.window && !hold.isCutting && isRecorded(hold.window, nowMs)) cutInTurn(hold);
     }
-    const started = recorder?.tend(needsAt(nowMs), openRecordings());
+    const started = recorder?.update(needsAt(nowMs), openRecordings());
     const keepFromMs = Math.min(
       recorder ? nowMs - BEFORE_HOLD_MS : Infinity,
       ...[...holds].map(({ fromMs }) => fromMs),
@@ -93,34 +94,34 @@ export function createDeck({ files, now, readCamera }) {
       ...recordings.filter((recording) => !recording.dropBefore(keepFromMs)),
       ...(started ? [started] : []),
     ];
-    line.forgetBefore(keepFromMs - TIE_REACH_MS);
+    lineLog.forgetBefore(keepFromMs - ALIGNMENT_REACH_MS);
 
     clearTimeout(timer);
-    if (recorder || recordings.length > 0 || holds.size > 0) timer = setTimeout(tend, TEND_EVERY_MS);
+    if (recorder || recordings.length > 0 || holds.size > 0) timer = setTimeout(update, UPDATE_EVERY_MS);
   }
 
   return {
     /** Takes each band of the running source. Without a recorder nothing needs them, and nothing would forget them. */
-    push: (band) => recorder && line.push(band),
+    push: (band) => recorder && lineLog.push(band),
 
     /** Goes on with another source's recorder, or with none. `create(onChange)` makes it. */
-    use(create) {
+    switchRecorder(create) {
       recorder?.close();
       openRecordings().forEach((recording) => recording.stop());
-      recorder = create?.(tend) ?? null;
-      tend();
+      recorder = create?.(update) ?? null;
+      update();
     },
 
     hold(fromMs) {
       const hold = { fromMs, openedMs: now() };
       holds.add(hold);
-      tend();
+      update();
       return {
         cut: ({ startMs = fromMs, endMs, path, limitBytes }) =>
           new Promise((resolve) => {
             if (!holds.has(hold) || hold.window) return resolve(null);
             Object.assign(hold, { window: { startMs: Math.max(startMs, fromMs), endMs }, path, limitBytes, resolve });
-            tend();
+            update();
           }),
         release() {
           if (hold.isCutting) return;

@@ -10,8 +10,8 @@ async function readUprightSize(path) {
   return track.uprightSize;
 }
 
-/** Null while a stored clip opens; then `{ uri, size }`, or `{ hasFailed: true }`. */
-export function useClipFile(path) {
+/** Null while a stored video opens; then `{ uri, size }`, or `{ hasFailed: true }`. */
+export function useStoredVideo(path) {
   const uri = useFileUri(path);
   const { value: size, hasFailed } = useLoaded(path, () => readUprightSize(path));
   return hasFailed ? { hasFailed } : uri && size && { uri, size };

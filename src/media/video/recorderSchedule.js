@@ -1,5 +1,5 @@
 // When a camera's recorders start and stop. A recording can be read only once it has stopped, and is deleted whole.
-// Each rule takes the deck's `needs` (see deck.js) and the `open` recordings, oldest first, each
+// Each rule takes the buffer's `needs` (see videoBuffer.js) and the `open` recordings, oldest first, each
 // `{ fromMs, runningSinceMs, isStopping }`. It returns `{ start, stop }`: whether to start one, and the one to stop.
 
 /** At the 40 Mbit/s that iOS may choose, this and the overlap make some 100 MB. */
@@ -30,14 +30,16 @@ export function overlapRecorders({ nowMs, waitingSinceMs, latestHoldMs, fps }, o
 const SINGLE_FILE_MS = 45000;
 /** Longer than a file's usual life and the longest hold together. At 8 Mbit/s it makes 150 MB. */
 export const LONGEST_FILE_MS = 150000;
-/** While athletes are crossing another Record is likely, so a clip waits this long for the line to clear. */
+/** While athletes are crossing another Record is likely, so a video waits this long for the line to clear. */
 const BUSY_LINE_PATIENCE_MS = 3000;
-/** Under Keep recording every restart falls in some window, so clips are left to gather for this long. */
+/** Under Keep recording every restart falls in some window, so videos are left to gather for this long. */
 const REPEATING_PATIENCE_MS = 15000;
+/** A kill loses every video that waits. With the time that it takes to close the file and cut them, this is under 45 s. */
+const LONGEST_WAIT_MS = 38000;
 
 function mayRestart({ nowMs, waitingSinceMs, latestHoldMs, isRepeating, isLineEmpty }, ageMs) {
   const waitedMs = waitingSinceMs === null ? -1 : nowMs - waitingSinceMs;
-  if (ageMs >= LONGEST_FILE_MS) return true;
+  if (ageMs >= LONGEST_FILE_MS || waitedMs >= LONGEST_WAIT_MS) return true;
   if (isRepeating) return isLineEmpty && waitedMs >= REPEATING_PATIENCE_MS;
   if (latestHoldMs !== null) return false;
   return isLineEmpty ? waitedMs >= 0 || ageMs >= SINGLE_FILE_MS : waitedMs >= BUSY_LINE_PATIENCE_MS;

@@ -1,11 +1,11 @@
 import { findGaps, frameIntervalMs } from "../../timing/frameRate.js";
 import { planCut } from "./planCut.js";
-import { writeClip } from "./writeClip.js";
+import { writeMp4 } from "./writeMp4.js";
 
 const USUAL_LIMIT_BYTES = 20e6;
 const TRIM_STEPS = 20;
 
-/** iOS chooses its own bit rate. A clip that would be too large loses its two ends, and keeps the press. */
+/** iOS chooses its own bit rate. A video that would be too large loses its two ends, and keeps the press. */
 function planWithinLimit(parts, { startMs, endMs }, limitBytes) {
   for (let step = 0; step < TRIM_STEPS; step++) {
     const trimMs = ((endMs - startMs) / 2) * (step / TRIM_STEPS);
@@ -28,13 +28,13 @@ function gapsIn({ startMs, endMs }, times, intervalMs) {
  * decoding. Resolves to `{ times, gaps, parts }` (those that were used), or to null where there is nothing to show.
  * The frames take at most `limitBytes`.
  */
-export async function cutClip(files, path, parts, window, limitBytes = USUAL_LIMIT_BYTES) {
+export async function cutVideo(files, path, parts, window, limitBytes = USUAL_LIMIT_BYTES) {
   const plan = planWithinLimit(parts, window, limitBytes);
   if (!plan) return null;
   const { times, stored } = plan;
   const intervalMs = frameIntervalMs(times);
   const lastMs = times[times.length - 1];
   const hidden = stored.map(({ frame }) => frame.timeMs).filter((ms) => ms > lastMs);
-  await writeClip(files, path, plan, Math.min(lastMs + intervalMs, ...hidden));
+  await writeMp4(files, path, plan, Math.min(lastMs + intervalMs, ...hidden));
   return { times, gaps: gapsIn(window, times, intervalMs), parts: [...new Set(stored.map(({ part }) => part))] };
 }

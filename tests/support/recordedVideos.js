@@ -10,7 +10,7 @@ export const FIXTURES = [
   { name: "h264-uneven.mp4", fps: 30, rotation: 0 },
 ];
 
-/** Resolves to `{ format, uprightSize, frames }`, where each frame also has its `data`, as a part for `cutClip`. */
+/** Resolves to `{ format, uprightSize, frames }`, where each frame also has its `data`, as a part for `cutVideo`. */
 export async function readWhole(bytes) {
   const reader = { size: bytes.length, read: async (start, end) => bytes.slice(start, end), close: async () => {} };
   const track = await openTrack({ openReader: async () => reader });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { createLineLog } from "../../../src/media/video/lineLog.js";
-import { tieRecording } from "../../../src/media/video/tie.js";
+import { createLineLog } from "../../../src/media/video/align/lineLog.js";
+import { alignRecording } from "../../../src/media/video/align/alignRecording.js";
 import { bandOf, crossingScene, pictureOf } from "../../support/crossingScene.js";
 
 const ORIGIN_MS = 1.8e12;
@@ -9,7 +9,7 @@ const STILL = crossingScene([]);
 /** Up to 6 levels either way, the same on every run. */
 const noise = (...keys) => ((Math.sin(keys.reduce((sum, key) => sum * 31.7 + key, 1)) * 43758.5) % 1) * 6;
 
-/** Resolves to the tie of three seconds of `scene`, with `errorMs` for how far off it is. */
+/** Resolves to the alignment of three seconds of `scene`, with `errorMs` for how far off it is. */
 async function tieOf({
   scene,
   fps = 30,
@@ -25,16 +25,16 @@ async function tieOf({
     if (!isDropped(n)) line.push(bandOf((x, y) => scene(x, y, ms) + noise(x, y, n), ORIGIN_MS + ms, fps));
   }
   const show = async (ms) => pictureOf((x, y) => scene(x, y, ms) + noise(y, x, ms));
-  const { offsetMs, tie } = await tieRecording({
+  const { offsetMs, alignment } = await alignRecording({
     fileTimes: times.filter((ms) => ms > 400 && ms < 2600).map(fileTimeOf),
     steps: line.between(-Infinity, Infinity),
     guessMs: ORIGIN_MS + guessOffMs,
     decode: decode ?? ((fileMs) => show(times.find((ms) => fileTimeOf(ms) === fileMs))),
   });
-  return { ...tie, errorMs: Math.abs(offsetMs - ORIGIN_MS) };
+  return { ...alignment, errorMs: Math.abs(offsetMs - ORIGIN_MS) };
 }
 
-test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is tied to the very frame", (fps) =>
+test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is aligned with the very frame", (fps) =>
   fc.assert(
     fc.asyncProperty(
       fc.array(fc.integer({ min: 900, max: 2000 }), { minLength: 1, maxLength: 3 }),
@@ -42,22 +42,22 @@ test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is tied to t
       fc.constantFrom(2, 3, 5),
       async (crossingsMs, guessOffMs, speed) => {
         const isDropped = (n) => noise(n, guessOffMs) > 5.5;
-        const tie = await tieOf({ scene: crossingScene(crossingsMs, speed), fps, guessOffMs, isDropped });
-        expect(tie.errorMs).toBeLessThan(0.01);
-        expect(tie.method).toBe("pictures");
-        expect(tie.withinMs).toBeLessThanOrEqual(Math.ceil(1000 / fps));
+        const alignment = await tieOf({ scene: crossingScene(crossingsMs, speed), fps, guessOffMs, isDropped });
+        expect(alignment.errorMs).toBeLessThan(0.01);
+        expect(alignment.method).toBe("pictures");
+        expect(alignment.withinMs).toBeLessThanOrEqual(Math.ceil(1000 / fps));
       },
     ),
     { seed: 7, numRuns: 6 },
   ),
 );
 
-test("a file that rounds its times to 1/600 s is still tied to the frame at 240 fps", async () => {
+test("a file that rounds its times to 1/600 s is still aligned with the frame at 240 fps", async () => {
   const fileTimeOf = (ms) => Math.round(ms * 0.6) / 0.6;
   const timeOf = (n) => n * 4.1702 + noise(n) / 100;
-  const tie = await tieOf({ scene: crossingScene([1300]), fps: 240, guessOffMs: -120, timeOf, fileTimeOf });
-  expect(tie.errorMs).toBeLessThan(1);
-  expect(tie.withinMs).toBeLessThanOrEqual(2);
+  const alignment = await tieOf({ scene: crossingScene([1300]), fps: 240, guessOffMs: -120, timeOf, fileTimeOf });
+  expect(alignment.errorMs).toBeLessThan(1);
+  expect(alignment.withinMs).toBeLessThanOrEqual(2);
 });
 
 test("a flash of two frames is enough", async () => {
@@ -67,18 +67,18 @@ test("a flash of two frames is enough", async () => {
 
 test("an uneven frame rate ties a still scene, with nothing decoded", async () => {
   const timeOf = (n) => (n * 1000) / 30 + noise(n) / 2;
-  const tie = await tieOf({ scene: STILL, guessOffMs: -250, timeOf });
-  expect(tie).toEqual({ errorMs: expect.closeTo(0), method: "rhythm", withinMs: 0, pictures: 0 });
+  const alignment = await tieOf({ scene: STILL, guessOffMs: -250, timeOf });
+  expect(alignment).toEqual({ errorMs: expect.closeTo(0), method: "rhythm", withinMs: 0, pictures: 0 });
 });
 
 test.each([
   ["nothing moves", { scene: STILL }],
   ["frames cannot be decoded", { decode: async () => null }],
   ["the decoder gives black frames", { decode: async () => pictureOf(() => 0) }],
-])("where %s, the nearest frame to the recorder's guess is taken, and the tie says so", async (_, changes) => {
-  const tie = await tieOf({ scene: crossingScene([1500]), guessOffMs: 105, ...changes });
-  expect(tie).toMatchObject({ errorMs: expect.closeTo(100), method: "clock" });
-  expect(tie.withinMs).toBeGreaterThanOrEqual(300);
+])("where %s, the nearest frame to the recorder's guess is taken, and the alignment says so", async (_, changes) => {
+  const alignment = await tieOf({ scene: crossingScene([1500]), guessOffMs: 105, ...changes });
+  expect(alignment).toMatchObject({ errorMs: expect.closeTo(100), method: "clock" });
+  expect(alignment.withinMs).toBeGreaterThanOrEqual(300);
 });
 
 test("the line is empty from a second after the last movement, whatever the noise", () => {

@@ -15,6 +15,8 @@ import GalleryScreen from "./src/screens/GalleryScreen";
 import GuideScreen from "./src/screens/GuideScreen";
 import GunScreen from "./src/screens/GunScreen";
 import HomeScreen from "./src/screens/HomeScreen";
+import MoveLineScreen from "./src/screens/MoveLineScreen";
+import OpenVideoScreen from "./src/screens/OpenVideoScreen";
 import PictureScreen from "./src/screens/PictureScreen";
 import ResultScreen from "./src/screens/ResultScreen";
 import ResultsScreen from "./src/screens/ResultsScreen";
@@ -35,11 +37,13 @@ function Screens() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Capture" component={CaptureScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="OpenVideo" component={OpenVideoScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="StartList" component={StartListScreen} />
         <Stack.Group screenOptions={OVER_CAMERA}>
           <Stack.Screen name="Result" component={ResultScreen} />
           <Stack.Screen name="Results" component={ResultsScreen} />
+          <Stack.Screen name="MoveLine" component={MoveLineScreen} />
           <Stack.Screen name="Picture" component={PictureScreen} />
           <Stack.Screen name="Gun" component={GunScreen} />
           <Stack.Screen name="StartFinder" component={StartFinderScreen} />

@@ -25,6 +25,9 @@ import { createSystemVolume } from "./systemVolume";
 import { clearTemporaryFiles } from "./temporaryFile";
 import { makeThumbnail } from "./thumbnail";
 import { readSleptMs } from "./uptime";
+import { decodeSound } from "./video/decodeSound";
+import { decodeStrips } from "./video/decodeStrips";
+import { pickVideo } from "./video/pickVideo";
 import { clearLeftoverRecordings, createRecorder } from "./video/recorders";
 
 export function createDevices() {
@@ -48,6 +51,9 @@ export function createDevices() {
 
     openCameraSource: createCameraOpener(clock),
     openDemoSource: (options) => openDemoSource(clock, options),
+    pickVideo,
+    decodeStrips,
+    decodeSound,
     createVideoRecorder: (source, onChange) => createRecorder(clock, source, onChange),
 
     audioSession,

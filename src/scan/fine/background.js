@@ -1,9 +1,13 @@
 import { pixelConverter, toByte } from "../colour.js";
+import { toShade } from "../torsos/shades.js";
+import { lineColumnOf } from "./grid.js";
 import { lightChange } from "./light.js";
 import { median } from "./median.js";
-import { toShade } from "../torsos/shades.js";
 
 const SAMPLES = 11;
+/** Most cells never change. One is settled early if this many samples agree this closely, with one exception. */
+const WITNESSES = 4;
+const AGREEMENT = 10;
 
 /** Colours are compared by |ΔY| + |ΔU| + |ΔV|. A smaller difference than this is never taken for an athlete. */
 const LEAST_TOLERANCE = 18;
@@ -12,92 +16,130 @@ const FLUTTER_FACTOR = 2.4;
 
 /** Sharp edges ring and shimmer by this part of their contrast. */
 const EDGE_FACTOR = 0.15;
+/** A camera that moves is followed to the nearest pixel, so its level edges flicker by this part of their contrast. */
+const SHAKEN_EDGE_FACTOR = 0.5;
 
 const typicalOf = (values) => median(values.filter((_, column) => column % 4 === 0));
 
-function contrastAt(levels, column) {
-  const level = levels[column];
-  return Math.max(Math.abs(level - (levels[column - 1] ?? level)), Math.abs(level - (levels[column + 1] ?? level)));
-}
-
-/** Frames spread evenly over the take, and for each the factor that brings it to their middle brightness. */
+/** Frames spread over the stretch, each far from the one before, with the `scale` that evens out their brightness. */
 function pickSamples(grid, bands) {
   const count = Math.min(SAMPLES, bands.length);
-  const samples = Array.from({ length: count }, (_, n) => bands[Math.floor(((n + 0.5) * bands.length) / count)]);
-  const { data } = samples[count >> 1];
-  const lights = samples.map((band) =>
-    lightChange(grid, band, (row, column) => data[grid.lumaRows[row] + grid.lumaColumns[column]]),
+  const stride = count === SAMPLES ? 4 : 1;
+  const picked = Array.from({ length: count }, (_, n) => (n * stride) % count).map(
+    (slot) => bands[Math.floor(((slot + 0.5) * bands.length) / count)],
+  );
+  const { data, yOffset } = picked[count >> 1];
+  const lights = picked.map((band) =>
+    lightChange(grid, band, (row, column) => data[yOffset + grid.lumaRows[row] + grid.lumaColumns[column]]),
   );
   const usual = median([...lights]);
-  return { samples, scales: lights.map((light) => usual / light) };
+  return picked.map((band, n) => ({
+    data: band.data,
+    luma: band.yOffset,
+    chroma: band.uOffset,
+    scale: usual / lights[n],
+  }));
 }
 
-/** One grid row's median colours, how far each cell usually strays, and how far each sample is from it all. */
-function studyRow(grid, row, frames, scales) {
+/** One grid row's median colours, and how far each cell usually strays from them. */
+function studyRow(grid, row, samples) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
-  const count = frames.length;
-  const [ys, us, vs, strays, misfits] = [0, 0, 0, 0, 0].map((zero) => new Array(count).fill(zero));
-  const study = { y: [], u: [], v: [], strays: [], misfits };
+  const count = samples.length;
+  const [ys, us, vs, gaps] = [0, 0, 0, 0].map((zero) => new Array(count).fill(zero));
+  const [y, u, v, strays] = [0, 0, 0, 0].map(() => new Array(columns));
   for (let column = 0; column < columns; column++) {
-    const luma = grid.lumaRows[row] + lumaColumns[column];
-    const chroma = grid.chromaRows[row] + chromaColumns[column];
-    for (let n = 0; n < count; n++) {
-      const data = frames[n];
-      const scale = scales[n];
-      ys[n] = data[luma] * scale;
-      us[n] = (data[chroma] - 128) * scale;
-      vs[n] = (data[chroma + toV] - 128) * scale;
+    const lumaAt = grid.lumaRows[row] + lumaColumns[column];
+    const chromaAt = grid.chromaRows[row] + chromaColumns[column];
+    let firstY, firstU, firstV;
+    let sumY = 0;
+    let sumU = 0;
+    let sumV = 0;
+    let sumGap = 0;
+    let agreeing = 0;
+    for (let n = 0; n < count && agreeing < WITNESSES; n++) {
+      const { data, luma, chroma, scale } = samples[n];
+      const seenY = (ys[n] = data[luma + lumaAt] * scale);
+      const seenU = (us[n] = (data[chroma + chromaAt] - 128) * scale);
+      const seenV = (vs[n] = (data[chroma + chromaAt + toV] - 128) * scale);
+      if (n === 0) {
+        firstY = seenY;
+        firstU = seenU;
+        firstV = seenV;
+      } else if (n > WITNESSES) continue;
+      const dy = seenY - firstY;
+      const du = seenU - firstU;
+      const dv = seenV - firstV;
+      const gap = (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
+      if (gap > AGREEMENT) continue;
+      agreeing++;
+      sumY += seenY;
+      sumU += seenU;
+      sumV += seenV;
+      sumGap += gap;
     }
-    const y = median(ys);
-    const u = median(us);
-    const v = median(vs);
-    for (let n = 0; n < count; n++) {
-      const data = frames[n];
-      const level = data[luma];
-      const dy = level * scales[n] - y;
-      const du = (data[chroma] - 128) * scales[n] - u;
-      const dv = (data[chroma + toV] - 128) * scales[n] - v;
-      const tint = (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
-      strays[n] = (dy < 0 ? -dy : dy) + tint;
-      misfits[n] += (level < y ? y - level : level - y) + tint;
+    if (agreeing === WITNESSES) {
+      y[column] = sumY / WITNESSES;
+      u[column] = sumU / WITNESSES;
+      v[column] = sumV / WITNESSES;
+      strays[column] = sumGap / WITNESSES;
+      continue;
     }
-    study.y.push(y);
-    study.u.push(u);
-    study.v.push(v);
-    study.strays.push(median(strays));
+    const usualY = (y[column] = median(ys.slice()));
+    const usualU = (u[column] = median(us.slice()));
+    const usualV = (v[column] = median(vs.slice()));
+    for (let n = 0; n < count; n++) {
+      const dy = ys[n] - usualY;
+      const du = us[n] - usualU;
+      const dv = vs[n] - usualV;
+      gaps[n] = (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
+    }
+    strays[column] = median(gaps);
   }
-  return study;
+  return { y, u, v, strays };
+}
+
+/** Widens a row's tolerance where two samples both show a sharp edge just above or below a cell. */
+function allowForShake(grid, row, samples, tolerance, { yStepY }) {
+  const [up, down] = [grid.ys[row] > grid.top ? -yStepY : 0, (grid.ys[row] + 2 < grid.bottom ? 2 : 1) * yStepY];
+  const contrastIn = ({ data, luma }, at) =>
+    Math.max(Math.abs(data[luma + at + up] - data[luma + at]), Math.abs(data[luma + at + down] - data[luma + at]));
+  for (let column = 0; column < grid.columns; column++) {
+    const at = grid.lumaRows[row] + grid.lumaColumns[column];
+    tolerance[column] += SHAKEN_EDGE_FACTOR * Math.min(contrastIn(samples[0], at), contrastIn(samples[1], at));
+  }
+}
+
+function toleranceOf(levels, strays, noise) {
+  const last = levels.length - 1;
+  const least = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * noise);
+  const tolerance = new Array(last + 1);
+  for (let column = 0, before = 0; column <= last; column++) {
+    const step = column < last ? levels[column + 1] - levels[column] : 0;
+    const after = step < 0 ? -step : step;
+    const flutter = FLUTTER_FACTOR * strays[column];
+    tolerance[column] = (flutter > least ? flutter : least) + EDGE_FACTOR * (after > before ? after : before);
+    before = after;
+  }
+  return tolerance;
 }
 
 /**
- * Learns the empty scene. Each grid row gets its median colours `y`, `u` and `v` (the last two about zero), a
- * `tolerance` for each cell, which is wider where leaves or a shaking camera stir it, `grounds`, the shades of the track and of the line, and
- * `plate`: the band that shows these rows emptiest, and so stands for the background at full resolution.
+ * Learns the empty scene. Each grid row gets its usual colours `y`, `u` and `v` (the last two about zero), and a
+ * `tolerance` for each cell, which is wider where leaves stir it.
  */
 export function* learnBackground(grid, bands) {
-  const { samples, scales } = pickSamples(grid, bands);
-  const frames = samples.map((band) => band.data);
-  const studies = [];
-  for (let row = 0; row < grid.rows; row++) {
-    studies.push(studyRow(grid, row, frames, scales));
-    yield;
-  }
-
+  const samples = pickSamples(grid, bands);
   const toWord = pixelConverter(bands[0].colour);
+  const isShaken = bands.some((band) => band.yOffset !== bands[0].yOffset);
   const background = [];
   for (let row = 0; row < grid.rows; row++) {
-    const { y, u, v, strays } = studies[row];
-    const around = studies.slice(Math.max(row - 1, 0), row + 2);
-    const misfits = samples.map((_, n) => around.reduce((sum, study) => sum + study.misfits[n], 0));
-    const noise = typicalOf(strays);
-    const grounds = [typicalOf, (values) => values[grid.guideColumn]].map((pick) =>
+    const { y, u, v, strays } = studyRow(grid, row, samples);
+    const grounds = [typicalOf, (values) => values[lineColumnOf(grid, bands[0])]].map((pick) =>
       toShade(toWord(toByte(pick(y)), toByte(pick(u) + 128), toByte(pick(v) + 128))),
     );
-    const leastTolerance = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * noise);
-    const tolerance = strays.map(
-      (stray, column) => Math.max(leastTolerance, FLUTTER_FACTOR * stray) + EDGE_FACTOR * contrastAt(y, column),
-    );
-    background.push({ y, u, v, tolerance, grounds, plate: samples[misfits.indexOf(Math.min(...misfits))] });
+    const tolerance = toleranceOf(y, strays, typicalOf(strays));
+    if (isShaken) allowForShake(grid, row, samples, tolerance, bands[0]);
+    background.push({ y, u, v, tolerance, grounds });
     yield;
   }
   return background;

@@ -1,28 +1,29 @@
 // A cell that differs from the background is one integer: column << 24 | Y << 16 | U << 8 | V.
-import { STRIP_ROWS } from "./grid.js";
+import { lineColumnOf, STRIP_ROWS } from "./grid.js";
 import { lightChange } from "./light.js";
 
-/** Most rows are empty, so each is first tried at every third cell. */
-const PROBE_STEP = 3;
+/** Most of the picture is empty, so one row of each strip is first tried at cells this far apart. */
+const PROBE_STEP = 6;
 /** How quickly a row's gain follows the light. A cloud takes longer than this, and an athlete's edge much less. */
 const LIGHT_LAG_MS = 60;
 /** How quickly a row that shows no background at all gives up its gain, which may be what hides it. */
 const FORGET_MS = 1500;
 
-/** An outline may reach this many cells past those at which it is seen. */
-const OUTLINE_CELLS = 2;
+/** An outline may reach this many cells to either side of those at which it is seen, and one row up or down. */
+export const OUTLINE_CELLS = 2;
 
 const NO_CELLS = [];
 
 /** Lists every `step`-th cell that stands out, and returns how much brighter than expected the others are. */
-function readRow(grid, row, data, scene, gain, step, cells) {
+function readRow(grid, row, band, scene, gain, first, step, cells) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
   const { y: ys, u: us, v: vs, tolerance } = scene;
-  const luma = grid.lumaRows[row];
-  const chroma = grid.chromaRows[row];
+  const { data } = band;
+  const luma = band.yOffset + grid.lumaRows[row];
+  const chroma = band.uOffset + grid.chromaRows[row];
   let seen = 0;
   let excess = 0;
-  for (let column = row % step; column < columns; column += step) {
+  for (let column = first; column < columns; column += step) {
     const at = chroma + chromaColumns[column];
     const y = data[luma + lumaColumns[column]];
     const u = data[at];
@@ -40,52 +41,81 @@ function readRow(grid, row, data, scene, gain, step, cells) {
   return seen > 0 ? excess / seen : undefined;
 }
 
-/** For each strip with foreground in or near it, a flag for each grid column at which that may be. */
-function occupiedColumns({ rows, columns, strips }, cells) {
-  const occupied = [];
-  for (let row = 0; row < rows; row++) {
-    const found = cells[row];
-    const lowest = Math.min(((row + OUTLINE_CELLS) / STRIP_ROWS) | 0, strips - 1);
-    for (let index = 0; index < found.length; index++) {
-      const first = found[index] >> 24;
-      let last = first;
-      while (index + 1 < found.length && found[index + 1] >> 24 <= last + OUTLINE_CELLS) last = found[++index] >> 24;
-      for (let strip = Math.max(((row - OUTLINE_CELLS) / STRIP_ROWS) | 0, 0); strip <= lowest; strip++) {
-        occupied[strip] ??= new Uint8Array(columns);
-        occupied[strip].fill(1, Math.max(first - OUTLINE_CELLS, 0), last + OUTLINE_CELLS + 1);
-      }
+/** Drops the cells that have none beside them and hang from none in the row `next` to theirs: noise, rain and leaves. */
+function withoutSpecks(found, next) {
+  const kept = [];
+  for (let index = 0, at = 0, last = found.length - 1; index <= last; index++) {
+    const column = found[index] >> 24;
+    let isJoined =
+      (index > 0 && found[index - 1] >> 24 === column - 1) || (index < last && found[index + 1] >> 24 === column + 1);
+    if (!isJoined) {
+      while (at < next.length && next[at] >> 24 < column - 1) at++;
+      isJoined = at < next.length && next[at] >> 24 <= column + 1;
     }
+    if (isJoined) kept.push(found[index]);
   }
-  return occupied;
+  return kept;
+}
+
+/** A flag for each grid row in which an outline may lie on the line. */
+function rowsOnLine(cells, lineColumn) {
+  const flags = new Uint8Array(cells.length);
+  const from = (lineColumn - OUTLINE_CELLS) << 24;
+  const to = (lineColumn + OUTLINE_CELLS + 1) << 24;
+  for (let row = 0; row < cells.length; row++) {
+    const found = cells[row];
+    if (found === NO_CELLS) continue;
+    let at = 0;
+    while (found[at] < from) at++;
+    if (found[at] < to) flags.fill(1, Math.max(row - 1, 0), row + 2);
+  }
+  return flags;
 }
 
 /**
- * Returns a function to call with each key band in turn. It gives `{ band, cells, gains, occupied }`: for each grid row, the
- * cells that stand out from the background, and the light on that row as a factor of the background's.
+ * Returns a function to call with each key band in turn. It gives a key, `{ band, cells, gains, onLine }`: for each grid
+ * row, the cells that stand out from the background, its light as a factor of the background's, and `rowsOnLine`.
  */
 export function createForegroundReader(grid, background) {
-  let before = { gains: new Array(grid.rows).fill(1) };
+  const { rows } = grid;
+  let before = { gains: new Array(rows).fill(1) };
   return (band) => {
     const elapsedMs = band.timestampMs - (before.band?.timestampMs ?? -Infinity);
     const follow = Math.min(1, elapsedMs / LIGHT_LAG_MS);
     const forget = Math.min(1, elapsedMs / FORGET_MS);
-    const change = lightChange(grid, band, (row, column) => background[row].y[column] * before.gains[row]);
-    const key = { band, cells: [], gains: [] };
-    let found = [];
-    let isBelowSomething = false;
-    for (let row = 0; row < grid.rows; row++) {
-      const gain = before.gains[row] * change;
-      let excess = isBelowSomething ? 0 : readRow(grid, row, band.data, background[row], gain, PROBE_STEP, found);
-      if (isBelowSomething || found.length > 0) {
-        found = [];
-        excess = readRow(grid, row, band.data, background[row], gain, 1, found);
-      }
-      // One cell alone is noise.
-      isBelowSomething = found.length > 1;
-      key.cells.push(isBelowSomething ? found : NO_CELLS);
-      key.gains.push(excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow));
-      if (found.length > 0) found = [];
+    const last = before.gains;
+    const change = lightChange(grid, band, (row, column) => background[row].y[column] * last[row]);
+    const cells = new Array(rows).fill(NO_CELLS);
+    const gains = new Array(rows);
+    let lowestRead = -1;
+    let excess;
+
+    function readWhole(row, nextRow) {
+      const found = [];
+      excess = readRow(grid, row, band, background[row], last[row] * change, 0, 1, found);
+      const kept = withoutSpecks(found, cells[nextRow] ?? NO_CELLS);
+      if (kept.length > 0) cells[row] = kept;
+      return kept.length > 0;
     }
-    return (before = { ...key, occupied: occupiedColumns(grid, key.cells) });
+
+    const probed = [];
+    for (let row = 0, isBelowSomething = false; row < rows; row++) {
+      const gain = last[row] * change;
+      if (isBelowSomething) {
+        isBelowSomething = readWhole((lowestRead = row), row - 1);
+      } else if (row % STRIP_ROWS === 0) {
+        excess = readRow(grid, row, band, background[row], gain, row % PROBE_STEP, PROBE_STEP, probed);
+        if (probed.length > 0) {
+          probed.length = 0;
+          isBelowSomething = readWhole(row, row - 1);
+          const ownExcess = excess;
+          for (let above = row - 1; isBelowSomething && above > lowestRead && readWhole(above, above + 1);) above--;
+          [excess, lowestRead] = [ownExcess, row];
+        }
+      }
+      if (row % STRIP_ROWS > 0 && row > lowestRead) gains[row] = gains[row - 1];
+      else gains[row] = excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow);
+    }
+    return (before = { band, cells, gains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) });
   };
 }

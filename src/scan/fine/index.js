@@ -1,71 +1,115 @@
-// The fine scan: what was on the line at every millisecond. Between two frames, each strip of the picture is read
-// where its contents were in the nearer frame, at guide − speed × (instant − frame time).
-import { measureHeading } from "./heading.js";
-import { planTake } from "./plan.js";
-import { renderTake } from "./render.js";
-import { createSheet, holdSlit } from "./sheet.js";
+// The fine scan: what was on the line at every millisecond. Between two frames, each part of the picture is read
+// where it was in the nearer frame, at guide − speed × (instant − frame time).
+import { holdStill } from "../ground/holdStill.js";
+import { findSteadyStretches, unseenMoves } from "../ground/steady.js";
 import { suggestTorsos } from "../torsos/index.js";
-import { splitTakes } from "./takes.js";
+import { measureHeading } from "./heading.js";
+import { keyBands, planStretch } from "./plan.js";
+import { renderStretch } from "./render.js";
+import { createSheet, holdSlit } from "./sheet.js";
 
 /** With fewer frames than this, athletes cannot be told from the background. */
-const LEAST_TAKE_BANDS = 5;
+const LEAST_BANDS = 5;
 
-/** Shows the slit's own pixels between two bands, each up to halfway. */
-function bridge(sheet, earlier, later) {
-  const halfway = sheet.lineAt((earlier.timestampMs + later.timestampMs) / 2);
-  holdSlit(sheet, earlier, 0, earlier.height, sheet.lineAt(earlier.timestampMs), halfway);
-  holdSlit(sheet, later, 0, later.height, halfway, sheet.lineAt(later.timestampMs));
+const VIEW = ["left", "guide", "width", "colour", "yOffset", "yStepX", "yStepY", "uOffset", "vOffset", "cStepY"];
+
+/** Splits the bands wherever the guide was moved or the camera changed. */
+function splitViews(bands) {
+  const views = [];
+  bands.forEach((band, index) => {
+    if (index > 0 && VIEW.every((field) => band[field] === bands[index - 1][field])) views[views.length - 1].push(band);
+    else views.push([band]);
+  });
+  return views;
 }
 
-function addCoarse(coarse, bands) {
-  const [fromMs, toMs] = [bands[0].timestampMs, bands[bands.length - 1].timestampMs];
-  const last = coarse[coarse.length - 1];
-  if (last?.toMs === fromMs) last.toMs = toMs;
-  else coarse.push({ fromMs, toMs });
+const spanOf = (bands) => ({ fromMs: bands[0].timestampMs, toMs: bands[bands.length - 1].timestampMs });
+
+/** Sorts spans, and joins those that touch. */
+function joined(spans) {
+  const all = [];
+  for (const { fromMs, toMs } of [...spans].sort((a, b) => a.fromMs - b.fromMs)) {
+    const last = all[all.length - 1];
+    if (last?.toMs >= fromMs) last.toMs = Math.max(last.toMs, toMs);
+    else if (toMs > fromMs) all.push({ fromMs, toMs });
+  }
+  return all;
 }
 
 /**
- * Builds `{ raster, times, direction, speedPxPerS, coarse, suggestions }` from bands of one height, or returns null for
- * fewer than two. The raster has a column for each ms, laid out by the measured `direction`, for which the setting is
- * only the default. `coarse` lists the stretches `{ fromMs, toMs }` that are no more accurate than the slit.
+ * Plans each steady stretch of one view. The guide was set for the first of them, so all else counts as `moved`: a later
+ * one is drawn finely too, but its line is somewhere else.
+ */
+function* planView(view) {
+  const bands = keyBands(view);
+  if (bands.length < LEAST_BANDS) return { plans: [], moved: [] };
+  const stretches = yield* findSteadyStretches(bands);
+  const plans = [];
+  for (const frames of stretches) {
+    const within = bands.filter(
+      ({ timestampMs }) => timestampMs >= frames[0].timeMs && timestampMs <= frames[frames.length - 1].timeMs,
+    );
+    if (within.length >= LEAST_BANDS) plans.push(yield* planStretch(holdStill(within, frames)));
+  }
+  const { fromMs, toMs } = spanOf(bands);
+  const [aimed] = stretches;
+  if (!aimed) return { plans, moved: [{ fromMs, toMs }] };
+  const before = { fromMs, toMs: aimed[0].timeMs };
+  return { plans, moved: [before, ...unseenMoves(aimed), { fromMs: aimed[aimed.length - 1].timeMs, toMs }] };
+}
+
+/** Shows the slit's own pixels wherever no plan draws, each band's up to halfway to the next. Returns those spans. */
+function* drawUnplanned(sheet, bands, plans) {
+  const planned = plans.map(({ keys }) => spanOf(keys.map((key) => key.band)));
+  const spans = [];
+  for (let index = 1; index < bands.length; index++) {
+    const [earlier, later] = [bands[index - 1], bands[index]];
+    const span = spanOf([earlier, later]);
+    if (planned.some(({ fromMs, toMs }) => fromMs <= span.fromMs && span.toMs <= toMs)) continue;
+    const halfway = sheet.lineAt((span.fromMs + span.toMs) / 2);
+    holdSlit(sheet, earlier, sheet.lineAt(span.fromMs), halfway);
+    holdSlit(sheet, later, halfway, sheet.lineAt(span.toMs));
+    spans.push(span);
+    yield;
+  }
+  return spans;
+}
+
+/**
+ * Builds `{ raster, times, direction, speedPxPerS, coarse, moved, suggestions }` from bands of one height, or returns null
+ * for fewer than two. The raster has a column for each ms, laid out by the measured `direction`, for which the setting is
+ * only the default. `coarse` lists the stretches `{ fromMs, toMs }` that are no more accurate than the slit, and `moved`
+ * those in which the camera moved so that the line may not be on the finish.
  */
 export function* buildFineScan(bands, settings) {
   if (bands.length < 2) return null;
-  const takes = splitTakes(bands);
-  const plans = [];
-  for (const take of takes) plans.push(take.length >= LEAST_TAKE_BANDS ? yield* planTake(take) : null);
-  const planned = plans.filter(Boolean);
-  const { direction, speedPxPerS } = measureHeading(planned, settings.direction, bands[0].height);
+  const views = [];
+  for (const view of splitViews(bands)) views.push(yield* planView(view));
+  const plans = views.flatMap((view) => view.plans);
+  const moved = joined(views.flatMap((view) => view.moved));
+  const { direction, speedPxPerS } = measureHeading(plans, settings.direction, bands[0].height);
   yield;
 
   const sheet = createSheet(bands, direction);
-  const coarse = [];
-  let previous = null;
-  for (let index = 0; index < takes.length; index++) {
-    const take = takes[index];
-    const plan = plans[index];
-    for (const band of plan ? [take[0]] : take) {
-      yield;
-      if (previous) {
-        bridge(sheet, previous, band);
-        addCoarse(coarse, [previous, band]);
-      }
-      previous = band;
-    }
-    if (!plan) continue;
-    yield* renderTake(sheet, take, plan);
-    for (const pair of plan.pairs) if (pair.isCoarse) addCoarse(coarse, pair.bands);
-    previous = take[take.length - 1];
-  }
-  holdSlit(sheet, previous, 0, previous.height, sheet.lineAt(previous.timestampMs), sheet.lines);
+  for (const plan of plans) yield* renderStretch(sheet, plan);
+  const unplanned = yield* drawUnplanned(sheet, bands, plans);
+  const last = bands[bands.length - 1];
+  holdSlit(sheet, last, sheet.lineAt(last.timestampMs), sheet.lines);
+  const unmatched = plans.flatMap(({ pairs }) =>
+    pairs.filter((pair) => pair.isCoarse).map((pair) => spanOf(pair.bands)),
+  );
+  const coarse = joined([...unplanned, ...unmatched]);
 
-  const [longest] = planned.sort((a, b) => b.pairs.length - a.pairs.length);
-  const suggestions = longest
+  const [longest] = [...plans].sort((a, b) => b.pairs.length - a.pairs.length);
+  const found = longest
     ? yield* suggestTorsos(
         sheet,
         longest.background.map((row) => row.grounds),
       )
     : [];
+  const suggestions = found.filter(
+    ({ epochMs }) => !moved.some(({ fromMs, toMs }) => fromMs < epochMs && epochMs < toMs),
+  );
   const times = new Float64Array(sheet.lines).map((_, line) => sheet.startMs + line);
-  return { raster: sheet.raster, times, direction, speedPxPerS, coarse, suggestions };
+  return { raster: sheet.raster, times, direction, speedPxPerS, coarse, moved, suggestions };
 }

@@ -2,13 +2,14 @@
 // and a shift is in grid columns, positive to the right.
 
 /** Cells whose colours are this far apart are different things. */
-const UNLIKE = 56;
+export const UNLIKE = 56;
 /** A crowded row is sampled, so that it costs no more than this many comparisons. */
 const MOST_COMPARISONS = 500;
 /** A perfect match is worth 1 to each of its cells, and one of unlike colours this much: the outline still fits. */
-const OUTLINE_WORTH = 0.3;
+export const OUTLINE_WORTH = 0.3;
 
-function difference(a, b) {
+/** How far apart two cells' colours are. */
+export function difference(a, b) {
   const dy = ((a >> 16) & 255) - ((b >> 16) & 255);
   const du = ((a >> 8) & 255) - ((b >> 8) & 255);
   const dv = (a & 255) - (b & 255);

@@ -1,4 +1,4 @@
-import { STRIP_ROWS } from "./grid.js";
+import { lineColumnOf, STRIP_ROWS } from "./grid.js";
 import { tally, unmatched } from "./match.js";
 import { chooseShifts } from "./shifts.js";
 
@@ -12,14 +12,25 @@ const LEAST_SUPPORT = 12;
 const LEAST_SHARE = 0.3;
 /** A second speed in a strip must be plain to see, or it would only tear the first one's body. */
 const LEAST_SECOND_SHARE = 0.5;
-/** Fewer changed cells than this in a strip are the shimmer of a painted line. */
-const LEAST_CHANGED_CELLS = 5;
+/** What covers the line in a row is at least this many cells wide, or it is shimmer, a leaf or a raindrop. */
+const LEAST_WIDTH = 3;
 
 /** A row that changes from edge to edge in one frame is a flash or a sign: nothing moves that fast. */
 const isFlicker = (changed, columns) => changed.length > 0.9 * columns;
 
+/** Whether cells hold an unbroken run of that width with `column` in or beside it. */
+function coversColumn(cells, column) {
+  for (let index = LEAST_WIDTH - 1; index < cells.length; index++) {
+    const last = cells[index] >> 24;
+    const first = cells[index - LEAST_WIDTH + 1] >> 24;
+    if (last - first < LEAST_WIDTH && first <= column + 1 && last >= column - 1) return true;
+  }
+  return false;
+}
+
 /** What differs between two keys in one strip, or null if nothing does. */
 function changesIn(grid, strip, earlier, later) {
+  const lineColumn = lineColumnOf(grid, later.band);
   let change = null;
   const rows = [];
   for (let row = strip * STRIP_ROWS; row < Math.min((strip + 1) * STRIP_ROWS, grid.rows); row++) {
@@ -31,10 +42,8 @@ function changesIn(grid, strip, earlier, later) {
     if (isFlicker(gone, grid.columns) || isFlicker(come, grid.columns)) continue;
     rows.push({ from, to });
     if (gone.length + come.length === 0) continue;
-    change ??= { rows, isAtLine: false };
-    change.isAtLine ||=
-      gone.length + come.length >= LEAST_CHANGED_CELLS &&
-      gone.concat(come).some((cell) => Math.abs((cell >> 24) - grid.guideColumn) <= 1);
+    change ??= { rows, rowsAtLine: 0 };
+    if (coversColumn(gone, lineColumn) || coversColumn(come, lineColumn)) change.rowsAtLine++;
   }
   return change;
 }
@@ -63,7 +72,7 @@ function leftOver(rows, { shift }) {
 
 /**
  * Measures what moves between two keys. A strip in which nothing changes gets null, and any other
- * `{ rows, isAtLine, layers }`: up to two layers, since athletes overlap, or none where no match is good.
+ * `{ rows, rowsAtLine, layers }`: up to two layers, since athletes overlap, or none where no match is good.
  * A layer is `{ speed, shift, matched }`, with `speed` in px per ms, positive to the right.
  */
 export function* measurePair(grid, earlier, later) {

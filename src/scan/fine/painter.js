@@ -1,99 +1,93 @@
-import { pixelConverter, toByte } from "../colour.js";
+import { pixelConverter } from "../colour.js";
+import { SURE } from "./outline.js";
 import { NO_SPEED } from "./sheet.js";
-
-/** The line is left as the plate shows it, free of noise, while it is within this difference of it. */
-const SAME_AS_PLATE = 7;
-const SAME_LIGHT = 0.03;
 
 /** Cameras put a chroma sample on the first of its two pixels or between them, and do not say which. */
 const CHROMA_SITE = 0.25;
+/** At an outline's edge, a pixel is kept if it differs from the background by this part of the tolerance. */
+const EDGE_SHARE = 0.6;
+const DOUBTFUL_EDGE_SHARE = 0.35;
 
-/** The two pixel loops that draw one take. Each draws one grid row's pixels from a band's `data`, lit by `gain`. */
-export function createPainter(sheet, { grid, background }, layout) {
-  const { width, height, guide, yOffset, yStepX, yStepY, uOffset, cStepX, cStepY } = layout;
-  const { rowPitch, pitch, toV, guideColumn, ys } = grid;
-  const { lines, origin, step, speeds, streak } = sheet;
+/**
+ * Returns the pixel loop: `paint(key, outline, row, speed, lineX, first, end)` draws lines `first` up to `end` of one grid
+ * row with what passes the column `lineX` of a key at `speed`. Inside an outline every pixel is the camera's; at its
+ * edge and beyond, only those that stand out from the plate.
+ */
+export function createPainter(sheet, { grid, background, keys }) {
+  const { width, height, yStepX, yStepY, cStepX, cStepY, colour } = keys[0].band;
+  const { rowPitch, pitch, toV, columns } = grid;
+  const { lines, origin, step, speeds } = sheet;
   const { words } = sheet.raster;
-  const toWord = pixelConverter(layout.colour);
+  const toWord = pixelConverter(colour);
 
-  /**
-   * Holds the pixels under the guide over lines `from` to `to`. With `isMoving`, what stands out is left for
-   * `drawLine` to place, and the empty track is put there instead.
-   */
-  function drawBackdrop(data, row, gain, from, to, isMoving) {
-    const scene = background[row];
-    const plate = scene.plate.data;
-    const tolerance = scene.tolerance[guideColumn];
-    const isSameLight = gain > 1 - SAME_LIGHT && gain < 1 + SAME_LIGHT;
-    const unchanged = isSameLight ? SAME_AS_PLATE : -1;
-    const top = row * rowPitch;
-    const bottom = top + rowPitch < height ? top + rowPitch : height;
-    const middle = ys[row];
-    for (let y = top; y < bottom; y++) {
-      const luma = yOffset + guide * yStepX + y * yStepY;
-      const chroma = uOffset + (guide >> 1) * cStepX + (y >> 1) * cStepY;
-      const emptyY = plate[luma] * gain;
-      const emptyU = (plate[chroma] - 128) * gain + 128;
-      const emptyV = (plate[chroma + toV] - 128) * gain + 128;
-      const dy = data[luma] - emptyY;
-      const du = data[chroma] - emptyU;
-      const dv = data[chroma + toV] - emptyV;
-      const difference = (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
-      if (difference <= unchanged) continue;
-      if (difference <= tolerance || !isMoving) {
-        streak(toWord(data[luma], data[chroma], data[chroma + toV]), y, from, to);
-        if (y === middle && difference > tolerance) speeds.fill(NO_SPEED, row * lines + from, row * lines + to);
-      } else if (!isSameLight) {
-        streak(toWord(toByte(emptyY), toByte(emptyU), toByte(emptyV)), y, from, to);
-      }
-    }
-  }
-
-  /**
-   * Draws on `line` whatever stands out at `x` in the band, and notes its speed. `x` falls between pixels, and is read
-   * between them: a walker takes 5 ms to cover one, and twice that to cover one of chroma.
-   */
-  function drawLine(data, row, gain, x, line, speedPxPerS) {
-    const scene = background[row];
-    const plate = scene.plate.data;
-    const column = x | 0;
-    const tolerance = scene.tolerance[(column / pitch) | 0];
-    const top = row * rowPitch;
-    const bottom = top + rowPitch < height ? top + rowPitch : height;
-    const middle = ys[row];
-    const nextLuma = column + 1 < width ? yStepX : 0;
-    const chromaX = x > CHROMA_SITE ? (x - CHROMA_SITE) / 2 : 0;
-    const ownChroma = ((column + (x - column < 0.5 || nextLuma === 0 ? 0 : 1)) >> 1) * cStepX - (chromaX | 0) * cStepX;
-    const nextChroma = 2 * (chromaX | 0) + 2 < width ? cStepX : 0;
-    const lumaShare = x - column;
-    const chromaShare = chromaX - (chromaX | 0);
-    const nearest = lumaShare < 0.5 ? 0 : nextLuma;
+  return function paint({ band, gains }, cells, row, speed, lineX, first, end) {
+    const { data, drop, chromaLead } = band;
+    const { plate, plateGain, tolerance } = background[row];
+    const empty = plate.data;
+    const gain = gains[row] / plateGain;
+    const top = Math.max(row * rowPitch, grid.top, (1 - drop) & ~1);
+    const bottom = Math.min((row + 1) * rowPitch, grid.bottom, (height - drop) & ~1);
+    const lumaTop = band.yOffset + top * yStepY;
+    const chromaTop = band.uOffset + (top >> 1) * cStepY;
+    const toPlateLuma = plate.yOffset - band.yOffset;
+    const toPlateChroma = plate.uOffset - band.uOffset;
+    const ageMs = sheet.startMs - band.timestampMs;
     const stepY = yStepY;
-    let luma = yOffset + column * yStepX + top * stepY;
-    let chroma = uOffset + (chromaX | 0) * cStepX + (top >> 1) * cStepY;
-    let at = top * lines + origin + line * step;
-    for (let y = top; y < bottom; y += 2, chroma += cStepY) {
-      const own = chroma + ownChroma;
-      const du = data[own] - 128 - (plate[own] - 128) * gain;
-      const dv = data[own + toV] - 128 - (plate[own + toV] - 128) * gain;
-      const slack = tolerance - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
-      let blendedU = -1;
-      let blendedV = -1;
-      for (let half = 0; half < 2; half++, luma += stepY, at += lines) {
-        const change = data[luma + nearest] - plate[luma + nearest] * gain;
-        if (change <= slack && -change <= slack) continue;
-        if (blendedU < 0) {
-          const u = data[chroma];
-          const v = data[chroma + toV];
-          blendedU = (u + (data[chroma + nextChroma] - u) * chromaShare + 0.5) | 0;
-          blendedV = (v + (data[chroma + toV + nextChroma] - v) * chromaShare + 0.5) | 0;
+    const rowWords = lines;
+    const middle = grid.ys[row];
+    for (let line = first; line < end; line++) {
+      // x falls between pixels, and is read between them: a walker takes 5 ms to cover one, and 10 for one of chroma.
+      const x = lineX - speed * (ageMs + line);
+      if (x < 0 || x > width - 1) continue;
+      const column = x | 0;
+      const cell = (x / pitch) | 0;
+      const place = row * columns + cell;
+      const isBody = cells[place] !== 0;
+      const isInside =
+        isBody &&
+        cells[place - 1] !== 0 &&
+        cells[place + 1] !== 0 &&
+        cells[place - columns] !== 0 &&
+        cells[place + columns] !== 0;
+      const limit = tolerance[cell] * (!isBody ? 1 : cells[place] >= SURE ? EDGE_SHARE : DOUBTFUL_EDGE_SHARE);
+      const lumaShare = x - column;
+      const nextLuma = lumaShare > 0 ? yStepX : 0;
+      const nearest = lumaShare < 0.5 ? 0 : nextLuma;
+      const chromaX = x > CHROMA_SITE ? (x + chromaLead - CHROMA_SITE) / 2 : 0;
+      const chromaColumn = chromaX | 0;
+      const chromaShare = chromaX - chromaColumn;
+      const nextChroma = 2 * chromaColumn + 2 < width ? cStepX : 0;
+      const pixel = lumaShare < 0.5 ? column : column + 1;
+      const ownChroma = (((pixel + chromaLead) >> 1) - chromaColumn) * cStepX;
+      const plateChroma = (((pixel + plate.chromaLead) >> 1) - chromaColumn) * cStepX + toPlateChroma;
+      let luma = lumaTop + column * yStepX;
+      let chroma = chromaTop + chromaColumn * cStepX;
+      let at = (top + drop) * rowWords + origin + line * step;
+      for (let y = top; y < bottom; y += 2, chroma += cStepY) {
+        let slack = -1;
+        if (!isInside) {
+          const du = data[chroma + ownChroma] - 128 - (empty[chroma + plateChroma] - 128) * gain;
+          const dv = data[chroma + ownChroma + toV] - 128 - (empty[chroma + plateChroma + toV] - 128) * gain;
+          slack = limit - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
         }
-        const level = data[luma];
-        words[at] = toWord((level + (data[luma + nextLuma] - level) * lumaShare + 0.5) | 0, blendedU, blendedV);
-        if (y + half === middle) speeds[row * lines + line] = speedPxPerS || NO_SPEED;
+        let blendedU = -1;
+        let blendedV = -1;
+        for (let half = 0; half < 2; half++, luma += stepY, at += rowWords) {
+          if (slack >= 0) {
+            const change = data[luma + nearest] - empty[luma + nearest + toPlateLuma] * gain;
+            if (change <= slack && -change <= slack) continue;
+          }
+          if (blendedU < 0) {
+            const u = data[chroma];
+            const v = data[chroma + toV];
+            blendedU = (u + (data[chroma + nextChroma] - u) * chromaShare + 0.5) | 0;
+            blendedV = (v + (data[chroma + toV + nextChroma] - v) * chromaShare + 0.5) | 0;
+          }
+          const level = data[luma];
+          words[at] = toWord((level + (data[luma + nextLuma] - level) * lumaShare + 0.5) | 0, blendedU, blendedV);
+          if (y + half === middle) speeds[row * lines + line] = Math.round(speed * 1000) || NO_SPEED;
+        }
       }
     }
-  }
-
-  return { drawBackdrop, drawLine };
+  };
 }

@@ -1,9 +1,10 @@
 import { learnBackground } from "./background.js";
 import { createForegroundReader } from "./foreground.js";
-import { createGrid } from "./grid.js";
+import { createGrid, STRIP_ROWS } from "./grid.js";
 import { LONGEST_PAIR_MS, measurePair } from "./motion.js";
-import { ownersOf } from "./owners.js";
-import { keyIndices } from "./takes.js";
+
+/** Frames closer than this show too little movement to measure, so only some are used: the keys. */
+const KEY_SPACING_MS = 7;
 
 /** Where a strip has no match of its own, it takes the speed of the first of these `[pairs, strips]` away that has. */
 const NEIGHBOURS = [
@@ -14,58 +15,86 @@ const NEIGHBOURS = [
   [0, -2],
   [0, 2],
 ];
-/** Fewer strips than this are a hand or a foot, which no one times. */
+/** Fewer strips than this, one below another, are a hand or a foot, which no one times. */
 const LEAST_COARSE_STRIPS = 3;
 
+/** The bands between which motion is measured, always with the first and the last. */
+export function keyBands(bands) {
+  const keys = [bands[0]];
+  for (let index = 1; index < bands.length; index++) {
+    const sinceKeyMs = bands[index].timestampMs - keys[keys.length - 1].timestampMs;
+    if (sinceKeyMs >= KEY_SPACING_MS || index === bands.length - 1) keys.push(bands[index]);
+  }
+  return keys;
+}
+
 function borrowedLayers(measured, pair, strip) {
-  for (const [pairs, strips] of NEIGHBOURS) {
-    const layer = measured[pair + pairs]?.[strip + strips]?.layers[0];
+  for (let index = 0; index < NEIGHBOURS.length; index++) {
+    const layer = measured[pair + NEIGHBOURS[index][0]]?.[strip + NEIGHBOURS[index][1]]?.layers[0];
     if (layer) return [{ speed: layer.speed, matched: 0 }];
   }
   return [];
 }
 
-function planPair(grid, bands, [earlier, later], measured, pair) {
+function planPair(grid, earlier, later, measured, pair) {
   const isGap = later.band.timestampMs - earlier.band.timestampMs > LONGEST_PAIR_MS;
   const strips = [];
-  let unmeasured = 0;
-  for (let strip = 0; strip < grid.strips; strip++) {
-    const occupied = [earlier.occupied[strip], later.occupied[strip]];
-    if (!occupied[0] && !occupied[1]) continue;
+  const unmeasured = [];
+  for (let row = 0; row < grid.rows; row++) {
+    if (earlier.cells[row].length + later.cells[row].length === 0) continue;
+    const strip = Math.floor(row / STRIP_ROWS);
+    if (strips[strip]) continue;
     const change = measured[pair][strip];
     let layers = change?.layers ?? [];
     if (layers.length === 0 && !isGap) layers = borrowedLayers(measured, pair, strip);
-    if (layers.length === 0 && change?.isAtLine) unmeasured++;
-    strips[strip] = {
-      layers,
-      occupied,
-      owners: layers.length > 1 ? ownersOf(change.rows, layers, grid.columns) : null,
-    };
+    if (layers.length === 0 && change?.rowsAtLine === STRIP_ROWS) unmeasured.push(strip);
+    strips[strip] = { layers };
   }
-  return { bands, strips, gains: [earlier.gains, later.gains], isCoarse: isGap || unmeasured >= LEAST_COARSE_STRIPS };
+  const isUnclear = unmeasured.some(
+    (strip, at) => strip - unmeasured[at - LEAST_COARSE_STRIPS + 1] <= LEAST_COARSE_STRIPS,
+  );
+  return { bands: [earlier.band, later.band], strips, isCoarse: isGap || isUnclear };
+}
+
+/** The key that shows a grid row emptiest and most evenly lit, and so stands for its background at full resolution. */
+function emptiestKey(keys, row) {
+  let emptiest;
+  let least = Infinity;
+  for (let index = 0; index < keys.length; index += Math.ceil(keys.length / 40)) {
+    const { cells, gains, onLine } = keys[index];
+    const around = cells[row].length + (cells[row - 1]?.length ?? 0) + (cells[row + 1]?.length ?? 0);
+    const misfit = around + 100 * onLine[row] + 50 * Math.abs(gains[row] - 1) + Math.abs(index / keys.length - 0.5);
+    if (misfit >= least) continue;
+    least = misfit;
+    emptiest = keys[index];
+  }
+  return emptiest;
 }
 
 /**
- * Works out how to draw one take: `{ grid, background, pairs }`. A pair spans the `bands` from one key to the next, and
- * has `isCoarse`, both keys' `gains`, and `strips`: `{ layers, occupied, owners }` for each strip that is not empty.
+ * Works out how to draw key bands from `holdStill`: `{ grid, background, keys, pairs }`. Each background row gains a
+ * `plate`, the band that shows it emptiest, and that band's `plateGain`. Pair n has the `bands` of keys n and n + 1,
+ * `isCoarse`, and `strips`: `{ layers }` for each strip that is not empty.
  */
-export function* planTake(bands) {
-  const grid = createGrid(bands[0]);
+export function* planStretch(bands) {
+  const grid = createGrid(bands);
   const background = yield* learnBackground(grid, bands);
   const readForeground = createForegroundReader(grid, background);
-  const indices = keyIndices(bands);
   const keys = [];
   const measured = [];
-  for (const index of indices) {
-    keys.push(readForeground(bands[index]));
+  for (const band of bands) {
+    keys.push(readForeground(band));
     yield;
-    if (index > 0) measured.push(yield* measurePair(grid, keys[keys.length - 2], keys[keys.length - 1]));
+    if (keys.length > 1) measured.push(yield* measurePair(grid, keys[keys.length - 2], keys[keys.length - 1]));
   }
   const pairs = [];
   for (let pair = 0; pair < measured.length; pair++) {
-    const pairBands = bands.slice(indices[pair], indices[pair + 1] + 1);
-    pairs.push(planPair(grid, pairBands, keys.slice(pair, pair + 2), measured, pair));
+    pairs.push(planPair(grid, keys[pair], keys[pair + 1], measured, pair));
     yield;
   }
-  return { grid, background, pairs };
+  background.forEach((scene, row) => {
+    const { band, gains } = emptiestKey(keys, row);
+    Object.assign(scene, { plate: band, plateGain: gains[row] });
+  });
+  return { grid, background, keys, pairs };
 }

@@ -1,91 +1,72 @@
-import { STRIP_ROWS } from "./grid.js";
+import { drawBackdrop } from "./backdrop.js";
+import { OUTLINE_CELLS } from "./foreground.js";
+import { outlineOf } from "./outline.js";
 import { createPainter } from "./painter.js";
-import { holdSlit } from "./sheet.js";
+import { findParts } from "./parts.js";
 
-/** An empty strip shows only the light, for which one frame in this long is enough. */
-const EMPTY_REFRESH_MS = 30;
+/**
+ * The spans `{ from, to, shift }` of columns to draw in one grid row: its own parts with a margin, and beyond those the
+ * parts of the rows above and below, whose edges lie somewhere between the rows.
+ */
+function spansIn(parts, row) {
+  const spans = [];
+  for (const source of [parts[row], parts[row - 1], parts[row + 1]]) {
+    source?.forEach((part, index) => {
+      let from = Math.max(part.from - OUTLINE_CELLS, ((source[index - 1]?.to ?? -Infinity) + part.from) / 2 - 0.5);
+      let to = Math.min(part.to + OUTLINE_CELLS, ((source[index + 1]?.from ?? Infinity) + part.to) / 2 + 0.5);
+      if (source !== parts[row]) {
+        for (const taken of [...spans].sort((a, b) => a.from - b.from)) {
+          if (taken.to <= from || taken.from >= to) continue;
+          if (taken.from > from) spans.push({ from, to: taken.from, shift: part.shift });
+          from = taken.to;
+        }
+      }
+      if (to > from) spans.push({ from, to, shift: part.shift });
+    });
+  }
+  return spans.reverse();
+}
 
-/** Draws what crosses the line in one strip between two bands, reading each instant from the nearer one. */
-function drawLayers(sheet, { pitch }, { drawLine }, { layers, occupied, owners }, rows, pair, index) {
-  const bands = pair.bands.slice(index, index + 2);
-  const { guide, width } = bands[0];
+/** Draws the half of a pair that is nearer to `key`, or more of it where the other key does not show what crosses. */
+function* drawHalf(sheet, grid, paint, [key, outline], [otherKey, otherOutline], strips) {
+  const { band } = key;
+  const towardsMs = otherKey.band.timestampMs - band.timestampMs;
+  const shifts = strips.map(({ layers }) => layers.map(({ speed }) => (speed * towardsMs) / grid.pitch));
+  const parts = findParts(grid, band, outline, otherOutline, shifts);
   // The line runs along the left edge of the guide's column, where the slit is centred too.
-  const lineX = guide - 0.5;
-  // Which columns hold what is known only for keys.
-  const isKey = [index === 0, index + 2 === pair.bands.length];
-  const ages = bands.map((band) => sheet.startMs - band.timestampMs);
-  const [from, to] = bands.map((band) => sheet.lineAt(band.timestampMs));
-  const halfway = -(ages[0] + ages[1]) / 2;
-  for (let layer = layers.length - 1; layer >= 0; layer--) {
-    const { speed } = layers[layer];
-    const speedPxPerS = Math.round(speed * 1000);
-    for (let line = from; line < to; line++) {
-      let side = line < halfway ? 0 : 1;
-      let x = lineX - speed * (ages[side] + line);
-      if (x < 0 || x > width - 1) {
-        side = 1 - side;
-        x = lineX - speed * (ages[side] + line);
-      }
-      if (x < 0 || x > width - 1) continue;
-      const column = (x / pitch) | 0;
-      const isOwned = !owners || owners[side][column] & (1 << layer);
-      if (isKey[side] ? !occupied[side]?.[column] || !isOwned : layer > 0) continue;
-      for (let row = rows.first; row < rows.end; row++) {
-        drawLine(bands[side].data, row, pair.gains[side][row], x, line, speedPxPerS);
-      }
+  const lineX = band.guide - 0.5;
+  const drift = otherKey.band.guide - band.guide;
+  yield;
+  for (let row = 0; row < grid.rows; row++) {
+    if (!parts[row] && !parts[row - 1] && !parts[row + 1]) continue;
+    for (const { from, to, shift } of spansIn(parts, row)) {
+      const travel = shift * grid.pitch - drift;
+      // As shares of the way to the other key: when the span is on the line, and until when that key lacks it.
+      const ends = [from, to].map((edge) => (lineX - edge * grid.pitch) / (travel || 1e-9));
+      const lacksUntil = 1 - (travel > 0 ? band.width - 1 - lineX : lineX) / Math.abs(travel || 1e-9);
+      const shares = [Math.max(Math.min(...ends), 0), Math.min(Math.max(...ends), Math.max(0.5, lacksUntil), 1)];
+      if (shares[0] >= shares[1]) continue;
+      const [one, other] = shares.map((share) => sheet.lineAt(band.timestampMs + share * towardsMs));
+      paint(key, outline.cells, row, travel / towardsMs, lineX, Math.min(one, other), Math.max(one, other));
     }
+    if (row % 8 === 0) yield;
   }
 }
 
-function drawStrip(sheet, grid, painter, plan, rows, pair) {
-  const { bands, gains } = pair;
-  const isMoving = plan.layers.length > 0;
-  for (let index = 0; index + 1 < bands.length; index++) {
-    const earlier = bands[index];
-    const later = bands[index + 1];
-    const from = sheet.lineAt(earlier.timestampMs);
-    const halfway = sheet.lineAt((earlier.timestampMs + later.timestampMs) / 2);
-    const to = sheet.lineAt(later.timestampMs);
-    for (let row = rows.first; row < rows.end; row++) {
-      painter.drawBackdrop(earlier.data, row, gains[0][row], from, halfway, isMoving);
-      painter.drawBackdrop(later.data, row, gains[1][row], halfway, to, isMoving);
-    }
-    if (isMoving) drawLayers(sheet, grid, painter, plan, rows, pair, index);
-  }
-}
-
-/** Draws a stretch of pairs in which a strip is empty, from the bands at its two ends. */
-function drawEmpty(sheet, painter, rows, firstPair, lastPair) {
-  const bands = [firstPair.bands[0], lastPair.bands[lastPair.bands.length - 1]];
-  drawStrip(sheet, null, painter, { layers: [] }, rows, { bands, gains: [firstPair.gains[0], lastPair.gains[1]] });
-}
-
-/** Draws a take from its first band to its last, a strip at a time. */
-export function* renderTake(sheet, bands, plan) {
-  const { grid, background, pairs } = plan;
-  const { height } = bands[0];
-  const painter = createPainter(sheet, plan, bands[0]);
-  const [from, to] = [bands[0], bands[bands.length - 1]].map((band) => sheet.lineAt(band.timestampMs));
-  for (let strip = 0; strip < grid.strips; strip++) {
-    const rows = { first: strip * STRIP_ROWS, end: Math.min((strip + 1) * STRIP_ROWS, grid.rows) };
-    for (let row = rows.first; row < rows.end; row++) {
-      const top = row * grid.rowPitch;
-      holdSlit(sheet, background[row].plate, top, Math.min(top + grid.rowPitch, height), from, to);
-    }
-    let emptySince = null;
-    for (let index = 0; index < pairs.length; index++) {
-      const pair = pairs[index];
-      const next = pairs[index + 1];
-      if (pair.strips[strip]) {
-        drawStrip(sheet, grid, painter, pair.strips[strip], rows, pair);
-      } else {
-        emptySince ??= pair;
-        const isDue = !next || next.bands[0].timestampMs - emptySince.bands[0].timestampMs >= EMPTY_REFRESH_MS;
-        if (!isDue && !next.strips[strip]) continue;
-        drawEmpty(sheet, painter, rows, emptySince, pair);
-        emptySince = null;
-      }
-      yield;
-    }
+/** Draws a planned stretch from its first key to its last. */
+export function* renderStretch(sheet, plan) {
+  const { grid, background, keys, pairs } = plan;
+  yield* drawBackdrop(sheet, plan);
+  const paint = createPainter(sheet, plan);
+  const outlined = (key) => [key, outlineOf(grid, background, key)];
+  let later = null;
+  for (let index = 0; index < pairs.length; index++) {
+    const { strips } = pairs[index];
+    if (strips.length === 0) continue;
+    const earlier = later?.[0] === keys[index] ? later : outlined(keys[index]);
+    later = outlined(keys[index + 1]);
+    yield;
+    yield* drawHalf(sheet, grid, paint, earlier, later, strips);
+    yield* drawHalf(sheet, grid, paint, later, earlier, strips);
   }
 }

@@ -39,9 +39,10 @@ export function createSheet(bands, direction) {
   };
 }
 
-/** Holds the pixels under the guide, for rows `top` to `bottom`, from line `from` up to line `to`. */
-export function holdSlit(sheet, band, top, bottom, from, to) {
-  const words = new Int32Array(bottom - top);
-  convertColumn(band, band.guide, top, bottom, words, 0, 1);
-  for (let y = top; y < bottom; y++) sheet.streak(words[y - top], y, from, to);
+/** Holds the pixels under the guide from line `from` up to line `to`. */
+export function holdSlit({ streak }, band, from, to) {
+  if (to <= from) return;
+  const words = new Int32Array(band.height);
+  convertColumn(band, band.guide, 0, band.height, words, 0, 1);
+  for (let y = 0; y < band.height; y++) streak(words[y], y, from, to);
 }

@@ -1,9 +1,9 @@
 // Films a drawn race whose crossing times are known exactly. The tests and the benchmarks share it.
-import { blankBand, drawRod, repaint, toYuv } from "./canvas.js";
+import { drawRod, repaint, toYuv } from "./canvas.js";
 import { chestOf, rodsOf } from "./figure.js";
 import { createRandom } from "./random.js";
+import { makeGrain, paintScenery } from "./scenery.js";
 
-const TRACK = [160, 75, 60];
 const VESTS = [
   [240, 30, 190],
   [30, 80, 240],
@@ -18,12 +18,12 @@ const SKINS = [
   [215, 170, 135],
   [95, 62, 45],
 ];
-const [TRACK_YUV, GRASS_YUV, PAINT_YUV] = [TRACK, [80, 115, 80], [235, 235, 230]].map(toYuv);
+const RAIN = toYuv([215, 220, 225]);
 const BACKDROPS = 5;
 const EXPOSURE_MS = 2;
 
 const CAMERA = { width: 720, height: 1280, fps: 30, layout: "upright", guideX: 0.5, seed: 1, durationMs: 4000 };
-const FLAWS = { noise: 2, shakePx: 0, jitterMs: 0, dropped: 0 };
+const FLAWS = { noise: 2, shakePx: 0, jitterMs: 0, dropped: 0, raindrops: 0 };
 
 /** Lane 1 is the nearest, lowest and largest. `way` is 1 for left to right, and `size` 1 is 1.8 m in a wide view. */
 function place({ height }, given, index, random) {
@@ -60,45 +60,48 @@ function drawAthlete(band, athlete, lineX, [shakeX, shakeY]) {
   }
 }
 
-/** The empty track with its lines, in a few versions that differ in their noise and in how the camera shook. */
-function paintBackdrops(camera, random) {
-  const { height, width, guideX, noise, shakePx } = camera;
-  const grain = Array.from({ length: 4093 }, () => noise * (random(-1, 1) + random(-1, 1) + random(-1, 1)));
+/** Thin, bright streaks, each in one frame only. */
+function drawRain(band, drops, random) {
+  for (let drop = 0; drop < drops; drop++) {
+    const [x, y] = [band.left + random(0, band.width), random(0, band.height)];
+    drawRod(band, [x, y], [x + 4, y + 0.03 * band.height], 0.6, RAIN, 3);
+  }
+}
+
+/** The empty track in a few versions that differ in their noise and in how the camera shook. */
+function paintBackdrops(camera, moves, random) {
+  const { noise, shakePx } = camera;
+  const margins = [0, 1].map((axis) => shakePx + Math.max(...moves.map((move) => Math.abs(move[axis]))));
+  const grain = makeGrain(noise, random);
   return Array.from({ length: BACKDROPS }, () => {
-    const band = blankBand(camera, guideX);
     const shake = [random(-shakePx, shakePx), random(-shakePx, shakePx)].map(Math.round);
-    let at = Math.floor(random(0, grain.length));
-    repaint(band, (yuv, frameX, frameY) => {
-      const x = frameX - shake[0];
-      const y = (frameY - shake[1]) / height;
-      const isPaint = (y + 0.06) % 0.085 < 0.003 || (x > guideX * width - 3 && x < guideX * width + 3);
-      const colour = y < 0.3 ? GRASS_YUV : isPaint ? PAINT_YUV : TRACK_YUV;
-      const texture = (((x + 400 * y + 900) >> 3) % 5) * 3 - 6;
-      yuv[0] = colour[0] + texture + grain[at++ % 4093];
-      yuv[1] = colour[1] + grain[at++ % 4093] / 2;
-      yuv[2] = colour[2] + grain[at++ % 4093] / 2;
-    });
-    return { band, shake };
+    return { shake, bandAt: paintScenery(camera, margins, grain, Math.floor(random(0, grain.length))) };
   });
 }
 
 /**
  * Returns `{ bands, athletes }`. Each athlete given needs a `crossingMs`, and gets a `chestY` and a `speedPxPerS`.
  * `lightAt(timeMs)` may return a function of x and y that gives the factor on that pixel's brightness.
+ * `moveAt(timeMs)` gives how far the camera's movement has taken the picture, `[right, down]` in px. See scenery.js for
+ * the options that change the background.
  */
-export function filmRace({ athletes: entries = [], lightAt, ...options }) {
+export function filmRace({ athletes: entries = [], lightAt, moveAt = () => [0, 0], ...options }) {
   const camera = { ...CAMERA, ...FLAWS, ...options };
   const random = createRandom(camera.seed);
   const athletes = entries.map((given, index) => place(camera, given, index, random));
   const farthestFirst = [...athletes].sort((a, b) => a.groundY - b.groundY);
-  const backdrops = paintBackdrops(camera, random);
+  const length = Math.ceil((camera.durationMs * camera.fps) / 1000);
+  const moves = Array.from({ length }, (_, frame) => moveAt((frame * 1000) / camera.fps).map(Math.round));
+  const backdrops = paintBackdrops(camera, moves, random);
   const bands = [];
-  for (let frame = 0; frame < (camera.durationMs * camera.fps) / 1000; frame++) {
+  for (let frame = 0; frame < length; frame++) {
     if (random() < camera.dropped) continue;
-    const { band: empty, shake } = backdrops[Math.floor(random(0, BACKDROPS))];
+    const backdrop = backdrops[Math.floor(random(0, BACKDROPS))];
+    const shake = backdrop.shake.map((offset, axis) => offset + moves[frame][axis]);
     const timestampMs = (frame * 1000) / camera.fps + random(0, camera.jitterMs);
-    const band = { ...empty, timestampMs, data: empty.data.slice() };
+    const band = { ...backdrop.bandAt(...shake), timestampMs };
     for (const athlete of farthestFirst) drawAthlete(band, athlete, band.left + band.guide - 0.5, shake);
+    drawRain(band, camera.raindrops, random);
     const light = lightAt?.(timestampMs);
     if (light) {
       repaint(band, (yuv, x, y) => {

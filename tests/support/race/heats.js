@@ -24,3 +24,31 @@ export function sprintFinal(seed) {
   const lanes = [1, 2, 3, 4, 5, 6, 7, 8];
   return { seed, athletes: lanes.map((lane) => ({ lane, metresPerS: random(9, 11), crossingMs: random(1750, 2250) })) };
 }
+
+/** Options for `filmRace`: twenty distance runners, several to a lane, who come in within two seconds. */
+export function packOfTwenty(seed) {
+  const random = createRandom(seed);
+  const athletes = Array.from({ length: 20 }, (_, place) => ({
+    lane: 1 + ((place * 3) % 7),
+    metresPerS: random(5.5, 7),
+    crossingMs: 1000 + 100 * place + random(0, 60),
+  }));
+  return { seed, athletes };
+}
+
+/** Ways for the camera to move, for `moveAt`. */
+export const bumpAt = (atMs, move) => (timeMs) => (timeMs >= atMs ? move : [0, 0]);
+export const shaking = (timeMs) => [
+  5 * Math.sin(0.009 * timeMs) + 3 * Math.sin(0.023 * timeMs),
+  3 * Math.sin(0.013 * timeMs),
+];
+export const panFrom = (fromMs, pxPerMs) => (timeMs) => [-pxPerMs * Math.max(timeMs - fromMs, 0), 0];
+
+/** The scenes that give the fine scan most work. */
+export const HARD_SCENES = {
+  "pack of 20": packOfTwenty(1),
+  "shake on textured ground": { ...sprintFinal(1), roughness: 30, moveAt: shaking },
+  "trees in the wind": { ...sprintFinal(1), hasTrees: true },
+  rain: { ...sprintFinal(1), raindrops: 60 },
+  pan: { ...sprintFinal(1), roughness: 30, moveAt: panFrom(0, 0.15) },
+};

@@ -1,0 +1,133 @@
+// Closes the outlines of the bodies in one key. Black kit before a dark hedge differs too little from it to stand out,
+// but a body ends only at an edge that can be seen. So an outline takes in whatever touches it and differs from the
+// background at all, and then what lies between its parts and has their colour.
+import { difference } from "./match.js";
+
+/** An outline's cell is its colour, as in foreground.js, with one of these in place of the column. */
+const DOUBTFUL = 1 << 24;
+export const SURE = 2 << 24;
+const COLOUR = DOUBTFUL - 1;
+
+/** A cell differs at all beyond this part of its tolerance and this part of its brightness, which light alone changes. */
+const FAINT = 0.25;
+const FAINT_LIGHT = 0.06;
+/** Sharpening and compression leave an echo beside a body, of this part of its contrast. */
+const ECHO = 0.1;
+/** A cell may be a body's unless it is this much nearer to the background's colour than to the body's. */
+const SAME_COLOUR = 4;
+/** The most of a body that may be hidden, downwards and across, as parts of the picture's height. */
+const LONGEST_GAP = 1 / 5;
+const WIDEST_GAP = 1 / 10;
+/** A gap this many cells long is closed whatever its colour. */
+const PINHOLE = 1;
+
+/** Returns `{ cells, runs }`: a flat grid with 0 outside bodies, and each grid row's unbroken runs `{ from, to }`. */
+export function outlineOf(grid, background, { band, gains, cells: found }) {
+  const { rows, columns, lumaRows, lumaColumns, chromaRows, chromaColumns, toV } = grid;
+  const { data, yOffset, uOffset } = band;
+  const cells = new Int32Array(rows * columns);
+  const firsts = new Array(rows).fill(columns);
+  const lasts = new Array(rows).fill(-1);
+
+  function colourAt(row, column) {
+    const chroma = uOffset + chromaRows[row] + chromaColumns[column];
+    return (data[yOffset + lumaRows[row] + lumaColumns[column]] << 16) | (data[chroma] << 8) | data[chroma + toV];
+  }
+
+  function add(row, column, cell) {
+    cells[row * columns + column] = cell;
+    if (column < firsts[row]) firsts[row] = column;
+    if (column > lasts[row]) lasts[row] = column;
+  }
+
+  /** How far a colour is from the background of a cell. */
+  function changeAt(row, column, colour) {
+    const { y, u, v } = background[row];
+    const gain = gains[row];
+    const dy = (colour >> 16) - y[column] * gain;
+    const du = ((colour >> 8) & 255) - 128 - u[column] * gain;
+    const dv = (colour & 255) - 128 - v[column] * gain;
+    return (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
+  }
+
+  // Cells to grow from, each as its place << 8 | its brightness. Growth passes through an echo without keeping it.
+  const waiting = [];
+  const isTried = new Uint8Array(rows * columns);
+  function growInto(row, column, besideLevel) {
+    if (column < 0 || column >= columns) return;
+    isTried[row * columns + column] = 1;
+    const { y, tolerance } = background[row];
+    const colour = colourAt(row, column);
+    const excess = changeAt(row, column, colour) - FAINT * tolerance[column] - FAINT_LIGHT * y[column];
+    if (excess <= 0) return;
+    if (excess > ECHO * Math.abs(besideLevel - y[column])) add(row, column, DOUBTFUL | colour);
+    waiting.push(((row * columns + column) << 8) | (colour >> 16));
+  }
+
+  /** Fills the `count` cells after one, down or to the right, if they have the colour of the body at either end. */
+  function bridge(row, column, down, count) {
+    const right = 1 - down;
+    const step = down ? columns : 1;
+    const start = row * columns + column;
+    const end = start + (count + 1) * step;
+    // The cells at an edge are blends, so the colours are taken from one further in.
+    const one = cells[start - step] || cells[start];
+    const other = cells[end + step] || cells[end];
+    for (let n = 1, misses = 0; n <= count; n++) {
+      const colour = colourAt(row + n * down, column + n * right);
+      const allowed = changeAt(row + n * down, column + n * right, colour) + SAME_COLOUR;
+      if (difference(colour, one) <= allowed || difference(colour, other) <= allowed) misses = 0;
+      else if (++misses > PINHOLE || (count === 1 && cells[start] >= SURE && cells[end] >= SURE)) return;
+    }
+    for (let n = 1; n <= count; n++)
+      add(row + n * down, column + n * right, DOUBTFUL | colourAt(row + n * down, column + n * right));
+  }
+
+  for (let row = 0; row < rows; row++) {
+    const list = found[row];
+    const count = list.length;
+    if (count === 0) continue;
+    firsts[row] = list[0] >> 24;
+    lasts[row] = list[count - 1] >> 24;
+    for (let index = 0, offset = row * columns; index < count; index++) {
+      const cell = list[index];
+      cells[offset + (cell >> 24)] = SURE | (cell & COLOUR);
+      isTried[offset + (cell >> 24)] = 1;
+      waiting.push(((offset + (cell >> 24)) << 8) | ((cell >> 16) & 255));
+    }
+  }
+  for (let index = 0; index < waiting.length; index++) {
+    const at = waiting[index] >> 8;
+    const row = (at / columns) | 0;
+    const column = at - row * columns;
+    const level = waiting[index] & 255;
+    if (isTried[at - 1] === 0) growInto(row, column - 1, level);
+    if (isTried[at + 1] === 0) growInto(row, column + 1, level);
+    if (isTried[at - columns] === 0) growInto(row - 1, column, level);
+    if (isTried[at + columns] === 0) growInto(row + 1, column, level);
+  }
+
+  const longestGap = LONGEST_GAP * rows;
+  const lowest = new Array(columns).fill(-Infinity);
+  for (let row = 0; row < rows; row++) {
+    for (let column = firsts[row], last = lasts[row], offset = row * columns; column <= last; column++) {
+      if (cells[offset + column] === 0) continue;
+      const gap = row - lowest[column] - 1;
+      if (gap > 0 && gap <= longestGap) bridge(lowest[column], column, 1, gap);
+      lowest[column] = row;
+    }
+  }
+
+  const widestGap = (WIDEST_GAP * band.height) / grid.pitch;
+  const runs = new Array(rows);
+  for (let row = 0; row < rows; row++) {
+    let run = null;
+    for (let column = firsts[row], last = lasts[row], offset = row * columns; column <= last; column++) {
+      if (cells[offset + column] === 0) continue;
+      if (run !== null && run.to < column && column - run.to <= widestGap) bridge(row, run.to - 1, 0, column - run.to);
+      if (run !== null && cells[offset + column - 1] !== 0) run.to = column + 1;
+      else (runs[row] ??= []).push((run = { from: column, to: column + 1 }));
+    }
+  }
+  return { cells, runs };
+}

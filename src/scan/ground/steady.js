@@ -1,0 +1,84 @@
+// Finds the stretches in which the camera stays on the finish, and how it moves within them.
+import { aimsOf } from "./aim.js";
+import { reachOf } from "./landmarks.js";
+import { trackScenery } from "./track.js";
+
+/** A camera that keeps its aim for less than this is on its way elsewhere. */
+const LEAST_STEADY_MS = 400;
+/** A camera that gets no further in this long has stopped turning. */
+const PAUSE_MS = 200;
+/** Places this close are the same: frames between them in which the scenery was hidden were taken there too. */
+const SAME_PLACE_PX = 3;
+
+const distance = (a, b) => Math.max(Math.abs(a.dx - b.dx), Math.abs(a.dy - b.dy));
+const lengthMs = (frames) => (frames.length > 0 ? frames[frames.length - 1].timeMs - frames[0].timeMs : 0);
+
+/** Drops the turn that took the scenery out of sight. `frames` are in order from the one next to that loss. */
+function withoutTurn(frames) {
+  let turnEnd = 0;
+  for (let index = 1; index < frames.length; index++) {
+    if (Math.abs(frames[index].timeMs - frames[turnEnd].timeMs) > PAUSE_MS) return frames.slice(turnEnd);
+    if (distance(frames[index], frames[0]) > distance(frames[turnEnd], frames[0])) turnEnd = index;
+  }
+  return [];
+}
+
+/** How many of the frames pass before the scenery has moved so far that the bands no longer share the line. */
+function countWithinReach(frames, band) {
+  const reach = reachOf(band);
+  const room = Math.min(reach.x, band.guide + 1, band.width - band.guide);
+  let [left, right] = [Infinity, -Infinity];
+  const beyond = frames.findIndex(({ dx, dy }) => {
+    [left, right] = [Math.min(left, dx), Math.max(right, dx)];
+    return right - left > room || Math.abs(dy - frames[0].dy) > reach.y;
+  });
+  return beyond < 0 ? frames.length : beyond;
+}
+
+/** The frames in which the line can be followed, from the first one at rest. */
+function followable(bands, places) {
+  let frames = places.flatMap((place, index) => (place ? { ...place, index, timeMs: bands[index].timestampMs } : []));
+  if (frames[0].index > 0) frames = withoutTurn(frames);
+  frames.length = countWithinReach(frames, bands[0]);
+  if (frames[frames.length - 1]?.index !== bands.length - 1) frames = withoutTurn(frames.reverse()).reverse();
+  const times = frames.map((frame) => frame.timeMs);
+  const [xs, ys] = ["dx", "dy"].map((axis) => frames.map((frame) => frame[axis]));
+  const [aimXs, aimYs] = [xs, ys].map((along) => aimsOf(times, along, bands[0].frameWidth));
+  frames.length = Math.min(aimXs.length, aimYs.length, frames.length);
+  // Places are measured from the aim halfway through, when Record was pressed.
+  const [x, y] = [aimXs[frames.length >> 1], aimYs[frames.length >> 1]];
+  return frames.map(({ index, timeMs, dx, dy }, at) => {
+    return { index, timeMs, dx: dx - x, dy: dy - y, aimX: aimXs[at] - x, aimY: aimYs[at] - y };
+  });
+}
+
+/**
+ * Splits bands of one layout into steady stretches, earliest first, and leaves out those in which the camera turns.
+ * Each is a list of frames `{ index, timeMs, dx, dy, aimX, aimY }`: where the scenery is, and where it would be if the
+ * camera had kept its aim. Bands in which the scenery is hidden are not listed.
+ */
+export function* findSteadyStretches(bands, isWhole = true) {
+  const spanMs = bands.length > 0 ? bands[bands.length - 1].timestampMs - bands[0].timestampMs : 0;
+  if (!isWhole && spanMs < LEAST_STEADY_MS) return [];
+  const { anchor, places } = yield* trackScenery(bands);
+  const frames = followable(bands, places);
+  const isSteady = frames.length > 0 && lengthMs(frames) >= Math.min(LEAST_STEADY_MS, spanMs);
+  const anchorMs = bands[anchor].timestampMs;
+  const fromMs = isSteady ? frames[0].timeMs : anchorMs - LEAST_STEADY_MS / 2;
+  const toMs = isSteady ? frames[frames.length - 1].timeMs : anchorMs + LEAST_STEADY_MS / 2;
+  const before = bands.filter((band) => band.timestampMs < fromMs);
+  const after = bands.filter((band) => band.timestampMs > toMs);
+  return [
+    ...(yield* findSteadyStretches(before, false)),
+    ...(isSteady ? [frames] : []),
+    ...(yield* findSteadyStretches(after, false)),
+  ];
+}
+
+/** The stretches `{ fromMs, toMs }` in which the camera changed its place unseen, as through the blur of a bump. */
+export const unseenMoves = (frames) =>
+  frames.flatMap((frame, at) => {
+    const before = frames[at - 1];
+    const isUnseen = before && frame.index > before.index + 1 && distance(before, frame) > SAME_PLACE_PX;
+    return isUnseen ? { fromMs: before.timeMs, toMs: frame.timeMs } : [];
+  });

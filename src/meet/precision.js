@@ -3,7 +3,7 @@ import { isHandStart } from "../timing/format.js";
 
 /** From here on a start or a sync is the weak part of a time, and is named. */
 const WEAK_START_MS = 50;
-const WEAK_SYNC_MS = 20;
+export const WEAK_SYNC_MS = 20;
 
 // A slit shows an athlete in the first frame after the crossing, so its mark may be late but never early.
 const mayBeLateMs = (mark) => mark.errorMs;

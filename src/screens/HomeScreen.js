@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import { useApp, useAppStore } from "../components/common/appContext";
@@ -23,9 +24,10 @@ const PLACES = [
 ];
 
 export default function HomeScreen({ navigation }) {
-  const { createRace } = useApp().races;
+  const { createRace, leaveDemo } = useApp().races;
   const race = useAppStore("races", selectCurrentRace);
   const [isNaming, setIsNaming] = useState(false);
+  useFocusEffect(leaveDemo);
 
   function begin(fields) {
     createRace(fields);

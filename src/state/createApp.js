@@ -1,5 +1,6 @@
 // Builds the services, and holds all the wiring between them. A service is `{ store, ...actions }`.
 import { createStore } from "zustand";
+import { createPressGuard } from "../timing/pressGuard.js";
 import { counted } from "../utils/counted.js";
 import { once } from "../utils/once.js";
 import { createCamera } from "./camera/createCamera";
@@ -13,6 +14,7 @@ import { createExports } from "./exports/createExports";
 import { createGun } from "./gun/createGun";
 import { createMeet } from "./meet/createMeet";
 import { createResultSharing } from "./meet/createResultSharing";
+import { createFiling } from "./races/createFiling";
 import { createMarks } from "./races/createMarks";
 import { createRaceBook, onRaceClock, selectCurrentRace } from "./races/createRaceBook";
 import { createStarts } from "./races/createStarts";
@@ -33,8 +35,8 @@ function createToasts() {
   const store = createStore(() => ({ toast: null }));
   return {
     store,
-    /** `tone` is "info", "success", "warning" or "error". A new toast replaces the one on screen. */
-    showToast: (text, tone = "info") => store.setState({ toast: { text, tone } }),
+    /** `tone` is "info", "success", "warning" or "error", and `action` is `{ label, run }`. It replaces the last toast. */
+    showToast: (text, tone = "info", action) => store.setState({ toast: { text, tone, action } }),
     hideToast: () => store.setState({ toast: null }),
   };
 }
@@ -57,23 +59,27 @@ function buildServices(devices) {
   const readClockOffsetMs = () => sync.store.getState().offsetMs ?? devices.clock.wallLeadMs();
   const raceBook = createRaceBook(devices, { storage, readClockOffsetMs });
   const captures = createCaptures(devices, { storage, raceBook });
-  const hasFinishes = ({ id, startEpochMs }) =>
-    recorder.store.getState().presses.some(({ raceId }) => raceId === id) ||
-    captures.capturesOfRace(id).some(({ windowEndMs }) => windowEndMs > startEpochMs) ||
-    sync.store.getState().finishesElsewhere[id] > startEpochMs;
-  const idsOf = (records) => records.map(({ id }) => id);
-  const races = {
+  const readUnstored = () => [
+    ...recorder.store
+      .getState()
+      .presses.filter(({ raceId }) => raceBook.raceById(raceId))
+      .map(({ raceId, pressMs }) => ({ raceId, epochMs: onRaceClock(raceBook.raceById(raceId), pressMs) })),
+    ...Object.entries(sync.store.getState().finishesElsewhere).map(([raceId, epochMs]) => ({ raceId, epochMs })),
+  ];
+  const filing = {
     ...raceBook,
-    ...createMarks(devices, raceBook),
-    ...createStarts(raceBook, { showToast, hasFinishes, listedAfter: (race) => meet.listedAfter(race) }),
-    /** Resolves when its files are gone. */
-    deleteRace(id) {
-      clips.deleteClips(idsOf(clips.clipsOfRace(id)));
-      captures.deleteCaptures(idsOf(captures.capturesOfRace(id)));
-      raceBook.putRaces([], { removedIds: [id] });
-      return storage.flush();
-    },
+    ...createFiling({ storage, raceBook, captures, getStartClips: () => clips, readUnstored }),
   };
+  const races = {
+    ...filing,
+    ...createMarks(devices, raceBook),
+    ...createStarts(filing, {
+      showToast,
+      listedAfter: (race) => meet.listedAfter(race),
+      onWithdrawn: (raceId, heirId) => sync.withdraw(raceId, heirId),
+    }),
+  };
+
   const clips = createStartClips(devices, { storage, races });
 
   const isRecordingFinish = () => selectIsRecording(recorder.store.getState());
@@ -99,6 +105,7 @@ function buildServices(devices) {
   return {
     toasts,
     presence,
+    pressGuard: createPressGuard(),
     storage,
     settings,
     clockKeeper,
@@ -151,6 +158,7 @@ function wire(
 
   captures.store.subscribe(exports.saveNewVideos);
   settings.store.subscribe(exports.askAsSwitchedOn);
+  captures.store.subscribe(sync.noteSyncErrors);
   onChange(sync, ({ role }) => role, sync.runRole);
 
   for (const [reason, service, isNeeded] of [

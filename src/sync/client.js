@@ -14,9 +14,9 @@ const CONNECT_LIMIT_MS = 4000;
  * - `onStatus(status)`: "synced", "unreachable" or "waiting" (the server is slowing wrong codes)
  * - `onRefused(reason)` ends it
  * - `onEstimate({ offsetMs, rttMs, atMs, jumpMs })` after each round
- * - `onRace({ race, isCurrent })`, never before the connection's first estimate
+ * - `onNews(message)` for a "race" or "withdrawn" message, never before the connection's first estimate
  */
-export function startClient({ net, host, port, code, now, onStatus, onRefused, onEstimate, onRace }) {
+export function startClient({ net, host, port, code, now, onStatus, onRefused, onEstimate, onNews }) {
   let estimate = null;
   let channel = null;
   let timer;
@@ -40,8 +40,8 @@ export function startClient({ net, host, port, code, now, onStatus, onRefused, o
   }
 
   function converse(socket) {
-    /** The server's races by id, while there is no estimate to read them by. */
-    let heldRaces = new Map();
+    /** The server's news by race id, while there is no estimate to read it by. */
+    let heldNews = new Map();
     let samples = [];
     let askedMs = null;
     let ending = "unreachable";
@@ -62,10 +62,16 @@ export function startClient({ net, host, port, code, now, onStatus, onRefused, o
       later(beginRound, REPEAT_MS);
       estimate = nextEstimate(estimate, quickestOf(samples));
       onEstimate(estimate);
-      const held = heldRaces;
-      heldRaces = null;
-      held?.forEach((entry) => onRace(entry));
+      const held = heldNews;
+      heldNews = null;
+      held?.forEach((news) => onNews(news));
       onStatus("synced");
+    }
+
+    function takeNews(raceId, news) {
+      if (!heldNews) return onNews(news);
+      heldNews.delete(raceId);
+      heldNews.set(raceId, news);
     }
 
     const handlers = {
@@ -84,11 +90,8 @@ export function startClient({ net, host, port, code, now, onStatus, onRefused, o
         if (samples.push(sampleOf(reply, t4)) < SAMPLES) ask();
         else endRound();
       },
-      race({ race, isCurrent }) {
-        if (!heldRaces) return onRace({ race, isCurrent });
-        heldRaces.delete(race.id);
-        heldRaces.set(race.id, { race, isCurrent });
-      },
+      race: (news) => takeNews(news.race.id, news),
+      withdrawn: (news) => takeNews(news.raceId, news),
       alive() {},
     };
 
@@ -116,8 +119,8 @@ export function startClient({ net, host, port, code, now, onStatus, onRefused, o
   connect();
 
   return {
-    /** Tells the server when this phone's last finish in a race ends. Call it only while synced. */
-    reportFinishes: (raceId, untilMs) => channel.send({ type: "finishes", raceId, untilMs }),
+    /** Tells the server when this phone's first finish in a race was. Call it only while synced. */
+    reportFinishes: (raceId, firstMs) => channel.send({ type: "finishes", raceId, firstMs }),
     close,
   };
 }

@@ -4,7 +4,7 @@ const GOOD_RTT_MS = 20;
 const FAIR_RTT_MS = 50;
 const STALE_MS = 120000;
 /** Two phones' crystals part by less than this. */
-const MOST_DRIFT = 50e-6;
+export const MOST_DRIFT = 50e-6;
 /** A smaller surprise is followed, in case a crystal is worse than that. */
 const SMALLEST_JUMP_MS = 5;
 
@@ -27,7 +27,7 @@ export const isStale = (lastSyncMs, nowMs) => nowMs - lastSyncMs >= STALE_MS;
 /**
  * Joins a new round's sample to the estimate so far, made on the same unbroken client clock. A true offset lies within
  * half a round trip of a sample, so a larger change than that and drift allow is a `jumpMs` of the server's clock.
- * A poor round does not replace an estimate that is still the surer, whose round trip grows by the possible drift.
+ * A round does not replace an estimate that is still the surer, whose round trip grows by the possible drift.
  */
 export function nextEstimate(previous, sample) {
   if (!previous) return { ...sample, jumpMs: 0 };
@@ -35,6 +35,6 @@ export function nextEstimate(previous, sample) {
   const changeMs = sample.offsetMs - previous.offsetMs;
   const explainedMs = (agedRttMs + sample.rttMs) / 2 + SMALLEST_JUMP_MS;
   if (Math.abs(changeMs) > explainedMs) return { ...sample, jumpMs: changeMs };
-  const isWorse = qualityOf(sample.rttMs) === "poor" && agedRttMs < sample.rttMs;
+  const isWorse = agedRttMs < sample.rttMs;
   return { ...sample, ...(isWorse && { offsetMs: previous.offsetMs, rttMs: agedRttMs }), jumpMs: 0 };
 }

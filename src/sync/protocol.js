@@ -2,7 +2,7 @@
 import * as z from "zod/mini";
 import { EVENT_LABEL, RACE_NAME } from "../utils/typed.js";
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const DEFAULT_PORT = 41230;
 export const CODE_MISMATCH = "code mismatch";
 export const VERSION_MISMATCH = "version mismatch";
@@ -16,13 +16,22 @@ const RaceId = z.uuid();
 const text = ({ max }) => z.string().check(z.refine((value) => [...value].length <= max));
 const message = (type, fields) => z.object({ type: z.literal(type), ...fields });
 
+export const MOST_EARLIER_STARTS = 12;
+
+const start = {
+  startSource: z.enum(["manual", "gun", "startFrame"]),
+  startErrorMs: z._default(z.nullable(Time), null),
+};
+
 /** The part of a race that a server shares. Its times are on the race's clock, `clockOffsetMs` from the server's own. */
 export const SharedRace = z.object({
   id: RaceId,
   name: text(RACE_NAME),
   eventLabel: text(EVENT_LABEL),
   startEpochMs: z.nullable(Time),
-  startSource: z.enum(["manual", "gun", "startFrame"]),
+  ...start,
+  /** The starts that it had before, oldest first. A client that was out of reach may have filmed their finishes. */
+  earlierStarts: z._default(z.array(z.object({ startEpochMs: Time, ...start })), []),
   stopEpochMs: z.nullable(Time),
   clockOffsetMs: Time,
 });
@@ -30,7 +39,7 @@ export const SharedRace = z.object({
 export const ToServer = z.discriminatedUnion("type", [
   message("hello", { version: z.int(), code: z.string() }),
   message("time", { t1: Time }),
-  message("finishes", { raceId: RaceId, untilMs: Time }),
+  message("finishes", { raceId: RaceId, firstMs: Time }),
   message("alive"),
 ]);
 
@@ -39,6 +48,7 @@ export const ToClient = z.discriminatedUnion("type", [
   message("refused", { reason: z.enum([CODE_MISMATCH, VERSION_MISMATCH, TOO_MANY_TRIES]) }),
   message("time", { t1: Time, t2: Time, t3: Time }),
   message("race", { race: SharedRace, isCurrent: z.boolean() }),
+  message("withdrawn", { raceId: RaceId, heirId: RaceId }),
   message("alive"),
 ]);
 

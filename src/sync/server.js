@@ -7,11 +7,11 @@ const MOST_STRANGERS = 16;
 
 /**
  * Serves the clock `now` to whoever knows `code`. `net` is Node's module, or anything shaped like it.
- * - `listRaces()` gives the `{ race, isCurrent }` entries that a client gets as it joins
+ * - `listNews()` gives the "race" and "withdrawn" messages that a client gets as it joins
  * - `onStatus({ isListening, port, clients })`
- * - `onFinishes(raceId, untilMs)`: a client has finishes in that race, up to that time
+ * - `onFinishes(raceId, firstMs)`: a client has finishes in that race, the first at that time
  */
-export function startServer({ net, host, port, code, now, listRaces, onStatus, onFinishes }) {
+export function startServer({ net, host, port, code, now, listNews, onStatus, onFinishes }) {
   const refusalOf = createCodeGuard(code, now);
   const strangers = new Set();
   const clients = new Set();
@@ -28,7 +28,7 @@ export function startServer({ net, host, port, code, now, listRaces, onStatus, o
     strangers.delete(channel);
     clients.add(channel);
     channel.send({ type: "welcome" });
-    listRaces().forEach((entry) => channel.send({ type: "race", ...entry }));
+    listNews().forEach(channel.send);
     channel.keepAlive();
     report();
   }
@@ -51,7 +51,7 @@ export function startServer({ net, host, port, code, now, listRaces, onStatus, o
       onMessage(message, t2) {
         if (!clients.has(channel)) greet(message);
         else if (message.type === "time") channel.send({ type: "time", t1: message.t1, t2, t3: now() });
-        else if (message.type === "finishes") onFinishes(message.raceId, message.untilMs);
+        else if (message.type === "finishes") onFinishes(message.raceId, message.firstMs);
       },
       onClose() {
         strangers.delete(channel);
@@ -83,8 +83,8 @@ export function startServer({ net, host, port, code, now, listRaces, onStatus, o
   listen();
 
   return {
-    /** Sends a `{ race, isCurrent }` entry to every client. */
-    publish: (entry) => clients.forEach((channel) => channel.send({ type: "race", ...entry })),
+    /** Sends such a message to every client. */
+    publish: (news) => clients.forEach((channel) => channel.send(news)),
     close() {
       isClosed = true;
       clearTimeout(retryTimer);

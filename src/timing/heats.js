@@ -22,3 +22,6 @@ export function nextHeatName(name, taken) {
   while (taken.includes(next)) next = following(next);
   return next;
 }
+
+/** A race's name with `suffix` at its end, within the limit. */
+export const withSuffix = (name, suffix) => [...name].slice(0, RACE_NAME.max - suffix.length).join("") + suffix;

@@ -72,13 +72,13 @@ test("a held key is one press, also when Result opens meanwhile", async () => {
   expect(speaker.volume).toBe(volume);
 });
 
-test("on Result only Record acts, and the volume stays", async () => {
+test("on Result both keys act, and the volume stays", async () => {
   const { volume } = speaker;
   await go("Capture");
   await go("Result");
   await press("volumeUp");
   await press("volumeDown");
-  expect(counts()).toEqual([0, 1]);
+  expect(counts()).toEqual([1, 1]);
   expect(speaker.volume).toBe(volume);
 });
 

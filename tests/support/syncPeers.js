@@ -18,6 +18,8 @@ export const sharedRace = (fields) => ({
   eventLabel: "",
   startEpochMs: null,
   startSource: "manual",
+  startErrorMs: null,
+  earlierStarts: [],
   stopEpochMs: null,
   clockOffsetMs: 0,
   ...fields,
@@ -29,15 +31,15 @@ export function peerServer({ race = null, ...options }) {
   const server = startServer({
     port: DEFAULT_PORT,
     code: CODE,
-    listRaces: () => (peer.race ? [{ race: peer.race, isCurrent: true }] : []),
+    listNews: () => (peer.race ? [{ type: "race", race: peer.race, isCurrent: true }] : []),
     onStatus: (status) => Object.assign(peer, status),
-    onFinishes: (raceId, untilMs) => (peer.finishes[raceId] = untilMs),
+    onFinishes: (raceId, firstMs) => (peer.finishes[raceId] = firstMs),
     ...options,
   });
   return Object.assign(peer, server, {
     open(next) {
       peer.race = next;
-      server.publish({ race: next, isCurrent: true });
+      server.publish({ type: "race", race: next, isCurrent: true });
     },
     change: (fields) => peer.open({ ...peer.race, ...fields }),
     start: (startSource = "gun") =>
@@ -54,7 +56,7 @@ export function peerClient(options) {
     onStatus: (status) => (peer.status = status),
     onRefused: (reason) => (peer.refusal = reason),
     onEstimate: (estimate) => peer.estimates.push((peer.estimate = estimate)),
-    onRace(entry) {
+    onNews(entry) {
       peer.entries.push(entry);
       if (entry.isCurrent) peer.race = entry.race;
     },

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import Icon from "../common/Icon";
 import StartBadge from "../common/StartBadge";
 import Touch from "../common/Touch";
-import TimeZeroDialog from "./TimeZeroDialog";
+import TimeZeroDialog from "../races/TimeZeroDialog";
 
 /** The start badge, which opens the race's other possible time zeros. */
 export default function TimeZeroButton({ race }) {

@@ -12,6 +12,7 @@ export default function Stepper({ label, hint, unit, value, min, max, step = 1, 
           {label}
         </Label>
         <IconButton
+          repeats
           tone="blue"
           icon="remove"
           label={`Decrease ${label}`}
@@ -20,6 +21,7 @@ export default function Stepper({ label, hint, unit, value, min, max, step = 1, 
         />
         <Label bold aria-live="polite" className="min-w-14 text-center">{`${value} ${unit}`}</Label>
         <IconButton
+          repeats
           tone="blue"
           icon="add"
           label={`Increase ${label}`}

@@ -11,25 +11,51 @@ const SAME_TOUCH_MS = 300;
 /**
  * Anything that can be pressed: thumb-sized, with a haptic, and dimmed while held.
  * `onInstant(atMs)` is for presses that are timed. It fires as the finger lands, with that moment on the device clock.
+ * The second tap of a double tap does nothing, unless the control `repeats`: then it is meant to be tapped fast.
  */
-export default function Touch({ label, onPress, onInstant, disabled = false, role = "button", style, ...props }) {
-  const { timeOfEvent } = useApp().devices.clock;
+export default function Touch({
+  label,
+  onPress,
+  onInstant,
+  repeats = false,
+  disabled = false,
+  role = "button",
+  style,
+  ...props
+}) {
+  const { devices, pressGuard } = useApp();
   const [isHeld, setIsHeld] = useState(false);
-  const touch = useRef({ isDown: false, liftedMs: -Infinity });
+  const touch = useRef({ isDown: false, liftedMs: -Infinity, isEcho: false });
   const side = sizes.touch * useScale();
 
+  const pressOf = (event) => ({
+    atMs: devices.clock.timeOfEvent(event),
+    x: event?.nativeEvent?.pageX,
+    y: event?.nativeEvent?.pageY,
+    control: touch,
+  });
+
+  function begin(event) {
+    const press = pressOf(event);
+    touch.current.isEcho = pressGuard.isEcho(press, repeats);
+    if (!onInstant) return;
+    pressGuard.note(press);
+    if (!touch.current.isEcho) onInstant(press.atMs);
+  }
   function land(event) {
-    onInstant?.(timeOfEvent(event));
     touch.current.isDown = true;
+    begin(event);
     setIsHeld(true);
   }
   function lift() {
-    touch.current = { isDown: false, liftedMs: performance.now() };
+    Object.assign(touch.current, { isDown: false, liftedMs: performance.now() });
     setIsHeld(false);
   }
   function press(event) {
     const { isDown, liftedMs } = touch.current;
-    if (!isDown && performance.now() - liftedMs > SAME_TOUCH_MS) onInstant?.(timeOfEvent(event));
+    if (!isDown && performance.now() - liftedMs > SAME_TOUCH_MS) begin(event);
+    if (touch.current.isEcho) return;
+    pressGuard.note(pressOf(event));
     if (!onPress) return;
     haptics.tap();
     onPress(event);

@@ -29,7 +29,7 @@ export default function KeySettings() {
         />
       ))}
       <Label soft size="caption">
-        {`Both act on Capture, and Record also on Result. ${KEYS_NOTE}`}
+        {`Both act on Capture and on Result. ${KEYS_NOTE}`}
       </Label>
     </Card>
   );

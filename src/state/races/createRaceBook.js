@@ -21,9 +21,20 @@ function withPlaces(race) {
 
 /** `readClockOffsetMs()` gives the clock of a race that is created now, less this device's. */
 export function createRaceBook({ newId }, { storage, readClockOffsetMs }) {
-  const store = createStore(() => ({ races: {}, currentId: null }));
+  const store = createStore(() => ({
+    races: {},
+    currentId: null,
+    /** The last race to be open that is no demo. It is open again when the demo is left. */
+    realId: null,
+    /** What takes back the last start or new heat. */
+    undo: null,
+  }));
   storage.keepRecords(store, "races", RACES);
-  storage.keepState(store, "races", z.object({ currentId: z.nullable(z.string()) }));
+  storage.keepState(
+    store,
+    "races",
+    z.object({ currentId: z.nullable(z.string()), realId: z._default(z.nullable(z.string()), null) }),
+  );
 
   const currentRace = () => selectCurrentRace(store.getState());
   const raceById = (id) => store.getState().races[id] ?? null;
@@ -33,17 +44,25 @@ export function createRaceBook({ newId }, { storage, readClockOffsetMs }) {
     Race.parse({
       id: newId(),
       clockOffsetMs: readClockOffsetMs(),
-      guideX: currentRace()?.guideX ?? 0.5,
+      guideX: raceById(store.getState().realId)?.guideX ?? 0.5,
       createdAt: new Date().toISOString(),
       ...fields,
     });
 
-  /** Adds or replaces the races in `list`, removes those in `removedIds`, and opens `currentId` where that is given. */
-  function putRaces(list, { removedIds = [], currentId = store.getState().currentId } = {}) {
+  /** Adds or replaces the races in `list`, removes those in `removedIds`, and sets `currentId` and `undo` if given. */
+  function putRaces(list, { removedIds = [], currentId = store.getState().currentId, ...more } = {}) {
     const changed = list.map(({ isStandIn, ...race }) => withPlaces(race));
     const races = without({ ...store.getState().races, ...byId(changed) }, removedIds);
-    store.setState({ races, currentId: races[currentId] ? currentId : null });
+    const realId = races[currentId]?.isDemo === false ? currentId : store.getState().realId;
+    store.setState({
+      races,
+      currentId: races[currentId] ? currentId : null,
+      realId: races[realId] ? realId : null,
+      ...more,
+    });
   }
+
+  const openRace = (id) => putRaces([], { currentId: id });
 
   function createRace(fields) {
     const race = draftRace(fields);
@@ -68,7 +87,8 @@ export function createRaceBook({ newId }, { storage, readClockOffsetMs }) {
     putRaces,
     createRace,
     standInForLostRaces,
-    openRace: (id) => store.setState({ currentId: id }),
+    openRace,
+    leaveDemo: () => void (currentRace()?.isDemo && store.getState().realId && openRace(store.getState().realId)),
     /** Does nothing where the race has been deleted meanwhile. */
     updateRace: (id, changes) => void (raceById(id) && putRaces([{ ...raceById(id), ...changes }])),
   };

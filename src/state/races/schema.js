@@ -11,7 +11,7 @@ const TypedText = z.pipe(z.string(), z.transform(tidyText));
 const FINE_ERROR_MS = 4;
 
 /** A moment that was or could be time zero. */
-export const Instant = z.object({
+const Instant = z.object({
   kind: z.enum(["start", "stop", "shot", "frame", "sound", "server", "stopwatch"]),
   epochMs: z.number(),
   startSource: StartSource,
@@ -92,6 +92,8 @@ export const Race = z.object({
   wind: orNull(z.number()),
   /** The heat's place in a start list. */
   listing: orNull(z.extend(HeatNumbers, { listId: z.string(), index: z.int() })),
+  /** On a sync client: the server's race whose earlier start this one keeps, for the finishes made from it. */
+  asideOf: orNull(z.string()),
   createdAt: z.string(),
 });
 

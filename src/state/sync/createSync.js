@@ -1,14 +1,15 @@
 // Choosing a role, and running it while the app is in front.
 import { createStore } from "zustand";
+import { syncErrorOf } from "../../sync/following.js";
 import { DEFAULT_PORT } from "../../sync/protocol.js";
 import { follow } from "./follow";
 import { NO_ESTIMATE, NO_SYNC, SyncSession } from "./schema";
-import { serve } from "./serve";
+import { EARLIER_RACES, serve } from "./serve";
 
 const RUNNERS = { server: serve, client: follow };
 
 export function createSync(devices, services) {
-  const { storage, presence, clockSettled } = services;
+  const { storage, presence, clockSettled, races } = services;
   const store = createStore(() => NO_SYNC);
   storage.keepState(store, "sync", SyncSession);
   let stopRunning = null;
@@ -31,7 +32,25 @@ export function createSync(devices, services) {
   const takeRole = (role, fields) =>
     store.setState({ role, refusal: null, serverRaceId: null, ...NO_ESTIMATE, ...fields });
 
+  /** Call it with the state of the captures before and after each change. */
+  function noteSyncErrors({ captures }, before) {
+    for (const capture of Object.values(captures).filter(({ id, raceId }) => before.captures[id]?.raceId !== raceId)) {
+      const [race, entry] = [races.raceById(capture.raceId), store.getState().followed[capture.raceId]];
+      if (race?.startSource !== "syncServer" || !entry?.bound) continue;
+      const syncErrorMs = syncErrorOf(capture, race, entry);
+      if (syncErrorMs > race.syncErrorMs) races.updateRace(race.id, { syncErrorMs });
+    }
+  }
+
+  /** Tells the clients, now or when they come back, that a heat was undone. */
+  function withdraw(raceId, heirId) {
+    const { role, withdrawn } = store.getState();
+    if (role === "server") store.setState({ withdrawn: [...withdrawn, { raceId, heirId }].slice(-EARLIER_RACES) });
+  }
+
   return {
+    noteSyncErrors,
+    withdraw,
     store,
     runRole,
     becomeServer: () => takeRole("server", { serverHost: "", port: DEFAULT_PORT, code: newCode() }),

@@ -9,11 +9,13 @@ export const NO_SYNC = {
   port: DEFAULT_PORT,
   code: "",
   ...NO_ESTIMATE,
-  /** On a client, by race id: the race as the server last sent it, and how far the server's clock has jumped since its start. */
+  /** On a client: see sync/following.js. */
   followed: {},
   serverRaceId: null,
-  /** On a server, by race id: when the clients' last finish ends, on that race's clock. */
+  /** On a server, by race id: the clients' first finish, on that race's clock. */
   finishesElsewhere: {},
+  /** On a server: the last heats that were undone, as `{ raceId, heirId }`. */
+  withdrawn: [],
   /** "starting"; then a server's "serving" or "blocked", or a client's "synced", "unreachable" or "waiting". */
   status: "starting",
   clients: 0,
@@ -30,7 +32,15 @@ export const SyncSession = z.object({
   rttMs: z.nullable(z.number()),
   quality: z.nullable(z.enum(["good", "fair", "poor"])),
   lastSyncAt: z.nullable(z.string()),
-  followed: z.record(z.string(), z.object({ race: SharedRace, jumpedMs: z.number() })),
+  followed: z.record(
+    z.string(),
+    z.object({
+      race: SharedRace,
+      jumpedMs: z.number(),
+      bound: z.optional(z.object({ errorMs: z.number(), atMs: z.number() })),
+    }),
+  ),
   serverRaceId: z.nullable(z.string()),
   finishesElsewhere: z.record(z.string(), z.number()),
+  withdrawn: z._default(z.array(z.object({ raceId: z.string(), heirId: z.string() })), []),
 });

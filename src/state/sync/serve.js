@@ -1,36 +1,56 @@
 // This phone as the server.
+import { MOST_EARLIER_STARTS } from "../../sync/protocol.js";
 import { startServer } from "../../sync/server.js";
 import { newestFirst } from "../../utils/records.js";
 
 /** A client that comes back also catches up on this many earlier races, whose time zero may have been corrected. */
-const EARLIER_RACES = 8;
+export const EARLIER_RACES = 8;
+
+/** A demo race's start is not a start that another camera could time from. */
+const isShared = (race) => !race.isDemo;
 
 /** Serves until the returned function is called. */
-export function serve({ clock, net, store, races: { store: raceStore, raceById } }) {
+export function serve({ clock, net, store, races }) {
   const { port, code } = store.getState();
-  function entryOf({ id, name, eventLabel, startEpochMs, startSource, serverStartSource, stopEpochMs, clockOffsetMs }) {
-    const source = startSource === "syncServer" ? (serverStartSource ?? "manual") : startSource;
-    return {
-      race: { id, name, eventLabel, startEpochMs, startSource: source, stopEpochMs, clockOffsetMs },
-      isCurrent: id === raceStore.getState().currentId,
+
+  function newsOf({ id, name, eventLabel, startEpochMs, startErrorMs, stopEpochMs, clockOffsetMs, ...race }) {
+    const startSource = race.startSource === "syncServer" ? (race.serverStartSource ?? "manual") : race.startSource;
+    const earlierStarts = race.instants
+      .filter(
+        ({ kind, epochMs, isRecalled }) => ["start", "shot"].includes(kind) && !isRecalled && epochMs < startEpochMs,
+      )
+      .slice(-MOST_EARLIER_STARTS)
+      .map((each) => ({ startEpochMs: each.epochMs, startSource: each.startSource, startErrorMs: each.errorMs }));
+    const shared = {
+      id,
+      name,
+      eventLabel,
+      startEpochMs,
+      startSource,
+      startErrorMs,
+      earlierStarts,
+      stopEpochMs,
+      clockOffsetMs,
     };
+    return { type: "race", race: shared, isCurrent: id === races.store.getState().realId };
+  }
+  const withdrawalOf = (withdrawal) => ({ type: "withdrawn", ...withdrawal });
+
+  /** Oldest first, as it happened. */
+  function listNews() {
+    const { races: all, realId } = races.store.getState();
+    const recent = newestFirst(all)
+      .filter(isShared)
+      .filter(({ id }, age) => age <= EARLIER_RACES || id === realId);
+    return [...recent.reverse().map(newsOf), ...store.getState().withdrawn.map(withdrawalOf)];
   }
 
-  /** A demo race's start is not a start that another camera could time from. */
-  const isShared = (race) => !race.isDemo;
-
-  function listRaces() {
-    const { races, currentId } = raceStore.getState();
-    const shared = newestFirst(races).filter(isShared);
-    const earlier = shared.filter(({ id }) => id !== currentId).slice(0, EARLIER_RACES);
-    return [...earlier, ...shared.filter(({ id }) => id === currentId)].map(entryOf);
-  }
-
-  function noteFinishes(raceId, untilMs) {
+  function noteFinishes(raceId, firstMs) {
     const { finishesElsewhere } = store.getState();
-    if (untilMs <= finishesElsewhere[raceId]) return;
-    const entries = Object.entries({ ...finishesElsewhere, [raceId]: untilMs });
-    store.setState({ finishesElsewhere: Object.fromEntries(entries.filter(([id]) => raceById(id))) });
+    const knownMs = finishesElsewhere[raceId];
+    if (knownMs > races.raceById(raceId)?.startEpochMs && knownMs <= firstMs) return;
+    const entries = Object.entries({ ...finishesElsewhere, [raceId]: firstMs });
+    store.setState({ finishesElsewhere: Object.fromEntries(entries.filter(([id]) => races.raceById(id))) });
   }
 
   const server = startServer({
@@ -39,18 +59,23 @@ export function serve({ clock, net, store, races: { store: raceStore, raceById }
     port,
     code,
     now: clock.now,
-    listRaces,
+    listNews,
     onStatus: ({ isListening, clients }) => store.setState({ status: isListening ? "serving" : "blocked", clients }),
     onFinishes: noteFinishes,
   });
-  const unsubscribe = raceStore.subscribe(({ races, currentId }, before) => {
-    const isOpened = (id) => id === currentId && id !== before.currentId;
-    Object.values(races)
-      .filter((race) => isShared(race) && (race !== before.races[race.id] || isOpened(race.id)))
-      .forEach((race) => server.publish(entryOf(raceById(race.id) ?? race)));
-  });
+  const unsubscribes = [
+    races.store.subscribe((state, before) => {
+      const isOpened = (id) => id === state.realId && id !== before.realId;
+      Object.values(state.races)
+        .filter((race) => isShared(race) && (race !== before.races[race.id] || isOpened(race.id)))
+        .forEach((race) => server.publish(newsOf(race)));
+    }),
+    store.subscribe(
+      ({ withdrawn }, before) => withdrawn !== before.withdrawn && server.publish(withdrawalOf(withdrawn.at(-1))),
+    ),
+  ];
   return () => {
-    unsubscribe();
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
     server.close();
   };
 }

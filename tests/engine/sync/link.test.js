@@ -109,7 +109,7 @@ test("a server waits for its port to be free", () => {
 
 test.each([
   ["a time request", encodeMessage({ type: "time", t1: 1 })],
-  ["finishes", encodeMessage({ type: "finishes", raceId: sharedRace().id, untilMs: 1 })],
+  ["finishes", encodeMessage({ type: "finishes", raceId: sharedRace().id, firstMs: 1 })],
   ["text that is no JSON", "hello\n"],
   ["JSON that is no message", "null\n"],
   ["an endless line", "x".repeat(5000)],

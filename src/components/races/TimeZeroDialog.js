@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { formatClockTime } from "../../timing/format.js";
-import { useApp } from "../common/appContext";
+import { formatClockTime, formatRaceTime } from "../../timing/format.js";
+import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Choice from "../common/Choice";
 import Dialog from "../common/Dialog";
@@ -13,27 +13,51 @@ const KINDS = {
   frame: "Start frame",
   sound: "Start sound",
   server: "Server",
+  stopwatch: "Stopwatch",
 };
 
+/** "Shot at 14:03:27.10", and on a second line what choosing it would do. */
+function describe({ kind, epochMs, isRecalled }, { nextHeatName, winnerMs }) {
+  const effects = [
+    isRecalled && "recalled",
+    nextHeatName && `starts ${nextHeatName}`,
+    winnerMs !== null && `winner ${formatRaceTime(winnerMs)}`,
+  ];
+  return [`${KINDS[kind]} at ${formatClockTime(epochMs)}`, effects.filter(Boolean).join(", ")].join("\n").trim();
+}
+
 export default function TimeZeroDialog({ race, onClose }) {
-  const { resumeRace, setTimeZero } = useApp().races;
+  const { resumeRace, setTimeZero, previewTimeZero, undoStart } = useApp().races;
+  const undo = useAppStore("races", (state) => state.undo);
   const { instants } = race;
   const options = instants.map((instant) => ({
     value: instant,
-    label: `${KINDS[instant.kind]} at ${formatClockTime(instant.epochMs)}`,
+    label: describe(instant, previewTimeZero(race.id, instant)),
   }));
   const message = instants.length
     ? "Every press and shot is kept. Choose the one that began the race, and all its times follow."
     : "This race has not started. Every Start, Stop and shot will be kept here.";
+
+  function choose(instant) {
+    if (setTimeZero(race.id, instant) !== race.id) onClose();
+  }
+  function takeBack() {
+    onClose();
+    undoStart();
+  }
+
   return (
     <Dialog overCamera icon="timer" title="Time zero" message={message} onClose={onClose}>
       <Choice
         options={options}
         value={instants.findLast(({ epochMs }) => epochMs === race.startEpochMs)}
-        onChange={(instant) => setTimeZero(race.id, instant)}
+        onChange={choose}
       />
       <StartClipList race={race} onOpen={onClose} />
       <View className="mt-2 gap-3">
+        {[undo?.raceId, undo?.openedId].includes(race.id) && (
+          <Button icon="arrow-undo" label={`Undo ${undo.name}`} onPress={takeBack} />
+        )}
         {race.state === "stopped" && (
           <Button icon="play" label="Let the clock run on" onPress={() => resumeRace(race.id)} />
         )}

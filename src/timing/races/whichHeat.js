@@ -1,0 +1,81 @@
+// Which heat a start begins, and which heat a finish belongs to.
+//
+// This folder works on a `book`: `{ races, captures, clips, currentId, unstored }`. The first three hold records by id.
+// `unstored` lists the finishes that are known but have no capture here, as `{ raceId, epochMs }`: presses that are
+// still being filmed, and finishes on sync clients. Each function leaves its book as it was.
+import { clamp } from "../../utils/clamp.js";
+
+/** A field is taken to be home after this many times its winner's time. */
+const LAST_OVER_FIRST = 2.5;
+const LONGEST_RACE_MS = 3 * 3600e3;
+
+export const capturesIn = (book, raceId) => Object.values(book.captures).filter((each) => each.raceId === raceId);
+
+/** A time on one race's clock, on another's. */
+export const onClockOf = (to, from, epochMs) => epochMs + (to.clockOffsetMs - from.clockOffsetMs);
+
+/** The moment that stands for a capture: its first mark, or else its press. */
+export function momentOf(capture, race) {
+  const marked = race.marks.filter(({ captureId }) => captureId === capture.id).map(({ epochMs }) => epochMs);
+  return marked.length ? Math.min(...marked) : clamp(capture.pressEpochMs, capture.windowStartMs, capture.windowEndMs);
+}
+
+const showsCrossing = (capture) => capture.hasCrossing !== false;
+
+/** The time of a race's first finish, or Infinity. Unmarked captures of a race that never started may be test shots. */
+export function firstFinishOf(book, race) {
+  const marked = race.marks.map(({ epochMs }) => epochMs);
+  if (race.startEpochMs === null) return Math.min(...marked);
+  const filmed = capturesIn(book, race.id).filter(showsCrossing);
+  const unstored = book.unstored.filter(({ raceId }) => raceId === race.id).map(({ epochMs }) => epochMs);
+  const finishes = [...marked, ...filmed.map((capture) => momentOf(capture, race)), ...unstored];
+  return Math.min(...finishes.filter((ms) => ms > race.startEpochMs));
+}
+
+/** The one rule for every new start: after a finish it begins the next heat, and before them all it corrects the race. */
+export const beginsNextHeat = (book, race, startMs) => firstFinishOf(book, race) < startMs;
+
+/** The other races that were under way by `epochMs` on `race`'s clock, the latest start first. */
+function startedBy(book, race, epochMs) {
+  const startOf = (other) => onClockOf(race, other, other.startEpochMs);
+  return Object.values(book.races)
+    .filter((other) => other.id !== race.id && other.isDemo === race.isDemo && other.startEpochMs !== null)
+    .filter((other) => startOf(other) <= epochMs && epochMs - startOf(other) < LONGEST_RACE_MS)
+    .sort((a, b) => startOf(b) - startOf(a));
+}
+
+/** The race for a finish filmed at `deviceMs`: the open one, unless that started later and another was under way. */
+export function raceAt(book, deviceMs) {
+  const open = book.races[book.currentId];
+  if (!open || open.startEpochMs === null) return open ?? null;
+  const epochMs = deviceMs + open.clockOffsetMs;
+  return (epochMs < open.startEpochMs && startedBy(book, open, epochMs)[0]) || open;
+}
+
+function isAccountedFor({ entries, marks }) {
+  const finished = new Set(marks.filter(({ counts }) => counts).map(({ entryId, id }) => entryId ?? id));
+  return entries.length > 0 && finished.size + entries.filter(({ status }) => status).length >= entries.length;
+}
+
+/** The other heats that may still have been out on the track when a capture was made, the latest first. */
+export function rivalHeatsOf(book, capture) {
+  const race = book.races[capture.raceId];
+  if (capture.isHeatSettled || race.isDemo || !showsCrossing(capture)) return [];
+  const epochMs = momentOf(capture, race);
+  const rivals = [];
+  for (const other of startedBy(book, race, epochMs)) {
+    const [elapsedMs, winnerMs] = [onClockOf(other, race, epochMs), firstFinishOf(book, other)].map(
+      (ms) => ms - other.startEpochMs,
+    );
+    // Heats are started in turn, so those before one that is home are home too.
+    if (elapsedMs > winnerMs * LAST_OVER_FIRST || isAccountedFor(other)) break;
+    rivals.push(other);
+  }
+  return rivals;
+}
+
+/** The unmarked captures in which something crossed before their race began. They may be a race whose start was missed. */
+export function capturesBeforeStart(book, race) {
+  const isEarly = (capture) => race.startEpochMs !== null && capture.windowEndMs < race.startEpochMs;
+  return capturesIn(book, race.id).filter((each) => isEarly(each) && showsCrossing(each) && !each.isHeatSettled);
+}

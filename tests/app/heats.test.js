@@ -1,0 +1,181 @@
+// Which heat a start begins, Undo, and double taps, on one phone.
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import HeatQuestion from "../../src/components/races/HeatQuestion";
+import { camera } from "../support/fakeCamera";
+import { pressKey } from "../support/fakeKeys";
+import { speaker } from "../support/fakeSpeaker";
+import { app, currentRace, launch, newPhone, now, pass, restart, toast } from "../support/phone";
+import { renderInApp } from "../support/screens";
+import { resultOf, storeFinish } from "../support/storedFinish";
+import * as whole from "../support/wholeApp";
+
+const press = () => app.races.pressStartStop(now());
+const names = () => Object.values(app.races.store.getState().races).map(({ name }) => name);
+const instantAt = (kind, agoMs) => ({ kind, epochMs: now() + currentRace().clockOffsetMs - agoMs, startSource: "gun" });
+
+async function finishAfter(ms, options) {
+  await pass(ms);
+  return storeFinish(app, options);
+}
+
+jest.useFakeTimers();
+beforeEach(newPhone);
+
+describe("a start", () => {
+  beforeEach(async () => {
+    await launch();
+    app.races.createRace({ name: "Heat 1" });
+  });
+
+  test("after a mark in a race that never started opens the next heat, and Undo leaves no start set", async () => {
+    const finish = await finishAfter(0);
+    await pass(5000);
+    press();
+    expect([currentRace().name, resultOf(app, finish)]).toEqual(["Heat 2", { heat: "Heat 1", ms: null, place: 1 }]);
+    toast().action.run();
+    expect([names(), currentRace().state, currentRace().startEpochMs]).toEqual([["Heat 1"], "idle", null]);
+  });
+
+  test.each(["shot", "frame"])(
+    "chosen afterwards from a %s takes what was filmed after it to the next heat",
+    async (kind) => {
+      press();
+      const [first, second] = [await finishAfter(12000), await finishAfter(100000)];
+      const instant = instantAt(kind, 11000);
+      expect(app.races.previewTimeZero(currentRace().id, instant)).toEqual({ nextHeatName: "Heat 2", winnerMs: 11000 });
+      app.races.setTimeZero(currentRace().id, instant);
+      await pass(10);
+      await restart();
+      expect([first, second].map((id) => resultOf(app, id))).toEqual([
+        { heat: "Heat 1", ms: 12000, place: 1 },
+        { heat: "Heat 2", ms: 11000, place: 1 },
+      ]);
+      expect(currentRace().name).toBe("Heat 2");
+    },
+  );
+
+  test("before all finishes corrects its race, and an empty line is no finish", async () => {
+    press();
+    await finishAfter(3000, { isMarked: false, hasCrossing: false });
+    const finish = await finishAfter(12000);
+    app.races.setTimeZero(currentRace().id, instantAt("frame", 11000));
+    expect([names(), resultOf(app, finish).ms]).toEqual([["Heat 1"], 11000]);
+  });
+
+  test("that was taken for a Stop can begin the next heat, also one that a late hand has opened", async () => {
+    press();
+    const first = await finishAfter(12000);
+    await pass(90000);
+    press();
+    const { action } = toast();
+    await pass(800);
+    press();
+    const second = await finishAfter(11000);
+    action.run();
+    expect([names(), resultOf(app, first).ms, resultOf(app, second).ms]).toEqual([["Heat 1", "Heat 2"], 12000, 11800]);
+  });
+
+  test("made by mistake in mid-race is undone with all that was filmed since, and can be chosen again", async () => {
+    press();
+    const first = await finishAfter(50000);
+    await pass(1000);
+    app.races.startRace(now(), { kind: "shot", startSource: "gun" });
+    const second = await finishAfter(9000);
+    app.races.undoStart();
+    expect([names(), currentRace().state, resultOf(app, first).ms, resultOf(app, second)]).toEqual([
+      ["Heat 1"],
+      "running",
+      50000,
+      { heat: "Heat 1", ms: 60000, place: 2 },
+    ]);
+    app.races.setTimeZero(currentRace().id, currentRace().instants.at(-1));
+    expect(resultOf(app, second)).toEqual({ heat: "Heat 2", ms: 9000, place: 1 });
+  });
+
+  const Question = () => <HeatQuestion race={currentRace()} />;
+  const answer = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+  test("with an earlier heat still out leaves the choice to the judge, who is asked once", async () => {
+    press();
+    await finishAfter(50000);
+    await pass(5000);
+    app.races.startRace(now());
+    const straggler = await finishAfter(55000);
+    renderInApp(<Question />);
+    expect(screen.getByRole("button", { name: /Heat 2\s0:55.00/ })).toBeTruthy();
+    answer(/Heat 1\s1:50.00/);
+    screen.rerender(<Question />);
+    expect([resultOf(app, straggler), screen.toJSON()]).toEqual([{ heat: "Heat 1", ms: 110000, place: 2 }, null]);
+  });
+
+  test("after a heat that is home asks nothing", async () => {
+    press();
+    await finishAfter(12000);
+    await pass(30000);
+    app.races.startRace(now());
+    await finishAfter(12000);
+    renderInApp(<Question />);
+    expect(screen.toJSON()).toBeNull();
+  });
+
+  test("after unmarked captures starts that race, and offers them as a race of their own", async () => {
+    const early = await finishAfter(0, { isMarked: false });
+    await pass(30000);
+    press();
+    renderInApp(<Question />);
+    answer("A race of their own");
+    const { name, startEpochMs } = app.races.raceById(app.captures.captureById(early).raceId);
+    expect([name, startEpochMs, currentRace().name]).toEqual(["Heat 1 (no start)", null, "Heat 1"]);
+  });
+});
+
+describe("on the screens", () => {
+  /** Two taps at one spot, on whatever is then under the finger. */
+  async function doubleTap(first, second) {
+    const nativeEvent = { pageX: 100, pageY: 700 };
+    for (const name of [first, second]) {
+      const control = screen.getByRole("button", { name });
+      ["pressIn", "pressOut", "press"].forEach((event) => fireEvent(control, event, { nativeEvent }));
+      await whole.pass(250);
+    }
+    await whole.pass(1500);
+  }
+
+  beforeEach(async () => {
+    camera.frameSize = { width: 16, height: 16 };
+    await whole.launchWhole();
+    act(() => void app.races.createRace({ name: "Heat 1", guideX: 0.3 }));
+    await whole.tap("Open Capture");
+    await whole.pass(1000);
+  });
+
+  test("a double tap does one thing, at the time of its first tap, and so does a double press of a key", async () => {
+    const pressMs = now();
+    await doubleTap("Start", "Stop");
+    await doubleTap("Stop", "Start");
+    expect(currentRace()).toMatchObject({ state: "stopped", startEpochMs: pressMs + currentRace().clockOffsetMs });
+
+    for (let presses = 0; presses < 2; presses++) {
+      act(() => void pressKey("volumeUp"));
+      await whole.pass(250);
+    }
+    expect(currentRace().state).toBe("running");
+
+    await whole.tap("Gun");
+    await whole.pass(1000);
+    await doubleTap("Beside the start", "Fire");
+    expect(speaker.heard).toEqual([]);
+  });
+
+  test("the demo race leaves a real one open, with its guide", async () => {
+    await whole.tap("Start");
+    const real = currentRace();
+    await whole.tap("Back");
+    await whole.tap("Try the demo race");
+    await whole.tap("Start");
+    await whole.tap("Back");
+    expect(currentRace()).toBe(real);
+    act(() => void app.races.createRace({ name: "Demo", isDemo: true, guideX: 0.5 }));
+    expect(app.races.draftRace({ name: "Heat 2" }).guideX).toBe(0.3);
+  });
+});

@@ -31,7 +31,7 @@ export function raceFieldsOfHeat(list, index) {
   };
 }
 
-export const isBegun = (race) => race.startEpochMs !== null || race.marks.length > 0;
+const isBegun = (race) => race.startEpochMs !== null || race.marks.length > 0;
 
 /** The race that each heat of a `list` was opened as, by index. Of several, one that was begun. */
 export function racesOfList(list, races) {
@@ -43,11 +43,18 @@ export function racesOfList(list, races) {
   return byIndex;
 }
 
+/** Whether each heat of a `list` has been run, by index. */
+export function heatsRun(list, races) {
+  const opened = racesOfList(list, races);
+  return list.heats.map((_, index) => opened.has(index) && isBegun(opened.get(index)));
+}
+
+/** A race's index in a `list`, or -1. */
+export const indexIn = (list, race) => (list && race?.listing?.listId === list.id ? race.listing.index : -1);
+
 /** The index of the first heat after `race` that is yet to be run. Null if there is none, or the race is not listed. */
 export function nextListedHeat(race, list, races) {
-  if (!list || race.listing?.listId !== list.id) return null;
-  const opened = racesOfList(list, races);
-  const isLeft = (_, index) => index > race.listing.index && !(opened.has(index) && isBegun(opened.get(index)));
-  const index = list.heats.findIndex(isLeft);
-  return index < 0 ? null : index;
+  const own = indexIn(list, race);
+  const next = own < 0 ? -1 : heatsRun(list, races).indexOf(false, own + 1);
+  return next < 0 ? null : next;
 }

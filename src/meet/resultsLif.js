@@ -14,6 +14,8 @@ export function lifObstacle(race) {
   if (race.startEpochMs === null) return "It has no start, and so no race times.";
   if (!rows.some(({ place, status }) => place || status)) return "It has no results yet.";
   if (placed.some(({ needsRereading }) => needsRereading)) return "The line was moved. Read its marks again first.";
+  const unnamed = race.listing && placed.find(({ label }) => label === "");
+  if (unnamed) return `Place ${unnamed.place} has no name, which the meet's software needs. Name it first.`;
   const unsure = placed.find(({ tooClose }) => tooClose);
   return unsure ? `Place ${unsure.place} is too close to call. Call it on Result first.` : null;
 }

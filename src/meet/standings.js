@@ -70,17 +70,21 @@ export function rankAcrossHeats(races) {
     .filter(({ rows }) => rows.length > 0);
 }
 
-/** Each named athlete's times over an event's races: `[{ id, label, reps: [{ rep, row, isBest }] }]`, best first. */
+/** Each named athlete's times over an event's races: `[{ label, reps: [{ rep, row, isBest }] }]`, best first. */
 export function athletesByRep(races) {
   const reps = races.flatMap((race, index) =>
     timedRows(race).flatMap((row) => (row.label ? [{ rep: index + 1, row }] : [])),
   );
-  const athletes = groupBy(reps, ({ row }) => [row.label, row.name && row.bib, row.club].join("\n").toLowerCase());
-  return [...athletes]
-    .map(([id, own]) => {
+  // Only their bibs tell namesakes apart: one athlete may be listed in a rep, and a remembered name in the next.
+  const athletes = [...groupBy(reps, ({ row }) => row.label.toLowerCase()).values()].flatMap((namesakes) => {
+    const byBib = groupBy(namesakes, ({ row }) => row.bib);
+    return [...byBib.keys()].filter(Boolean).length > 1 ? [...byBib.values()] : [namesakes];
+  });
+  return athletes
+    .map((own) => {
       const bestMs = Math.min(...own.map(({ row }) => row.raceTimeMs));
       const marked = own.map((rep) => ({ ...rep, isBest: own.length > 1 && rep.row.raceTimeMs === bestMs }));
-      return { id, label: own[0].row.label, bestMs, reps: marked };
+      return { label: own[0].row.label, bestMs, reps: marked };
     })
     .sort((a, b) => a.bestMs - b.bestMs);
 }

@@ -9,14 +9,16 @@ import Page from "../components/common/Page";
 import HeatsSheet from "../components/meet/HeatsSheet";
 import NewList from "../components/meet/NewList";
 import RememberedNames from "../components/meet/RememberedNames";
-import { isBegun, nameOfHeat, racesOfList } from "../meet/nextHeat.js";
+import { heatsRun, indexIn, nameOfHeat } from "../meet/nextHeat.js";
 
 function ListedHeats({ list }) {
   const { openHeat } = useApp().meet;
   const goToCapture = useGoToCapture();
-  const opened = racesOfList(list, Object.values(useAppStore("races", ({ races }) => races)));
-  const isRun = (index) => opened.has(index) && isBegun(opened.get(index));
-  const nextIndex = list.heats.findIndex((_, index) => !isRun(index));
+  const { races, currentId } = useAppStore("races");
+  const isRun = heatsRun(list, Object.values(races));
+  const nextIndex = isRun.indexOf(false, Math.max(indexIn(list, races[currentId]), 0));
+  // A heat that was run gives up its rows, so that the next one is near the top.
+  const heats = list.heats.map((heat, index) => (isRun[index] ? { ...heat, entries: [] } : heat));
 
   function open(index) {
     openHeat(index);
@@ -24,9 +26,9 @@ function ListedHeats({ list }) {
   }
   const renderAction = (index, name) => (
     <Button
-      label={`${isRun(index) ? "Reopen" : "Open"} ${name}`}
-      text={isRun(index) ? "Reopen" : "Open"}
-      icon={isRun(index) ? "checkmark" : undefined}
+      label={`${isRun[index] ? "Reopen" : "Open"} ${name}`}
+      text={isRun[index] ? "Reopen" : "Open"}
+      icon={isRun[index] ? "checkmark" : undefined}
       className="gap-1 px-3 py-2"
       onPress={() => open(index)}
     />
@@ -34,7 +36,7 @@ function ListedHeats({ list }) {
 
   return (
     <>
-      <HeatsSheet heats={list.heats} renderAction={renderAction} ListFooterComponent={<RememberedNames />} />
+      <HeatsSheet heats={heats} renderAction={renderAction} ListFooterComponent={<RememberedNames />} />
       {nextIndex >= 0 && (
         <View className="w-full max-w-page self-center px-4 py-2">
           <Button

@@ -7,6 +7,7 @@ import { rankRace } from "../../src/meet/rankRace.js";
 import ResultsScreen from "../../src/screens/ResultsScreen";
 import StartListScreen from "../../src/screens/StartListScreen";
 import { selectCurrentRace } from "../../src/state/races/createRaceBook";
+import { documentPicker } from "../fakes/expo-document-picker";
 import { shareSheet } from "../fakes/expo-sharing";
 import { app, currentRace, launch, newPhone, now, restart } from "../support/phone";
 import { passInSteps } from "../support/phoneTime";
@@ -82,6 +83,17 @@ test("a bad list says where, and adds nothing; unknown columns are asked about",
   }
   await tap("Use this list");
   expect(app.meet.store.getState().list.heats[0].entries[1]).toMatchObject({ lane: 4, name: "Bravo" });
+});
+
+test("a file is previewed, and one that is no list loses nothing", async () => {
+  renderScreens({ StartList: StartListScreen });
+  documentPicker.file = { name: "lynx.evt", bytes: Buffer.from("4,1,2,60 m\r\n,7,3,Álpha\r\n", "latin1") };
+  await tap("Open a file");
+  documentPicker.file = { name: "list.xlsx", bytes: Buffer.from("PK\0") };
+  await tap("Open a file");
+  expect(screen.getByRole("alert")).toHaveTextContent(/Save it as CSV/);
+  expect(screen.getByText("Álpha")).toBeTruthy();
+  expect(app.meet.store.getState().list).toBeNull();
 });
 
 test("a typed name is offered in the next rep, also after a restart, and a second mark is a lap", async () => {

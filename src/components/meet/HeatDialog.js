@@ -74,7 +74,6 @@ export default function HeatDialog({ race, onClose }) {
   }
   const finish = () => saveWindThen(onClose);
 
-  // One Dialog holds both steps: iOS drops a modal that is shown while another is leaving.
   return (
     <Dialog
       icon={isZeroing ? "stopwatch" : "list"}

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { firstUnnamed } from "../../meet/naming.js";
 import { rankRace } from "../../meet/rankRace.js";
 import { colours, markColour } from "../../utils/theme.js";
@@ -8,6 +8,7 @@ import Button from "../common/Button";
 import Field from "../common/Field";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
+import Overlay from "../common/overlay/Overlay";
 import Surface from "../common/Surface";
 import { useSafePadding } from "../common/useSafePadding";
 import NameChips from "./NameChips";
@@ -38,13 +39,13 @@ function Question({ mark, children }) {
 function Typing({ onClose, children }) {
   const { paddingBottom } = useSafePadding();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, justifyContent: "flex-end" }}>
         <Surface className="rounded-t-card bg-paper" style={{ paddingBottom }}>
           <View className="w-full max-w-page gap-2 self-center p-3">{children}</View>
         </Surface>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -29,10 +29,11 @@ export default function NewList({ onDone }) {
   const draft = useAppStore("meet", (state) => state.draft);
   const read = useDeferredValue(draft);
   const { heats, columns, error } = useMemo(
-    () => (read.text === "" ? { error: read.error } : previewStartList(read.text, read.choice)),
+    () => (read.text === "" ? {} : previewStartList(read.text, read.choice)),
     [read],
   );
   const [wantsColumns, setWantsColumns] = useState(false);
+  const problem = draft.error ?? error;
   const showsColumns = columns && Boolean(error || read.choice || wantsColumns);
 
   function adopt() {
@@ -45,6 +46,8 @@ export default function NewList({ onDone }) {
       {draft.fileName === null ? (
         <Field
           multiline
+          rows={4}
+          textAlignVertical="top"
           label="Paste a start list"
           autoCapitalize="words"
           value={draft.text}
@@ -55,9 +58,9 @@ export default function NewList({ onDone }) {
       )}
       {draft.text === "" && <Hint text={FORMATS} />}
       <Button icon="folder-open-outline" label="Open a file" onPress={openListFile} />
-      {error && (
+      {problem && (
         <Label role="alert" bold colour={colours["red-deep"]}>
-          {error}
+          {problem}
         </Label>
       )}
       {showsColumns && <ColumnChoices columns={columns} onChange={chooseColumns} />}

@@ -39,7 +39,7 @@ function renderResult(row) {
       label={row.label}
       details={[...about, laps, row.note]}
       figure={timeOf(row)}
-      figureDetails={[row.gapText]}
+      gap={row.handText ? "" : row.gapText}
     />
   );
 }

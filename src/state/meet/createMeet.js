@@ -14,7 +14,7 @@ const StartList = z.object({
 });
 const RememberedName = z.object({ name: z.string(), usedMs: z.number() });
 
-/** A list that is being entered: pasted `text` or that of the file `fileName`, and the user's `choice` of columns. */
+/** A list that is being entered, with the user's `choice` of columns, and the `error` of a file that would not open. */
 const NO_DRAFT = { text: "", fileName: null, error: null, choice: null };
 
 export function createMeet({ newId, pickFile }, { storage, races, showToast }) {
@@ -24,15 +24,16 @@ export function createMeet({ newId, pickFile }, { storage, races, showToast }) {
 
   const allRaces = () => Object.values(races.store.getState().races);
   const setDraft = (fields) => store.setState({ draft: { ...NO_DRAFT, ...fields } });
+  const amendDraft = (fields) => store.setState(({ draft }) => ({ draft: { ...draft, error: null, ...fields } }));
   const rememberNames = (texts, usedMs) => store.setState(({ names }) => ({ names: remember(names, texts, usedMs) }));
 
   async function openListFile() {
     try {
       const file = await pickFile(MAX_LIST_BYTES);
-      if (file && !file.bytes) setDraft({ error: TOO_LARGE });
+      if (file && !file.bytes) amendDraft({ error: TOO_LARGE });
       else if (file) setDraft({ text: textOfFile(file.bytes), fileName: file.name });
     } catch (error) {
-      setDraft({ error: error.message });
+      amendDraft({ error: error.message });
     }
   }
 
@@ -87,7 +88,7 @@ export function createMeet({ newId, pickFile }, { storage, races, showToast }) {
     store,
     pasteList: (text) => setDraft({ text }),
     openListFile,
-    chooseColumns: (choice) => store.setState(({ draft }) => ({ draft: { ...draft, choice } })),
+    chooseColumns: (choice) => amendDraft({ choice }),
     adoptList,
     removeList: () => store.setState({ list: null }),
     forgetName: (text) =>

@@ -76,6 +76,7 @@ test("a LIF is UTF-16 where a name needs it", () => {
 test("a LIF is refused while it would hide a doubt", () => {
   expect(lifObstacle(HEAT)).toBeNull();
   expect(lifObstacle({ ...HEAT, startEpochMs: null })).toMatch(/no start/);
+  expect(lifObstacle({ ...HEAT, marks: [at(50000)] })).toMatch(/Place 1 has no name/);
   expect(lifObstacle(raceWith([at(11067), at(11068)]))).toMatch(/too close to call/);
   expect(lifObstacle(raceWith([at(11067, { needsRereading: true })]))).toMatch(/line was moved/);
 });

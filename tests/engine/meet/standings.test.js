@@ -58,3 +58,9 @@ test("an athlete's reps are gathered by name, with the best picked out", () => {
     { label: "Bo", reps: [{ rep: 1, isBest: true }, { rep: 2 }] },
   ]);
 });
+
+test("namesakes are told apart by their bibs alone", () => {
+  const withBib = (bib) => heat("Rep", { Ana: 8000 }, { entries: [entry("Ana", { bib })] });
+  expect(athletesByRep(["1", ""].map(withBib))).toHaveLength(1);
+  expect(athletesByRep(["1", "2"].map(withBib))).toHaveLength(2);
+});

@@ -11,8 +11,10 @@ import {
   readEvent,
 } from "./fields.js";
 
-const HEAT_CAPTION = /^heat \d+( of \d+)?:?$/i;
+const HEAT_HEADING = /^(.{0,80}?)[ ,:–-]*\b(heat \d+)(?: of \d+)?:?$/i;
 const TOTAL = /^(grand )?totals?:?$/i;
+/** Titles, headings and empty lanes add rows, but not this many. */
+const ROWS_PER_ENTRY = 4;
 
 /** A row's text by role. Columns that share a role are joined, as an event's distance and age group may be. */
 function fieldsOf(cells, roles) {
@@ -66,43 +68,66 @@ function createHeats() {
   };
 }
 
-/** A row with one cell of words, outside the columns for names, events and heats. */
-function isCaption(cells, fields) {
-  const filled = cells.filter(Boolean);
-  return filled.length === 1 && !(fields.name || fields.event || fields.heat) && !/^\S*\d\S*$/.test(filled[0]);
+/** The rows with their `words`, and `isLone` for those of one cell. It stops early on a list that is far too long. */
+function rowsOf(text, delimiter) {
+  const rows = [];
+  eachRow(text, delimiter, (row) => {
+    const filled = row.cells.filter(Boolean);
+    if (!TOTAL.test(filled[0])) rows.push({ ...row, words: filled.join(" "), isLone: filled.length === 1 });
+    checkCount(rows.length / ROWS_PER_ENTRY);
+  });
+  return rows;
 }
+
+/** The fields of each row that heads a block: "Heat 2", "100 m Heat 2", or an event's name above repeated titles. */
+function findHeadings(rows, titles, roles) {
+  const headings = new Map();
+  const namesEvents = !roles.includes("event") && rows.filter(({ words }) => words === titles).length > 1;
+  rows.forEach((row, index) => {
+    if (!row.isLone || row.words === titles) return;
+    const [, event, heat] = row.words.match(HEAT_HEADING) ?? [];
+    const [below, further] = rows.slice(index + 1, index + 3).map(({ words }) => words);
+    const isAboveTitles = below === titles || (further === titles && below.match(HEAT_HEADING)?.[1] === "");
+    if (heat) headings.set(row, fieldsOf([event, heat], ["event", "heat"]));
+    else if (namesEvents && isAboveTitles) headings.set(row, fieldsOf([row.words], ["event"]));
+  });
+  return headings;
+}
+
+/** One cell of words, outside the columns for names, events and heats. */
+const isRemark = ({ isLone, words }, { name, event, heat }) =>
+  isLone && !(name || event || heat) && !/^\S*\d\S*$/.test(words);
 
 /** `columns` are from `findColumns`. */
 export function readTable(text, { delimiter, firstLine, hasTitles, roles, isComplete }) {
-  if (!isComplete) throw new ListError(`Line ${firstLine}: no column is known to hold names. Say which is which.`);
+  if (!isComplete) throw faultAt(firstLine, "no column is known to hold names. Say which is which.");
+  const rows = rowsOf(text, delimiter);
+  const titles = hasTitles ? rows.find(({ line }) => line === firstLine)?.words : null;
+  const headings = findHeadings(rows, titles, roles);
   const heats = createHeats();
   let heat = { title: "", eventNumber: "", roundName: "", round: 1, heat: 1 };
-  let titles = null;
-  let caption = null;
+  let remark = null;
   let count = 0;
 
-  eachRow(text, delimiter, (row) => {
-    const { line, cells } = row;
-    if (line < firstLine) return;
+  for (const row of rows) {
+    const { line, cells, words } = row;
+    if (words === titles || (line < firstLine && !headings.has(row))) continue;
     checkQuotes(row);
-    const words = joined(...cells.slice(0, roles.length));
-    if (hasTitles && line === firstLine) titles = words;
-    if (words === titles || TOTAL.test(cells.find(Boolean))) return;
     if (cells.slice(roles.length).some(Boolean)) {
       throw faultAt(line, `there are more cells than columns. Put quotes round a cell that holds "${delimiter}".`);
     }
-    const fields = HEAT_CAPTION.test(words) ? fieldsOf([words.replace(":", "")], ["heat"]) : fieldsOf(cells, roles);
-    if (isCaption(cells, fields)) {
-      if (!roles.includes("event")) caption ??= { line, words };
-      return;
+    const fields = headings.get(row) ?? fieldsOf(cells, roles);
+    if (isRemark(row, fields)) {
+      if (!roles.includes("event")) remark ??= row;
+      continue;
     }
     heat = heatAfter(heat, line, fields);
-    if (!fields.name && !fields.bib && !fields.club) return;
+    if (!fields.name && !fields.bib && !fields.club) continue;
     // Below the last entry it is a footer. Between entries it may have begun an event that no column names.
-    if (caption) throw faultAt(caption.line, `"${caption.words.slice(0, 30)}" is neither an entry nor a heat.`);
+    if (remark) throw faultAt(remark.line, `"${remark.words.slice(0, 30)}" is neither an entry nor a heat.`);
     checkCount(++count);
     heats.add(heat, readEntry(line, fields), line);
-  });
+  }
   if (count === 0) throw new ListError("The list has titles, but no entries.");
   return heats.list();
 }

@@ -29,6 +29,10 @@ test.each([
     "merged cells, split names and other titles",
     "RACE;Heat No.;Ln;No.;Surname;First name;School\n100 m;Heat 1;2.0;'007;Álpha;Runner;South, East\n;;3;18B;Bravo;Runner\n;;4\n;2;2;9.0;Zülu;Runner;Hill",
   ],
+  [
+    "a block for each heat",
+    "Club evening\n100 m\nHeat 1\nName\tLane\tBib\tClub\nRunner Álpha\t2\t007\tSouth, East\nRunner Bravo\t3\t18B\n\n100 m - Heat 2 of 2\nName\tLane\tBib\tClub\nRunner Zülu\t2\t9\tHill",
+  ],
   ["an EVT", EVT],
   ["an EVT in UTF-16", `\ufeff${EVT}`, "utf-16le"],
 ])("%s is read right", (_, ...saved) => expect(read(...saved)).toEqual(RIGHT));

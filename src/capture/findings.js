@@ -6,15 +6,17 @@
 const SAME_MS = 60;
 const SAME_Y = 0.06;
 
+export const shiftSpan = (span, byMs) => ({ ...span, fromMs: span.fromMs + byMs, toMs: span.toMs + byMs });
+
 /** The findings of a scan or a file, `byMs` later. */
 export function shiftFindings({ speedPxPerS, coarse, crossings = [], moved = [], suggestions, handedOn = [] }, byMs) {
-  const shiftSpan = (span) => ({ ...span, fromMs: span.fromMs + byMs, toMs: span.toMs + byMs });
+  const shift = (span) => shiftSpan(span, byMs);
   const shiftPoint = (point) => ({ isSure: true, ...point, epochMs: point.epochMs + byMs });
   return {
     speedPxPerS,
-    coarse: coarse.map(shiftSpan),
-    crossings: crossings.map(shiftSpan),
-    moved: moved.map(shiftSpan),
+    coarse: coarse.map(shift),
+    crossings: crossings.map(shift),
+    moved: moved.map(shift),
     suggestions: suggestions.map(shiftPoint),
     handedOn: handedOn.map(shiftPoint),
   };

@@ -19,6 +19,9 @@ function sampleSum(data) {
 /** With those across its seams. */
 export const bandsOf = (stretch) => PARTS.flatMap((part) => stretch[part] ?? []);
 
+/** Empties a stretch, so that whoever still holds it does not hold its frames. */
+export const letGo = (stretch) => PARTS.forEach((part) => stretch[part]?.splice(0));
+
 export const bytesOf = (bands) => bands.reduce((sum, band) => sum + band.data.length, 0);
 
 /** `notes` are stored with the bands. A file that could not be finished is removed. */

@@ -2,6 +2,7 @@
 
 const CAUSES = {
   background: "the app was in the background",
+  closed: "the app was closed",
   camera: "the camera was not running",
   guide: "the guide was moved",
   dropped: "the camera dropped frames",

@@ -11,7 +11,7 @@
 //   scanLater(stretch)                              takes the fine scan over, and calls `addFineScan` in its own time
 import { THUMBNAIL_SIZE, thumbnailCrop } from "../media/thumbnailCrop.js";
 import { runInSlices } from "../utils/slices.js";
-import { shiftFindings } from "./findings.js";
+import { shiftFindings, shiftSpan } from "./findings.js";
 import { createMotionGate } from "./motionGate.js";
 import { scanStretch } from "./scanStretch.js";
 import { writeFine, writeRecordCopy, writeSlit, writeVideo } from "./writeCapture.js";
@@ -33,7 +33,8 @@ function saveInFolder(job) {
 const attempt = (job, step) => (job.onFailure ? step.catch((error) => void job.onFailure(error)) : step);
 
 async function writeThumbnail(job, capture, fine) {
-  const { path, crop } = thumbnailCrop(capture, fine);
+  // A thumbnail is made from a file.
+  const { path, crop } = thumbnailCrop(capture.lacks.fine ? { ...capture, finePath: null } : capture, fine);
   const jpeg = await job.makeThumbnail(path, crop, THUMBNAIL_SIZE);
   return { thumbnailPath: await writeInFolder(job, "thumbnail.jpg", jpeg) };
 }
@@ -69,12 +70,15 @@ export async function makeCapture(given, stretch, fields) {
   await job.save({
     isDemo: false,
     runId: null,
+    isHeatSettled: false,
     clockErrorMs: null,
+    isVideoAligned: null,
     ...slit,
     hasCrossing: stretch.hasCrossing ?? bands.some(createMotionGate()),
-    holes: holes.map((hole) => ({ ...hole, fromMs: hole.fromMs + offsetMs, toMs: hole.toMs + offsetMs })),
+    holes: holes.map((hole) => shiftSpan(hole, offsetMs)),
     shiftMs: 0,
     pending: ["fine", "video"],
+    lacks: {},
     savedToLibrary: false,
     createdAt: new Date().toISOString(),
     ...fields,

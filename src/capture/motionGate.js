@@ -6,7 +6,7 @@ import { clamp } from "../utils/clamp.js";
 const COLUMNS = [-1 / 6, 0, 1 / 6];
 const MOST_ROWS = 128;
 /** A frame that comes sooner than this after the last reading shares it. */
-const READ_EVERY_MS = 15;
+const READ_EVERY_MS = 20;
 /** After a break this long, the scene is learnt afresh. */
 const LONGEST_BREAK_MS = 1000;
 
@@ -36,7 +36,7 @@ function readColumn(band, x, { y, u, v }) {
   const chroma = band.uOffset + (x >> 1) * band.cStepX;
   const toV = band.vOffset - band.uOffset;
   let sum = 0;
-  for (let cell = 0; cell < y.length; cell++) {
+  for (let cell = 0, rows = y.length; cell < rows; cell++) {
     const row = ((cell + 0.5) * pitch) | 0;
     const at = luma + row * yStepY;
     const tint = chroma + (row >> 1) * cStepY;
@@ -60,27 +60,33 @@ function learnColumn(band, across) {
 function countChanges(band, column, seconds) {
   const { scene, seen, stirs } = column;
   const gain = clamp(readColumn(band, column.x, seen) / (column.sum || 1), 1 / MOST_GAIN, MOST_GAIN);
-  const step = SCENE_RATE * seconds;
-  const { y, u, v } = scene;
+  const [step, rise, fall] = [SCENE_RATE, STIR_RISE, -STIR_FALL].map((rate) => rate * seconds);
+  // Locals, since Hermes looks a module's constants up anew on every pass.
+  const [least, most, factor, back, extra] = [LEAST_CHANGE, MOST_CHANGE, STIR_FACTOR, -step, gain - 1];
+  const { y: sceneY, u: sceneU, v: sceneV } = scene;
+  const { y: seenY, u: seenU, v: seenV } = seen;
   let count = 0;
   let sum = 0;
   let wasChanged = false;
-  for (let cell = 0; cell < stirs.length; cell++) {
-    const dy = seen.y[cell] - y[cell];
-    const du = seen.u[cell] - u[cell];
-    const dv = seen.v[cell] - v[cell];
+  for (let cell = 0, rows = stirs.length; cell < rows; cell++) {
+    const y = sceneY[cell];
+    const u = sceneU[cell];
+    const v = sceneV[cell];
+    const dy = seenY[cell] - y;
+    const du = seenU[cell] - u;
+    const dv = seenV[cell] - v;
     // Sky that is already white does not follow the light, so anything between no gain and the column's is no change.
-    const lit = dy - (gain - 1) * y[cell];
-    const shade = dy > 0 && lit > 0 ? (dy < lit ? dy : lit) : dy < 0 && lit < 0 ? (dy > lit ? -dy : -lit) : 0;
+    const lit = dy - extra * y;
+    const shade = dy * lit <= 0 ? 0 : dy > 0 ? (dy < lit ? dy : lit) : dy > lit ? -dy : -lit;
     const change = shade + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
     const stir = stirs[cell];
-    const isChanged = change > MOST_CHANGE || change > LEAST_CHANGE + STIR_FACTOR * stir;
+    const isChanged = change > least + factor * stir || change > most;
     if (isChanged && wasChanged) count++;
     wasChanged = isChanged;
-    stirs[cell] = stir + (change > stir ? STIR_RISE : -STIR_FALL) * seconds;
-    sum += y[cell] += dy > step ? step : dy < -step ? -step : dy;
-    u[cell] += du > step ? step : du < -step ? -step : du;
-    v[cell] += dv > step ? step : dv < -step ? -step : dv;
+    stirs[cell] = stir + (change > stir ? rise : fall);
+    sum += sceneY[cell] = y + (dy > step ? step : dy < back ? back : dy);
+    sceneU[cell] = u + (du > step ? step : du < back ? back : du);
+    sceneV[cell] = v + (dv > step ? step : dv < back ? back : dv);
   }
   column.sum = sum;
   return count;

@@ -1,7 +1,8 @@
 // Cuts a flow of bands into the stretches in which something crosses. Stretches never overlap: a long pack becomes
 // several that abut, cut at its quietest moments.
 //
-// A stretch is `{ bands, startMs, endMs, before, after, hasCrossing }`. `before` and `after` are the bands across a
+// A stretch is `{ bands, startMs, endMs, before, after, hasCrossing, pressMs }`, where its first crossing stands for a
+// press. `before` and `after` are the bands across a
 // seam. The fine scan reads them, so that an athlete on the seam is seen whole, but they are stored with their own stretch.
 import { maxSlitSteps } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
@@ -26,7 +27,7 @@ const activityNear = (bands, atMs, activityOf) =>
 /** The stretch of `bands`, which are of one view, from `fromMs` up to `toMs`. */
 export function stretchOf(bands, fromMs, toMs, activityOf) {
   const own = between(bands, fromMs, toMs);
-  const hasCrossing = own.filter(activityOf).length > 0;
+  const firstBusy = own.find(activityOf);
   const contextAt = (atMs) => (activityNear(bands, atMs, activityOf) > 0 ? CONTEXT_MS : 0);
   const later = between(bands, toMs, Infinity);
   return {
@@ -36,19 +37,21 @@ export function stretchOf(bands, fromMs, toMs, activityOf) {
     before: between(bands, fromMs - contextAt(fromMs), fromMs),
     // Across a quiet seam one frame is enough to fill the last ms.
     after: contextAt(toMs) ? between(later, toMs, toMs + CONTEXT_MS) : later.slice(0, 1),
-    hasCrossing,
+    hasCrossing: Boolean(firstBusy),
+    pressMs: firstBusy?.timestampMs,
   };
 }
 
 /**
- * `onOpen(startMs)` is called when a stretch begins, and `onStretch(stretch)` up to five seconds later. Nothing before
- * `fromMs` is kept, though it may serve as context. `activityOf` is a motion gate.
+ * `onOpen(startMs, pressMs)` is called when a stretch begins, and `onStretch(stretch)` up to five seconds later. Nothing before
+ * `fromMs` or from `toMs` on is kept, though it may serve as context. `activityOf` is a motion gate.
  */
 export function createStretchCutter({
   slitWidthPx,
   onStretch,
   onOpen,
   fromMs = -Infinity,
+  toMs = Infinity,
   activityOf = createMotionGate(),
 }) {
   const bands = [];
@@ -60,7 +63,8 @@ export function createStretchCutter({
   /** The span that a band asks to have kept, if any. */
   function claimOf(band) {
     const { timestampMs: atMs } = band;
-    if (activityOf(band) > 0) return { atMs, fromMs: atMs - MARGIN_MS, toMs: atMs + MARGIN_MS };
+    if (atMs >= toMs) return null;
+    if (activityOf(band) > 0) return { atMs, fromMs: atMs - MARGIN_MS, toMs: Math.min(atMs + MARGIN_MS, toMs) };
     const span = wanted.find((span) => atMs >= span.fromMs && atMs < span.toMs);
     return span && { atMs, fromMs: span.fromMs, toMs: span.toMs };
   }
@@ -70,20 +74,21 @@ export function createStretchCutter({
     const claims = between(bands, sinceMs, Infinity)
       .map(claimOf)
       .filter((claim) => claim?.toMs > doneMs);
-    const untilMs = Math.max(...claims.map(({ toMs }) => toMs));
-    const own = between(bands, Math.max(doneMs, Math.min(...claims.map(({ fromMs }) => fromMs))), Infinity);
+    const untilMs = Math.max(...claims.map((claim) => claim.toMs));
+    const own = between(bands, Math.max(doneMs, Math.min(...claims.map((claim) => claim.fromMs))), Infinity);
     if (!(own[0]?.timestampMs < untilMs)) return void (open = null);
     const startMs = own[0].timestampMs;
-    if (startMs !== open?.startMs) onOpen?.(startMs);
+    if (startMs !== open?.startMs) onOpen?.(startMs, Math.max(startMs, claims[0].atMs));
     open = { startMs, count: own.length, keptMs: claims[claims.length - 1].atMs, untilMs };
   }
 
-  function close(atMs) {
+  /** The margin of what crossed before `atMs` goes on into the next stretch, unless this is a clean cut. */
+  function close(atMs, isClean) {
     const stretch = stretchOf(bands, open.startMs, atMs, activityOf);
     doneMs = atMs;
     // A lone frame makes no picture.
     if (stretch.bands.length > 1) onStretch(stretch);
-    reopen(stretch.startMs);
+    reopen(isClean ? atMs : stretch.startMs);
   }
 
   function mostBands() {
@@ -99,13 +104,13 @@ export function createStretchCutter({
   /** Only its last margin may take a stretch past the usual length. */
   const canEndAt = (endMs) => endMs <= fullAt() && Math.min(open.keptMs, endMs) < open.startMs + LONGEST_STRETCH_MS;
 
-  /** The quietest band in the later half of what one stretch may hold. Of equals, the latest. */
+  /** The quietest band in the later half of what one stretch may hold. An earlier one must be clearly quieter. */
   function findSeam() {
     const own = between(bands, open.startMs, latestSeamMs());
     const every = Math.ceil(own.length / 120);
     let best = { activity: Infinity, atMs: latestSeamMs() };
     for (let index = own.length - 1; index >= own.length / 2; index -= every) {
-      const activity = activityNear(bands, own[index].timestampMs, activityOf);
+      const activity = activityNear(bands, own[index].timestampMs, activityOf) * (own.length / index) ** 2;
       if (activity < best.activity) best = { activity, atMs: own[index].timestampMs };
     }
     return best.atMs;
@@ -114,7 +119,8 @@ export function createStretchCutter({
   function cutAt(atMs) {
     while (open && open.startMs < atMs) {
       const endMs = Math.min(atMs, open.untilMs);
-      close(canEndAt(endMs) ? endMs : findSeam());
+      if (canEndAt(endMs)) close(endMs, true);
+      else close(findSeam());
     }
     doneMs = Math.max(doneMs, atMs);
   }
@@ -150,7 +156,7 @@ export function createStretchCutter({
     },
     /** Keeps the span `{ fromMs, toMs }` too, whether or not anything crosses in it. */
     keep(span) {
-      wanted = [...wanted.filter(({ toMs }) => toMs > doneMs), span];
+      wanted = [...wanted.filter((other) => other.toMs > doneMs), span];
       reopen(doneMs);
     },
     /** Closes whatever is to be kept before `atMs`, which must be no later than the last band. */

@@ -1,34 +1,59 @@
+// What one press of Record keeps: its own window, and before that whatever crossed in the rest of the live strip.
+import { createStretchCutter, stretchOf } from "./stretches.js";
+
 export const BEFORE_PRESS_MS = 2000;
 export const AFTER_PRESS_MS = 2000;
 
-/** A camera that restarts within a window may come back with another frame size, and one image has one height. */
-function ofCommonestHeight(bands) {
+const lineOf = ({ left, guide, height }) => `${left + guide} ${height}`;
+
+/** One image shows one line, at one height. The guide may have moved, or the camera come back with another frame size. */
+function ofCommonestLine(bands) {
   const counts = new Map();
-  for (const { height } of bands) counts.set(height, (counts.get(height) ?? 0) + 1);
+  for (const band of bands) counts.set(lineOf(band), (counts.get(lineOf(band)) ?? 0) + 1);
   const most = Math.max(...counts.values());
-  const height = [...counts.keys()].find((key) => counts.get(key) === most);
-  return bands.filter((band) => band.height === height);
+  const line = [...counts.keys()].find((key) => counts.get(key) === most);
+  return bands.filter((band) => lineOf(band) === line);
 }
 
 /**
- * Collects the bands around a press. `bands` resolves when a frame from past the window's end arrives,
- * or with what there is when `close` is called.
+ * Collects the bands around a press, from `fromMs` on. `bands` resolves when a frame from past the window's end
+ * arrives, or with what there is when `close` is called.
  */
-export function openWindow(ring, pressMs) {
+export function openWindow(ring, pressMs, fromMs = -Infinity) {
   const startMs = pressMs - BEFORE_PRESS_MS;
   const endMs = pressMs + AFTER_PRESS_MS;
-  let collected = ring.since(startMs).filter((band) => band.timestampMs < endMs);
+  const firstMs = Math.max(startMs, fromMs);
+  let collected = ring.since(firstMs).filter((band) => band.timestampMs < endMs);
   let close;
   const bands = new Promise((resolve) => {
     const unsubscribe = ring.subscribe((band) => {
       if (band.timestampMs >= endMs) close();
-      else if (band.timestampMs >= startMs) collected.push(band);
+      else if (band.timestampMs >= firstMs) collected.push(band);
     });
     close = () => {
       unsubscribe();
-      resolve(ofCommonestHeight(collected));
+      resolve(ofCommonestLine(collected));
       collected = [];
     };
   });
   return { pressMs, startMs, endMs, bands, close };
+}
+
+/**
+ * Divides the `shown` bands of the strip at a press. Returns `fromMs`, where the window's own bands begin; `isGuideMoved`,
+ * where that is why it begins late; the `earlier` stretches in which something crossed since `keptUntilMs`; and the
+ * bands `before` the window that its fine scan must read.
+ */
+export function divideStrip(shown, pressMs, { keptUntilMs, slitWidthPx, activityOf }) {
+  const startMs = pressMs - BEFORE_PRESS_MS;
+  const onLastLine = shown.slice(shown.findLastIndex((band) => lineOf(band) !== lineOf(shown[shown.length - 1])) + 1);
+  const isGuideMoved = onLastLine.length < shown.length && onLastLine[0].timestampMs > startMs;
+  const fromMs = isGuideMoved ? onLastLine[0].timestampMs : startMs;
+
+  const earlier = [];
+  const onStretch = (stretch) => stretch.hasCrossing && earlier.push(stretch);
+  const cutter = createStretchCutter({ slitWidthPx, activityOf, onStretch, fromMs: keptUntilMs, toMs: fromMs });
+  shown.forEach(cutter.push);
+  cutter.end();
+  return { fromMs, isGuideMoved, earlier, before: stretchOf(onLastLine, fromMs, Infinity, activityOf).before };
 }

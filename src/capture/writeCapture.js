@@ -1,6 +1,5 @@
 // Each step writes its files and resolves to the fields that it adds to the Capture record.
 // A `job` is `{ files, encodePng, folder, offsetMs }`; `offsetMs` takes band times to the race's clock.
-import { buildFineScan } from "../scan/fine/index.js";
 import { buildSlit } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
 import { FORMAT_VERSION } from "../utils/formatVersion.js";
@@ -35,9 +34,6 @@ export async function writeSlit(job, window, bands, settings) {
     columnTimestampsPath: await writeInFolder(job, "slit.f64", encodeTimes(times, job.offsetMs)),
   };
 }
-
-/** Builds the fine scan. Its files are written apart from this, so that the bands can be let go first. */
-export const scanFinely = (bands, { direction }) => runInSlices(buildFineScan(bands, { direction }));
 
 export async function writeFine(job, fine) {
   const png = await job.encodePng(fine.raster);

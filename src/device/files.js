@@ -19,10 +19,16 @@ function checkLength(written, wanted) {
 export const files = {
   readBytes: async (path) => fileAt(path).bytes(),
 
+  /** A write that fails leaves no file. */
   async writeBytes(path, bytes) {
     const file = createEmpty(path);
-    file.write(bytes);
-    checkLength(file.size, bytes.length);
+    try {
+      file.write(bytes);
+      checkLength(file.size, bytes.length);
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
   },
 
   /** For reading parts of a large file. */

@@ -30,8 +30,13 @@ export const files = {
 
   async writeBytes(path, bytes) {
     const writer = await files.openWriter(path);
-    await writer.write(0, bytes);
-    await writer.close();
+    try {
+      await writer.write(0, bytes);
+      await writer.close();
+    } catch (error) {
+      await files.remove(path);
+      throw error;
+    }
   },
 
   openReader: async (path) => readerOf(await fileAt(path)),

@@ -1,7 +1,8 @@
-const KEEP_MS = 4000;
+/** The four seconds of the live strip, and the time from its last drawing to a press. */
+export const RING_MS = 4500;
 export const RING_LIMIT_BYTES = 128e6;
 
-/** The last four seconds of bands, earliest first. Readers share the bands themselves, which never change. */
+/** The last seconds of bands, earliest first. Readers share the bands themselves, which never change. */
 export function createRing() {
   const bands = [];
   const listeners = new Set();
@@ -12,7 +13,7 @@ export function createRing() {
       if (bands.length && band.timestampMs <= bands[bands.length - 1].timestampMs) return;
       bands.push(band);
       bytes += band.data.length;
-      while (bands[0].timestampMs < band.timestampMs - KEEP_MS || bytes > RING_LIMIT_BYTES) {
+      while (bands[0].timestampMs < band.timestampMs - RING_MS || bytes > RING_LIMIT_BYTES) {
         bytes -= bands.shift().data.length;
       }
       listeners.forEach((listener) => listener(band));

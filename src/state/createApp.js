@@ -6,8 +6,8 @@ import { once } from "../utils/once.js";
 import { createCamera } from "./camera/createCamera";
 import { createCameraCheck } from "./camera/createCameraCheck";
 import { createVideo } from "./camera/createVideo";
+import { createCaptureMaker } from "./captures/createCaptureMaker";
 import { createCaptures } from "./captures/createCaptures";
-import { createFinisher } from "./captures/createFinisher";
 import { CAPTURES } from "./captures/schema";
 import { createClockKeeper } from "./createClockKeeper";
 import { createExports } from "./exports/createExports";
@@ -95,8 +95,23 @@ function buildServices(devices) {
   };
   const camera = createCamera(devices, { presence, races, settings, clockSettled, activity });
   const video = createVideo(devices, { camera, isRepeating: () => recorder.store.getState().keepRecording });
-  const finishCapture = createFinisher(devices, { captures, storage, ring: camera.ring, showToast });
-  const recorder = createRecorder(devices, { camera, video, races, settings, finishCapture, showToast });
+  const { storeStretch, resumeScans } = createCaptureMaker(devices, {
+    captures,
+    storage,
+    ring: camera.ring,
+    showToast,
+  });
+  const recorder = createRecorder(devices, {
+    camera,
+    video,
+    presence,
+    races,
+    captures,
+    settings,
+    storage,
+    storeStretch,
+    showToast,
+  });
   const markStart = createMarkStart(devices, { startClips: clips, camera, video, races, isRecordingFinish, showToast });
   const sync = createSync(devices, { storage, presence, clockSettled, races, captures, recorder, showToast });
   const exports = createExports(devices, { captures, races, settings, showToast });
@@ -110,7 +125,7 @@ function buildServices(devices) {
     settings,
     clockKeeper,
     races,
-    captures,
+    captures: { ...captures, resumeScans, moveCapture: races.moveCapture },
     camera,
     cameraCheck: createCameraCheck(devices, { camera, video, showToast }),
     video,
@@ -149,12 +164,9 @@ function wire(
 
   for (const { store } of [races, settings, recorder]) store.subscribe(camera.update);
   onChange(camera, ({ source }) => source, video.followSource);
-  onChange(
-    camera,
-    ({ isOn }) => isOn,
-    (isOn) => isOn || recorder.closeWindows(),
-  );
-  camera.ring.subscribe(video.addBand);
+  for (const field of ["source", "isOn"]) onChange(camera, (state) => state[field], recorder.followCamera);
+  for (const { addBand } of [video, recorder]) camera.ring.subscribe(addBand);
+  races.store.subscribe(recorder.followRaces);
 
   captures.store.subscribe(exports.saveNewVideos);
   settings.store.subscribe(exports.askAsSwitchedOn);
@@ -193,6 +205,8 @@ export function createApp(devices) {
     presence.store.setState(presenceIn(devices.appState.currentState));
     camera.update();
     sync.runRole();
+    services.captures.resumeScans();
+    services.recorder.resume();
     if (newer > 0) toasts.showToast("A later version of the app stored some races. Update it to see them.", "warning");
     else if (damaged > 0)
       toasts.showToast(`${counted(damaged, "stored record")} could not be read. The rest is whole.`, "warning");

@@ -70,21 +70,7 @@ test("a camera that delivers nothing gives a clear error, and no capture", async
   camera.isStalled = true;
   await pass(5000);
   await recordFinish();
-  expect([toast()?.text, allCaptures()]).toEqual(["Nothing was recorded. The camera delivered no frames.", []]);
-});
-
-test("Keep recording makes overlapping captures up to the moment it is switched off, and opens no Result", async () => {
-  app.recorder.setKeepRecording(true);
-  await pass(11600);
-  const offMs = now();
-  app.recorder.setKeepRecording(false);
-  await pass(8000);
-  const captures = allCaptures().reverse();
-  expect(captures).toHaveLength(5);
-  captures.slice(1).forEach((capture, n) => expect(capture.windowStartMs).toBeLessThan(captures[n].windowEndMs - 900));
-  expect(captures.at(-1).windowEndMs).toBeGreaterThan(offMs);
-  expect(captures.filter(({ finePath, videoPath }) => finePath && videoPath)).toHaveLength(5);
-  expect(app.recorder.store.getState().finished).toBeNull();
+  expect([toast()?.text, allCaptures()]).toEqual(["The camera is not running, so nothing can be recorded.", []]);
 });
 
 test("under 200 MB of free space Record warns, and still records", async () => {
@@ -152,10 +138,12 @@ describe("time zero", () => {
     app.races.pressStartStop(now());
     const first = currentRace();
     await pass(5000);
-    const recording = recordFinish();
+    app.recorder.pressRecord(now());
+    await pass(100);
     app.races.pressStartStop(now());
     app.races.pressStartStop(now());
-    markAt(await recording);
+    await pass(3000);
+    markAt(allCaptures()[0]);
     expect(currentRace()).toMatchObject({ name: "Heat 2", eventLabel: "100 m", guideX: 0.3, state: "running" });
     expect(times(first)).toEqual([5000]);
   });
@@ -167,7 +155,7 @@ describe("time zero", () => {
     await beginRace({ clockOffsetMs: -90000 });
     const capture = await recordFinish();
     markAt(capture);
-    app.captures.moveCapture(capture.id, first.id);
+    app.races.moveCapture(capture.id, first.id);
     expect([times(first), times(currentRace())]).toEqual([[5000], []]);
     const slit = await readSlit(app.devices.files, app.captures.captureById(capture.id));
     expect(Math.abs(slit.times[60] - first.startEpochMs - 5000)).toBeLessThan(34);

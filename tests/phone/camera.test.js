@@ -182,13 +182,13 @@ describe("aiming", () => {
   const drag = (translationX) =>
     act(async () => fireGestureHandler(getByGestureTestId("guide"), [{ translationX: 0 }, { translationX }]));
 
-  test("a dragged guide is stored, and only its new column stays in the ring", async () => {
+  test("a dragged guide is stored, and the frames that follow are cut at its new column", async () => {
     await go("Capture");
     const box = placeFrame(Dimensions.get("window"), camera.frameSize, 0.5);
     const droppedX = guideOnScreen(box, 36, 0.5) + 150;
     await drag(150);
     await pass(500);
-    const columns = new Set(app.camera.ring.since(0).map((band) => band.left + band.guide));
+    const columns = new Set(app.camera.ring.since(now() - 400).map((band) => band.left + band.guide));
     expect([...columns]).toEqual([Math.floor(((droppedX - box.left) / box.width) * 36)]);
     expect(currentRace().guideX).toBeCloseTo((droppedX - box.left) / box.width);
   });
@@ -254,7 +254,7 @@ describe("the camera check", () => {
   test("uses the real camera over a demo race, and never mixes their frames", async () => {
     app.races.createRace({ name: "Demo", isDemo: true });
     await go("Capture", 200);
-    act(() => app.recorder.setKeepRecording(true));
+    act(() => void app.recorder.pressRecord(now()));
     await go("CameraCheck");
     expect(app.captures.capturesOfRace(currentRace().id)).toMatchObject([{ imageHeightPx: DEMO_FRAME.height }]);
     expect([kind(), lastBand().frameWidth]).toEqual(["phone", 36]);

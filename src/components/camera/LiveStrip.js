@@ -15,15 +15,17 @@ const SHARE_OF_SCREEN = 0.065;
 function useStripImage(direction) {
   const { ring } = useApp().camera;
   const isFocused = useIsFocused();
+  // The ring is emptied when the camera goes off, and the strip must show only what Record can keep.
+  const isOn = useAppStore("camera", (state) => state.isOn);
   const [image, setImage] = useState(null);
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || !isOn) return;
     const strip = createStrip(direction);
     const timer = setInterval(() => {
       if (strip.advance(ring.since(strip.nextMs()))) setImage(imageFromRaster(Skia, strip.raster));
     }, REDRAW_MS);
     return () => clearInterval(timer);
-  }, [ring, direction, isFocused]);
+  }, [ring, direction, isFocused, isOn]);
   useEffect(() => () => void (image && setTimeout(() => image.dispose(), LINGER_MS)), [image]);
   return image;
 }

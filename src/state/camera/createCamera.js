@@ -93,7 +93,6 @@ export function createCamera(
     const canStepDown = !session.isDemo && lowerFps && lowerFps !== session.lowerFps;
     if (!canStepDown || session.shortChecks <= SHORT_CHECKS || !mayRestart()) return;
     session.lowerFps = lowerFps;
-    ring.clear();
     run();
   }
 
@@ -102,8 +101,6 @@ export function createCamera(
     if (wanted === guideX) return;
     guideX = wanted;
     store.getState().source?.setGuide(guideX);
-    // One image shows one line: a time read where the guide used to be would be wrong.
-    ring.clear();
   }
 
   function endSession() {

@@ -1,14 +1,23 @@
+import { FINE_RESERVE_BYTES } from "../../capture/reserves.js";
+
+/** With this much waiting in memory for disk space, no more fine scans are added to it. */
+const HELD_LIMIT_BYTES = 40e6;
+
+const isOfFineScan = (path) => /\/fine\.\w+$/.test(path);
+
 /** The files of captures. A race cannot be run again, so what does not fit on the disk waits in memory until it does. */
 export function createCaptureFiles(files) {
   const held = new Map();
 
+  async function reachesDisk(path, bytes) {
+    if (isOfFineScan(path) && (await files.freeBytes()) - bytes.length < FINE_RESERVE_BYTES) return false;
+    await files.writeBytes(path, bytes);
+    return true;
+  }
+
   async function writeBytes(path, bytes) {
-    try {
-      await files.writeBytes(path, bytes);
-      held.delete(path);
-    } catch {
-      held.set(path, bytes);
-    }
+    if (await reachesDisk(path, bytes).catch(() => false)) held.delete(path);
+    else held.set(path, bytes);
   }
 
   /** Lets go of what waits at `path`, or in that folder. */
@@ -24,13 +33,14 @@ export function createCaptureFiles(files) {
       return files.remove(path);
     },
     isHeld: (path) => held.has(path),
-    heldBytes: () => [...held.values()].reduce((sum, bytes) => sum + bytes.length, 0),
+    isHoldingTooMuch: () => [...held.values()].reduce((sum, bytes) => sum + bytes.length, 0) > HELD_LIMIT_BYTES,
 
-    /** Tries the disk again, smallest file first, so that a fine scan does not take the room of ten slit images. */
+    /** Tries the disk again, in the order in which they came, but fine scans last. */
     async retryHeld() {
-      for (const [path, bytes] of [...held].sort(([, a], [, b]) => a.length - b.length)) {
-        if (held.get(path) === bytes) await writeBytes(path, bytes);
-        if (held.has(path)) return;
+      for (const [path, bytes] of [...held].sort(([a], [b]) => isOfFineScan(a) - isOfFineScan(b))) {
+        if (held.get(path) !== bytes) continue;
+        if (!(await reachesDisk(path, bytes).catch(() => false))) return;
+        held.delete(path);
       }
     },
   };

@@ -1,10 +1,8 @@
-// The stored captures: changing, deleting and moving them, together with their marks.
+// The stored captures: changing them, and deleting them together with their marks.
 import { createStore } from "zustand";
 import { byId, without } from "../../utils/records.js";
 import { createCaptureFiles } from "./createCaptureFiles";
 import { CAPTURES, folderOf } from "./schema";
-
-const TIME_FIELDS = ["pressEpochMs", "windowStartMs", "windowEndMs", "shiftMs"];
 
 export const selectCapturesOf = (raceId, { captures }) =>
   Object.values(captures).filter((capture) => capture.raceId === raceId);
@@ -27,21 +25,6 @@ export function createCaptures(devices, { storage, raceBook }) {
     return storage.flush();
   }
 
-  /** Moves a capture and its marks to another race, and onto that race's clock. */
-  function moveCapture(id, raceId) {
-    const capture = captureById(id);
-    const [from, to] = [capture.raceId, raceId].map(raceBook.raceById);
-    const byMs = to.clockOffsetMs - from.clockOffsetMs;
-    const moved = from.marks
-      .filter(({ captureId }) => captureId === id)
-      .map((mark) => ({ ...mark, epochMs: mark.epochMs + byMs, entryId: null }));
-    putCaptures([{ ...capture, raceId, ...Object.fromEntries(TIME_FIELDS.map((key) => [key, capture[key] + byMs])) }]);
-    raceBook.putRaces([
-      { ...from, marks: from.marks.filter(({ captureId }) => captureId !== id) },
-      { ...to, marks: [...to.marks, ...moved] },
-    ]);
-  }
-
   return {
     store,
     files,
@@ -51,6 +34,5 @@ export function createCaptures(devices, { storage, raceBook }) {
     /** Does nothing where the capture has been deleted meanwhile. */
     updateCapture: (id, changes) => void (captureById(id) && putCaptures([{ ...captureById(id), ...changes }])),
     deleteCaptures,
-    moveCapture,
   };
 }

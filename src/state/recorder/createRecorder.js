@@ -1,35 +1,61 @@
 // The Record button, and Keep recording.
+import * as z from "zod/mini";
 import { createStore } from "zustand";
-import { openWindow } from "../../capture/window.js";
+import { AFTER_PRESS_MS, BEFORE_PRESS_MS } from "../../capture/window.js";
+import { RING_MS } from "../../scan/ring.js";
 import { MIN_FPS } from "../../timing/frameRate.js";
 import { selectIsTooSlow } from "../camera/createCamera";
+import { createDrafts } from "./createDrafts";
+import { createKeepRecording } from "./createKeepRecording";
+import { createLineWatch } from "./createLineWatch";
+import { recordWindow } from "./recordWindow";
 
 const LOW_SPACE_BYTES = 200e6;
 /** How long after its end a window waits for frames that are on their way. */
 const LATE_FRAMES_MS = 500;
-/** Keep recording presses this often, so that its 4 s windows overlap by a second. */
-const REPEAT_MS = 3000;
+
+const Stored = z.object({ run: z.nullable(z.object({ id: z.string(), seenMs: z.number() })) });
 
 /** While this holds, the guide, the focus and the rate stay as they are. */
 export const selectIsWindowOpen = ({ presses }) => presses.some(({ isOpen }) => isOpen);
 
 export const selectIsRecording = ({ presses, keepRecording }) => keepRecording || presses.length > 0;
 
-export function createRecorder(
-  { clock, files, haptics },
-  { camera, video: { holdVideo }, races, settings, finishCapture, showToast },
-) {
+/** For the camera's store: why nothing can be recorded, or null. */
+export function selectRefusal(status) {
+  if (!status.isOn) return "The camera is off. Open Capture to record.";
+  if (status.problem) return "The camera is not running, so nothing can be recorded.";
+  if (selectIsTooSlow(status))
+    return `Record needs at least ${MIN_FPS} frames a second. Add light, or restart the app.`;
+  return null;
+}
+
+export function createRecorder(devices, services) {
+  const { clock, files, haptics } = devices;
+  const { camera, presence, races, storage, showToast } = services;
   const store = createStore(() => ({
-    /** Presses whose slit image is not yet stored: `{ raceId, pressMs, isOpen }`, on the device clock. */
+    /** What is being filmed and is not yet stored: `{ raceId, pressMs, isOpen }`, on the device clock. */
     presses: [],
     keepRecording: false,
+    /** While Keep recording is on: its run, and when that last saw a frame. */
+    run: null,
     /** The capture that Result should open next. */
     finished: null,
   }));
-  const openWindows = new Set();
-  let repeatTimer;
+  storage.keepState(store, "recorder", Stored);
+  const line = createLineWatch();
+  const openDraft = createDrafts(store, services);
+  const kept = { untilMs: -Infinity };
+  const waits = new Set();
 
-  const changePresses = (change) => store.setState(({ presses }) => ({ presses: change(presses) }));
+  /** Calls `then` once a frame from `atMs` or later has come, or none will. */
+  function waitForFrame(atMs, then) {
+    const wait = { atMs, finish: () => wait.cancel() && then() };
+    const timer = setTimeout(wait.finish, camera.store.getState().isOn ? atMs + LATE_FRAMES_MS - clock.now() : 0);
+    wait.cancel = () => clearTimeout(timer) ?? waits.delete(wait);
+    waits.add(wait);
+    return wait;
+  }
 
   async function warnOfLowSpace() {
     const bytes = await files.freeBytes();
@@ -37,74 +63,64 @@ export function createRecorder(
       showToast(`Only ${Math.floor(bytes / 1e6)} MB of space is left. Free some soon.`, "warning");
   }
 
-  /** Resolves to the new capture's id, or to null after saying why there is none. */
-  async function capture(pressMs, onClosed) {
-    const window = openWindow(camera.ring, pressMs);
-    const video = holdVideo(window.startMs);
-    const race = races.raceAt(pressMs);
-    const { slitWidthPx, direction } = settings.store.getState();
-    const timer = setTimeout(window.close, window.endMs + LATE_FRAMES_MS - clock.now());
-    const isThis = (press) => press.pressMs === pressMs;
-    openWindows.add(window);
-    changePresses((presses) => [...presses, { raceId: race.id, pressMs, isOpen: true }]);
-    warnOfLowSpace();
+  const shared = { ...services, line, openDraft, kept, waitForFrame, warnOfLowSpace };
+  const keeper = createKeepRecording(devices, store, shared);
 
-    const bands = await window.bands;
-    clearTimeout(timer);
-    openWindows.delete(window);
-    changePresses((presses) => presses.map((press) => (isThis(press) ? { ...press, isOpen: false } : press)));
-    onClosed?.();
-    try {
-      if (bands.length < 2) throw new Error("The camera delivered no frames.");
-      if (!races.raceById(race.id)) throw new Error("Its race was deleted.");
-      return await finishCapture({ window, bands, race, settings: { slitWidthPx, direction }, video });
-    } catch (error) {
-      video.release();
-      showToast(`Nothing was recorded. ${error.message}`, "error");
-      return null;
-    } finally {
-      changePresses((presses) => presses.filter((press) => !isThis(press)));
-    }
-  }
-
-  function refusal() {
-    const status = camera.store.getState();
-    if (!status.isOn) return "The camera is off. Open Capture to record.";
-    if (selectIsTooSlow(status))
-      return `Record needs at least ${MIN_FPS} frames a second. Add light, or restart the app.`;
-    return null;
+  /** Under Keep recording a press only makes sure that its window is kept, whatever the motion gate says. */
+  function keepWindow(pressMs) {
+    const press = { raceId: races.raceAt(pressMs).id, pressMs, isOpen: true };
+    keeper.keep({ fromMs: pressMs - BEFORE_PRESS_MS, toMs: pressMs + AFTER_PRESS_MS });
+    store.setState(({ presses }) => ({ presses: [...presses, press] }));
+    waitForFrame(pressMs + AFTER_PRESS_MS, () => {
+      store.setState(({ presses }) => ({ presses: presses.filter((other) => other !== press) }));
+      haptics.success();
+    });
   }
 
   /** `atMs` is the press, on the device clock. */
   async function pressRecord(atMs) {
-    if (openWindows.size > 0) return showToast("Already recording: that press was ignored.");
-    if (refusal()) return showToast(refusal(), "warning");
+    if (selectIsWindowOpen(store.getState())) return showToast("Already recording: that press was ignored.");
+    const status = camera.store.getState();
+    // A camera that has only just failed has the finish in the strip still.
+    const hasFrames = status.isOn && camera.ring.since(Math.max(kept.untilMs, atMs - RING_MS)).length > 1;
+    const refusal = selectRefusal(hasFrames ? { ...status, problem: null } : status);
+    if (refusal) return showToast(refusal, "warning");
     haptics.thump();
-    const captureId = await capture(atMs, haptics.success);
-    if (captureId && !store.getState().keepRecording) store.setState({ finished: { captureId } });
-  }
-
-  function repeatFrom(pressMs) {
-    if (!refusal()) capture(pressMs);
-    repeatTimer = setTimeout(() => repeatFrom(pressMs + REPEAT_MS), pressMs + REPEAT_MS - clock.now());
+    warnOfLowSpace();
+    if (keeper.isRunning()) return keepWindow(atMs);
+    const captureId = await recordWindow(shared, atMs, haptics.success);
+    if (captureId && !keeper.isRunning()) store.setState({ finished: { captureId } });
   }
 
   function setKeepRecording(isOn) {
-    clearTimeout(repeatTimer);
-    if (isOn && refusal()) return showToast(refusal(), "warning");
-    const wasOn = store.getState().keepRecording;
-    store.setState({ keepRecording: isOn });
-    const nowMs = clock.now();
-    if (isOn) repeatFrom(nowMs);
-    // Switched off between two windows, the moments since the last one's end would otherwise be lost.
-    else if (wasOn && openWindows.size === 0 && !refusal()) capture(nowMs);
+    if (isOn === store.getState().keepRecording) return;
+    const refusal = isOn && selectRefusal(camera.store.getState());
+    if (refusal) showToast(refusal, "warning");
+    else if (isOn) keeper.switchOn();
+    else keeper.switchOff();
   }
 
-  /** No more frames will come: saves what there is. */
-  function closeWindows() {
-    setKeepRecording(false);
-    openWindows.forEach((window) => window.close());
+  /** Call it when the camera's source or its being on changes. Where no more frames will come, what there is is saved. */
+  async function followCamera() {
+    const { isOn, source } = camera.store.getState();
+    const { isInFront } = presence.store.getState();
+    if (source) return;
+    line.noteOutage(isInFront ? "camera" : "background");
+    keeper.pause();
+    if (isOn) return;
+    waits.forEach((wait) => wait.finish());
+    // The camera also goes off for an instant between two sources.
+    await Promise.resolve();
+    if (isInFront && !camera.store.getState().isOn && store.getState().keepRecording)
+      showToast("Keep recording waits until you are back in Capture.", "warning");
   }
 
-  return { store, pressRecord, setKeepRecording, closeWindows };
+  function addBand(band) {
+    line.addBand(band);
+    keeper.addBand(band);
+    waits.forEach((wait) => band.timestampMs >= wait.atMs && wait.finish());
+  }
+
+  const { followRaces, resume } = keeper;
+  return { store, pressRecord, setKeepRecording, addBand, followCamera, followRaces, resume };
 }

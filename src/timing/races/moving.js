@@ -12,7 +12,8 @@ const part = (list, goes, byMs) => [
   list.filter(goes).map((each) => ({ ...each, epochMs: each.epochMs + byMs })),
 ];
 
-function shiftCapture(capture, raceId, byMs) {
+/** The capture in another race, whose clock is `byMs` ahead of its own. */
+export function shiftCapture(capture, raceId, byMs) {
   const holes = capture.holes?.map((hole) => ({ ...hole, fromMs: hole.fromMs + byMs, toMs: hole.toMs + byMs }));
   const times = CAPTURE_TIMES.map((key) => [key, capture[key] + byMs]);
   return { ...capture, raceId, ...Object.fromEntries(times), ...(holes && { holes }) };

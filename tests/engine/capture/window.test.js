@@ -34,11 +34,11 @@ test("a window outlives a camera restart, and keeps one frame size", async () =>
   expect(span(await window.bands)).toEqual([1000, 2900, 20]);
 });
 
-test("the ring keeps four seconds in order, within its limit of bytes", () => {
+test("the ring keeps a little more than the strip's four seconds in order, within its limit of bytes", () => {
   const ring = createRing();
   feed(ring, 0, 10000);
   feed(ring, 500, 600);
-  expect(span(ring.since(0))).toEqual([5900, 9900, 41]);
+  expect(span(ring.since(0))).toEqual([5400, 9900, 46]);
   feed(ring, 10000, 20000, { data: { length: 5e6 } });
   expect(ring.byteSize()).toBeLessThanOrEqual(RING_LIMIT_BYTES);
   expect(ring.since(0)).toHaveLength(25);

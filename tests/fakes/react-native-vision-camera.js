@@ -22,11 +22,24 @@ function check(isFine, message) {
 
 export const getDefaultCameraDevice = async () =>
   camera.isPresent
-    ? { hasTorch: camera.hasTorch, supportsExposureLocking: isIos, supportsFPS: (fps) => fps <= camera.maxFps }
+    ? {
+        hasTorch: camera.hasTorch,
+        supportsFPS: (fps) => fps <= camera.maxFps,
+        supportsFocusMetering: true,
+        supportsExposureLocking: isIos,
+        supportsWhiteBalanceLocking: isIos,
+        supportsExposureBias: true,
+        // In stops on iOS, and in steps on Android.
+        minExposureBias: isIos ? -8 : -20,
+      }
     : undefined;
+
+const METERING_MS = 400;
+const METERING_PATIENCE_MS = 10000;
 
 function createController() {
   const mustRun = () => check(isIos || camera.running, "Camera is not active.");
+  let cancelMetering;
   return {
     ...(isIos
       ? { exposureDuration: 1 / 120, iso: 50, minExposureDuration: 0.00002, maxISO: 2200 }
@@ -36,14 +49,28 @@ function createController() {
       check(["on", "off"].includes(mode) && camera.hasTorch, `Cannot set the torch to ${mode}.`);
       camera.torch.push({ isOn: mode === "on", atMs: performance.now() });
     },
-    async focusTo({ normalizedX, normalizedY }, options) {
+    /** iOS waits until each mode has reported a change and then rest, and one that was right already reports nothing. */
+    async focusTo({ normalizedX, normalizedY }, { modes = ["AE", "AF", "AWB"], ...options }) {
       mustRun();
+      cancelMetering?.();
       camera.focus = { x: normalizedX, y: normalizedY, options };
+      const isStuck = isIos && modes.some((mode) => camera.silentModes.includes(mode));
+      await new Promise((resolve, reject) => {
+        cancelMetering = () => reject(new Error("The metering operation has been canceled!"));
+        if (isStuck) setTimeout(reject, METERING_PATIENCE_MS, new Error("The metering operation has timeouted!"));
+        else setTimeout(resolve, METERING_MS);
+      });
     },
     async resetFocus() {
       mustRun();
+      cancelMetering?.();
       Object.assign(camera, { focus: null, exposure: null });
     },
+    async setExposureBias(bias) {
+      mustRun();
+      camera.exposure = { bias: isIos ? bias : Math.trunc(bias) };
+    },
+    async lockCurrentWhiteBalance() {},
     setExposureLocked(duration, iso) {
       check(isIos, "Locking Exposure to manual duration/ISO values is not yet supported on Android!");
       check(duration >= this.minExposureDuration && iso <= this.maxISO, "The exposure is out of range.");
@@ -81,18 +108,24 @@ function createSession() {
         outputs.find((output) => output[key]),
       );
       check(!isIos || !frames.session, "The given Output is already connected to a different Camera Session!");
+      // The session that had it before detaches it again whenever that is collected, emptied and disposed or not.
+      if (isIos && frames.firstSession && frames.firstSession !== session)
+        camera.aborts.push("detachFromFigCaptureSession");
+      frames.firstSession ??= session;
       check(camera.refuses !== "all" && !(video && camera.refuses === "video"), "No supported surface combination.");
       const { constraints } = connection;
       const fps = Math.min(constraints.find((constraint) => constraint.fps)?.fps ?? 30, camera.maxFps);
       const { width, height } = camera.frameSize;
       Object.assign(frames, { session, currentResolution: { width: height, height: width } });
       preview.currentResolution = isIos ? frames.currentResolution : { width: 1440, height: 1080 };
-      bound = { fps, constraints, preview, frames, video };
+      bound = { fps, constraints, preview, frames, video, atMs: performance.now() };
       connection.onSessionConfigSelected?.({ selectedFPS: fps });
       return [createController()];
     },
     async start() {
       const { fps, constraints, video } = bound;
+      // Some iPhones are still attaching the outputs when `configure` has resolved.
+      if (isIos && performance.now() === bound.atMs) camera.aborts.push("attachToFigCaptureSession");
       camera.starts.push(fps);
       camera.interrupt = (reason) => breakWith("interruption", isIos ? reason : "unknown");
       camera.fail = (error) => breakWith("error", error);

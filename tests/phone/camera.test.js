@@ -41,7 +41,7 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   await pass(1000);
-  expect(camera).toMatchObject({ running: null, undisposedFrames: 0 });
+  expect(camera).toMatchObject({ running: null, undisposedFrames: 0, aborts: [] });
 });
 
 describe("the session", () => {
@@ -121,10 +121,43 @@ describe("the session", () => {
     expect(lastBand()).toBeDefined();
   });
 
+  test.each([
+    ["without video", ({ hasVideo }) => hasVideo, [60, 60], false],
+    ["at a lower rate, with video again", ({ fps }) => fps > 30, [60, 60, 30], true],
+  ])("a camera that starts and sends nothing is tried %s", async (_, isSilentWith, starts, hasVideo) => {
+    Object.assign(camera, { maxFps: 60, isSilentWith });
+    await go("Capture", 13000);
+    expect(camera).toMatchObject({ starts, running: { hasVideo } });
+    expect(now() - lastBand().timestampMs).toBeLessThan(100);
+  });
+
+  test("a camera that sends nothing in any way starts over from its best", async () => {
+    Object.assign(camera, { maxFps: 60, isStalled: true });
+    await go("Capture", 27000);
+    camera.isStalled = false;
+    await pass(1000);
+    expect(camera).toMatchObject({ starts: [60, 60, 30, 30, 60], running: { hasVideo: true } });
+  });
+
+  test("a call that comes before the first frame costs neither video nor rate", async () => {
+    Object.assign(camera, { maxFps: 60, isStalled: true });
+    await go("Capture", 500);
+    act(() => camera.interrupt("video-device-in-use-by-another-client"));
+    camera.isStalled = false;
+    await pass(1000);
+    expect(camera).toMatchObject({ starts: [60, 60], running: { hasVideo: true } });
+  });
+
+  test("bounds the camera's delay by a frame, and by the doubt of a measured sleep", async () => {
+    await go("Capture");
+    expect(app.camera.store.getState().clockErrorMs).toBe(isIos ? 34 : 39);
+  });
+
   test("says so when the camera's clock is unknown", async () => {
     camera.clock = 4e9;
     await go("Capture", 2500);
     expect(screen.getByText(/Camera delay unknown/)).toBeTruthy();
+    expect(app.camera.store.getState().clockErrorMs).toBeNull();
   });
 });
 
@@ -209,13 +242,40 @@ describe("aiming", () => {
     await pass(3000);
   });
 
-  test("a tap focuses there", async () => {
-    await go("Capture");
+  const HELD = isIos ? "Held · 1/1000 s" : "Held · phone's own shutter";
+  const SHORT = isIos ? { duration: 0.001 } : { bias: -7 };
+  const SPOT = { x: expect.closeTo(0.25), y: expect.closeTo(0.5) };
+
+  async function tapTrack() {
     const { width, height } = Dimensions.get("window");
-    const nativeEvent = { pageX: width / 2, pageY: height / 4 };
-    await act(async () => fireEvent.press(screen.getByTestId("focus-area"), { nativeEvent }));
-    expect(camera.focus).toMatchObject({ x: expect.closeTo(0.25), y: expect.closeTo(0.5) });
-    expect(screen.getByText("Held")).toBeTruthy();
+    fireEvent.press(screen.getByTestId("focus-area"), { nativeEvent: { pageX: width / 2, pageY: height / 4 } });
+    await pass(100);
+  }
+
+  test.each([[["AWB"]], [["AE", "AF", "AWB"]]])(
+    "a tap focuses there and shortens the shutter, although %j never reports",
+    async (silentModes) => {
+      camera.silentModes = silentModes;
+      await go("Capture");
+      await tapTrack();
+      await tapTrack();
+      expect(screen.getByText("Focusing")).toBeTruthy();
+      await pass(1500);
+      expect(camera).toMatchObject({ focus: SPOT, exposure: SHORT });
+      expect(screen.getByText(HELD)).toBeTruthy();
+    },
+  );
+
+  test.each([
+    ["a failure", () => camera.fail(new Error("It broke."))],
+    ["a time in the background", () => ["background", "active"].forEach(setAppState)],
+  ])("focus and shutter are held again after %s", async (_, upset) => {
+    await go("Capture");
+    await tapTrack();
+    act(() => void upset());
+    await pass(2000);
+    expect(camera).toMatchObject({ starts: [30, 30], focus: SPOT, exposure: SHORT });
+    expect(screen.getByText(HELD)).toBeTruthy();
   });
 
   test("the level tells the lean", async () => {

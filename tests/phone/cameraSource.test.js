@@ -17,15 +17,17 @@ async function open(options) {
   const sleeping = readSleptMs();
   await pass(700);
   const seen = { bands: [], errors: [] };
-  source = await app.devices.openCameraSource({
+  const opening = app.devices.openCameraSource({
     guideX: 0.5,
     targetFps: null,
     mayAsk: true,
+    withVideo: true,
     sleptMs: await sleeping,
     onBand: (band) => seen.bands.push(band),
     onError: (error) => seen.errors.push(error.message),
     ...options,
   });
+  [source] = await Promise.all([opening, pass(100)]);
   return seen;
 }
 
@@ -45,7 +47,7 @@ beforeEach(() => {
 afterEach(async () => {
   source?.close();
   await pass(0);
-  expect(camera).toMatchObject({ running: null, undisposedFrames: 0 });
+  expect(camera).toMatchObject({ running: null, undisposedFrames: 0, aborts: [] });
 });
 
 test.each([
@@ -145,10 +147,11 @@ test("a camera that binds nothing is let go, and opens later", async () => {
 test("a tap holds focus and exposure on that spot, short where the camera allows, until it closes", async () => {
   await open();
   await pass(200);
-  await source.focusAt({ x: 0.25, y: 0.6 });
+  await Promise.all([source.focusAt({ x: 0.25, y: 0.6 }), pass(500)]);
   expect(camera.focus).toEqual({ x: 0.6, y: 0.75, options: { adaptiveness: "locked", autoResetAfter: null } });
-  expect(camera.exposure).toEqual(isIos ? { duration: 0.001, iso: expect.closeTo(416.67, 1) } : null);
+  expect(camera.exposure).toEqual(isIos ? { duration: 0.001, iso: expect.closeTo(416.67, 1) } : { bias: -7 });
   source.close();
+  await pass(0);
   expect(camera).toMatchObject({ focus: null, exposure: null });
 });
 

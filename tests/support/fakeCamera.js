@@ -22,6 +22,10 @@ const usual = () => ({
   /** From `(index, fps)` to whether that frame is lost on its way to the worklet. The video still gets it. */
   drops: () => false,
   isStalled: false,
+  /** From `{ fps, hasVideo }` to whether the camera binds and starts, and then sends nothing. */
+  isSilentWith: () => false,
+  /** The metering modes that report nothing on iOS. */
+  silentModes: ["AWB"],
   /** "video" refuses to bind three streams, "video later" fails as they start, and "all" binds nothing. */
   refuses: null,
   /** CameraX starts no stream until the preview has a surface. Off, so that a test need not mount a screen. */
@@ -29,13 +33,15 @@ const usual = () => ({
 
   // What a test reads.
   prompts: 0,
+  /** Each assertion of AVFoundation's that would have ended the app. */
+  aborts: [],
   /** The rate of each start, in order. */
   starts: [],
   /** `{ fps, constraints, hasVideo }` while the camera runs. */
   running: null,
   /** Each `{ isOn, atMs }`. */
   torch: [],
-  /** `{ x, y, options }` on the sensor while focus is held, and `{ duration, iso }` while exposure is set. */
+  /** `{ x, y, options }` on the sensor while focus is held, and `{ duration, iso }` or `{ bias }` while exposure is set. */
   focus: null,
   exposure: null,
   undisposedFrames: 0,
@@ -73,7 +79,8 @@ export function startStream({ fps, preview, frames, video }) {
   }
 
   function tick() {
-    const isBlocked = camera.isStalled || (camera.needsSurface && Platform.OS === "android" && !preview.view);
+    const hasNoSurface = camera.needsSurface && Platform.OS === "android" && !preview.view;
+    const isBlocked = camera.isStalled || hasNoSurface || camera.isSilentWith({ fps, hasVideo: Boolean(video) });
     for (; firstMs + (index * 1000) / fps + camera.latencyMs <= performance.now(); index++) {
       if (!isBlocked) deliver(firstMs + (index * 1000) / fps);
     }

@@ -13,7 +13,7 @@ export default function CameraProblem() {
   const problem = useAppStore("camera", (state) => state.problem);
   if (!problem) return null;
   const { reason, message } = problem;
-  if (reason === "stopped")
+  if (reason === "stopped" || reason === "interrupted")
     return (
       <Pill role="alert" tone="red" icon="videocam-off">{`The camera has stopped, and is restarting. ${message}`}</Pill>
     );

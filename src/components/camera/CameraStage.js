@@ -1,20 +1,18 @@
-import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { placeFrame } from "../../scan/guide.js";
 import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { useApp, useAppStore } from "../common/appContext";
+import { useSize } from "../common/useSize";
 import FocusArea from "./FocusArea";
 import GuideLine from "./GuideLine";
 
 /** The camera's picture and all that is drawn on it. It fills its parent, under the other children. */
 export default function CameraStage({ race }) {
-  const window = useWindowDimensions();
-  const [layout, setLayout] = useState(null);
+  const [screen, onLayout] = useSize(useWindowDimensions());
   const source = useAppStore("camera", (state) => state.source);
   const frameSize = useAppStore("camera", (state) => state.frameSize);
   const isLocked = useAppStore("recorder", selectIsWindowOpen);
   const { races, recorder } = useApp();
-  const screen = layout?.width ? layout : window;
   const box = placeFrame(screen, frameSize, race.guideX);
 
   function moveGuide(guideX) {
@@ -24,7 +22,7 @@ export default function CameraStage({ race }) {
   }
 
   return (
-    <View className="absolute inset-0 overflow-hidden" onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+    <View className="absolute inset-0 overflow-hidden" onLayout={onLayout}>
       {source && (
         <>
           <View testID="camera-picture" pointerEvents="none" className="absolute" style={box}>

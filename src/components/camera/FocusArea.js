@@ -1,36 +1,45 @@
-import { useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import { haptics } from "../../device/haptics";
 import { inFrame } from "../../scan/guide.js";
 import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { colours } from "../../utils/theme.js";
-import { useAppStore } from "../common/appContext";
+import { useApp, useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 
 const RING_PX = 72;
-const LOOKS = {
-  focusing: { colour: colours.white, icon: "scan", text: "Focusing" },
-  held: { colour: colours.green, icon: "lock-closed", text: "Held" },
-  failed: { colour: colours.orange, icon: "warning", text: "Tap again" },
-};
+const LABEL_PX = 240;
+
+function lookOf({ status, shutterS }) {
+  if (status === "focusing") return { colour: colours.white, icon: "scan", text: "Focusing" };
+  if (status === "failed") return { colour: colours.orange, icon: "warning", text: "Tap again" };
+  const shutter = shutterS ? `1/${Math.round(1 / shutterS)} s` : "phone's own shutter";
+  return { colour: colours.green, icon: "lock-closed", text: `Held · ${shutter}` };
+}
+
+function Ring({ focus, box }) {
+  const { colour, icon, text } = lookOf(focus);
+  const left = box.left + focus.point.x * box.width - LABEL_PX / 2;
+  const top = box.top + focus.point.y * box.height - RING_PX / 2;
+  return (
+    <View pointerEvents="none" className="absolute items-center gap-1" style={{ left, top, width: LABEL_PX }}>
+      <View className="rounded-full border-2" style={{ width: RING_PX, height: RING_PX, borderColor: colour }} />
+      <Pill aria-live="polite" icon={icon} className="self-center">
+        {text}
+      </Pill>
+    </View>
+  );
+}
 
 /** Lies over the whole screen. A tap, also on a child, holds focus and exposure on that spot. A ring shows where, and how it went. */
 export default function FocusArea({ source, box, children }) {
+  const { focusAt } = useApp().camera;
+  const focus = useAppStore("camera", (state) => state.focus);
   const isRecording = useAppStore("recorder", selectIsWindowOpen);
-  const [ring, setRing] = useState(null);
-  const taps = useRef(0);
   if (!source.focusAt) return children;
 
-  function focus({ nativeEvent: { pageX: x, pageY: y } }) {
-    const tap = ++taps.current;
-    // A newer tap cancels this one, whose failure is then of no interest.
-    const show = (look) => tap === taps.current && setRing({ x, y, ...look });
+  function tap({ nativeEvent: { pageX, pageY } }) {
     haptics.tap();
-    show(LOOKS.focusing);
-    source.focusAt(inFrame(box, x, y)).then(
-      () => show(LOOKS.held),
-      () => show(LOOKS.failed),
-    );
+    focusAt(inFrame(box, pageX, pageY));
   }
 
   return (
@@ -41,24 +50,10 @@ export default function FocusArea({ source, box, children }) {
       focusable={false}
       disabled={isRecording}
       className="absolute inset-0"
-      onPress={focus}
+      onPress={tap}
     >
       {children}
-      {ring && (
-        <View
-          pointerEvents="none"
-          className="absolute items-center gap-1"
-          style={{ left: ring.x - RING_PX, top: ring.y - RING_PX / 2, width: 2 * RING_PX }}
-        >
-          <View
-            className="rounded-full border-2"
-            style={{ width: RING_PX, height: RING_PX, borderColor: ring.colour }}
-          />
-          <Pill aria-live="polite" icon={ring.icon}>
-            {ring.text}
-          </Pill>
-        </View>
-      )}
+      {focus && <Ring focus={focus} box={box} />}
     </Pressable>
   );
 }

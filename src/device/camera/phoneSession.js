@@ -1,6 +1,9 @@
 // VisionCamera's session: the back camera, joined to a preview, frames and, where the phone can, video.
+import { Platform } from "react-native";
 import { CommonDynamicRanges, CommonResolutions, VisionCamera } from "react-native-vision-camera";
 import { provider } from "react-native-vision-camera-worklets";
+import { once } from "../../utils/once.js";
+import { sleep } from "../../utils/waiting.js";
 import { VIDEO_OUTPUT_OPTIONS } from "../video/outputOptions";
 
 const FRAME_OUTPUT_OPTIONS = {
@@ -15,8 +18,10 @@ const FRAME_OUTPUT_OPTIONS = {
   allowDeferredStart: false,
 };
 
-/** Make one for the app's life: its thread and that thread's JS runtime are never freed. */
-export function createFrameOutput() {
+/** Some iPhones abort if a session starts while its outputs are still being attached (VisionCamera issue 3773). */
+const ATTACHING_MS = Platform.OS === "ios" ? 100 : 0;
+
+function createFrameOutput() {
   const frames = VisionCamera.createFrameOutput(FRAME_OUTPUT_OPTIONS);
   return { frames, frameRuntime: provider.createRuntimeForThread(frames.thread) };
 }
@@ -30,12 +35,7 @@ const constraintsFor = (fps, frames) => [
   { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
 ];
 
-/**
- * Makes a session that is not yet bound. Each opening has its own, since Android's dies with the activity.
- * `release` must have settled before the next one is bound.
- */
-export async function createPhoneSession(device, { frames, frameRuntime }) {
-  const session = await VisionCamera.createCameraSession(false);
+function prepareSession(session, device, { frames, frameRuntime }) {
   const orientation = VisionCamera.createOrientationManager("interface");
   const preview = VisionCamera.createPreviewOutput();
   let subscriptions = [];
@@ -61,7 +61,8 @@ export async function createPhoneSession(device, { frames, frameRuntime }) {
     return { controller, video, fps: selectedFps ?? fps };
   }
 
-  function start({ onFrame, onError, onInterrupted }) {
+  async function start({ onFrame, onError, onInterrupted }) {
+    await sleep(ATTACHING_MS);
     frameRuntime.setOnFrameCallback(frames, onFrame);
     // Only now, since binding on Android repeats the error that ended the camera's last session.
     subscriptions = [session.addOnErrorListener(onError), session.addOnInterruptionStartedListener(onInterrupted)];
@@ -75,8 +76,19 @@ export async function createPhoneSession(device, { frames, frameRuntime }) {
     // iOS would keep a held exposure for the next session. A camera that has failed may refuse any of these.
     controller?.resetFocus().catch(() => {});
     await Promise.allSettled([session.stop(), session.configure([])]);
-    session.dispose();
+    if (Platform.OS === "android") session.dispose();
   }
 
   return { preview, frames, bind, start, release };
+}
+
+/** Returns the function that makes a session, not yet bound. Its `release` must settle before the next is bound. */
+export function createSessionMaker() {
+  // Its thread and that thread's JS runtime are never freed.
+  const frameOutput = once(createFrameOutput);
+  const newSession = () => VisionCamera.createCameraSession(false);
+  // Android's session dies with the activity. On iOS an old one would take the frame output from its successor as it is
+  // collected, and abort the app (VisionCamera issue 4156).
+  const getSession = Platform.OS === "ios" ? once(newSession) : newSession;
+  return async (device) => prepareSession(await getSession(), device, frameOutput());
 }

@@ -4,6 +4,7 @@ import { rateBelow } from "../../device/camera/rates";
 import { createRing } from "../../scan/ring.js";
 import { MIN_FPS } from "../../timing/frameRate.js";
 import { fallsShort, RATE_SPAN_MS } from "../../timing/rateMeter.js";
+import { createFocus } from "./createFocus";
 import { CHECK_MS, runSource } from "./runSource";
 
 /** The waits before each further try at a camera that has failed. The last one repeats. */
@@ -22,9 +23,13 @@ const OFF = {
   frameSize: { width: 720, height: 1280 },
   /** How the camera's stamps reach the device clock (see `watchFrameClock`); null until known, and for the demo. */
   clockMapping: null,
+  /** The bound on the camera's delay for the latest frames; null if unknown. */
+  clockErrorMs: null,
+  /** The tapped spot, `{ point, status, shutterS }`, where `status` is "focusing", "held" or "failed". */
+  focus: null,
   /** The rate aimed for: the target, or without one the camera's best. */
   wantedFps: null,
-  /** Why there are no frames: `{ reason, message }`, where `reason` is "denied", "unavailable" or "stopped". */
+  /** Why there are no frames: `{ reason, message }`, where `reason` is as for `cameraError`, or "stopped". */
   problem: null,
 };
 
@@ -38,10 +43,11 @@ export function createCamera(
   const store = createStore(() => OFF);
   /** The running source's last seconds, stamped on the device clock. */
   const ring = createRing();
+  const { focusAt, focusAgain: onFlowing } = createFocus(store);
   const holds = new Set();
   /** Android's prompt sends the app to the background and back, so asking on every return would never end. */
   let mayAsk = false;
-  /** `{ isDemo, targetFps, lowerFps, failures, shortChecks, stop }` while the camera is on. */
+  /** `{ isDemo, targetFps, lowerFps, withVideo, failures, shortChecks, stop }` while the camera is on. */
   let session = null;
   let guideX = null;
   let isUpdating = false;
@@ -54,10 +60,10 @@ export function createCamera(
   }
 
   async function openSource(callbacks) {
-    const { isDemo, targetFps, lowerFps } = session;
+    const { isDemo, targetFps, lowerFps, withVideo } = session;
     const options = { ...callbacks, guideX, targetFps: lowerFps ?? targetFps };
     if (isDemo) return openDemoSource({ ...options, getStartMs });
-    const opening = openCameraSource({ ...options, mayAsk });
+    const opening = openCameraSource({ ...options, withVideo, mayAsk });
     mayAsk = false;
     return opening;
   }
@@ -65,11 +71,18 @@ export function createCamera(
   function run() {
     session.stop?.();
     session.shortChecks = 0;
-    session.stop = runSource(openSource, { store, ring, clockSettled, onOpened, onCheck, onFailure });
+    session.stop = runSource(openSource, { store, ring, clockSettled, onOpened, onFlowing, onCheck, onFailure });
   }
 
-  function onFailure({ reason = "stopped", message }) {
+  /** Asks less of a camera that sent nothing: no video, then a lower rate. Below the lowest it starts over. */
+  function fallBack({ video, fps }) {
+    if (video && session.withVideo) session.withVideo = false;
+    else Object.assign(session, { withVideo: true, lowerFps: rateBelow(fps) });
+  }
+
+  function onFailure({ reason = "stopped", message }, silentSource) {
     session.stop();
+    if (silentSource && reason === "stopped") fallBack(silentSource);
     // A browser with no camera has not asked yet, and without asking it would only say that it has no permission.
     mayAsk ||= reason === "unavailable";
     store.setState({ problem: { reason, message } });
@@ -121,7 +134,7 @@ export function createCamera(
     }
     if (session && targetFps !== session.targetFps && !activity.isWindowOpen()) endSession();
     if (session || !isOn) return;
-    session = { isDemo, targetFps, failures: 0 };
+    session = { isDemo, targetFps, withVideo: true, failures: 0 };
     store.setState({ isOn, wantedFps: targetFps });
     run();
   }
@@ -160,5 +173,5 @@ export function createCamera(
     store.setState({ source, frameSize: source.frameSize, wantedFps });
   }
 
-  return { store, ring, holdCamera, update };
+  return { store, ring, holdCamera, focusAt, update };
 }

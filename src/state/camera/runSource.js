@@ -1,4 +1,5 @@
 // One FrameSource, from its opening to its end: fills the ring, measures the rate, and notices when frames stop.
+import { boundCameraDelay } from "../../timing/frameClock.js";
 import { createRateMeter } from "../../timing/rateMeter.js";
 
 export const CHECK_MS = 500;
@@ -7,13 +8,15 @@ const SILENT_CHECKS = 3;
 const FIRST_FRAME_CHECKS = 10;
 
 /**
- * `open({ sleptMs, onBand, onError })` opens the source, which `onOpened` gets. `onCheck()` follows each new measurement
- * of the rate, and `onFailure(error)` is called at most once. Returns the function that ends the run.
+ * `open({ sleptMs, onBand, onError })` opens the source, which `onOpened` gets. `onFlowing()` follows its first frames,
+ * and `onCheck()` each new measurement of the rate. `onFailure(error, silentSource)` is called at most once, with the
+ * source if that opened and never sent a frame. Returns the function that ends the run.
  */
-export function runSource(open, { store, ring, clockSettled, onOpened, onCheck, onFailure }) {
+export function runSource(open, { store, ring, clockSettled, onOpened, onFlowing, onCheck, onFailure }) {
   const meter = createRateMeter();
   let patience = FIRST_FRAME_CHECKS;
   let isOver = false;
+  let isFlowing = false;
   let source, timer;
 
   function onBand(band) {
@@ -24,16 +27,25 @@ export function runSource(open, { store, ring, clockSettled, onOpened, onCheck, 
     if (problem) store.setState({ problem: null });
     if (band.frameWidth !== frameSize.width || band.height !== frameSize.height)
       store.setState({ frameSize: { width: band.frameWidth, height: band.height } });
+    if (source && !isFlowing) noteFlowing();
     ring.push(band);
   }
 
+  function noteFlowing() {
+    isFlowing = true;
+    // The demo's frames are drawn for their very stamps, and have no mapping.
+    const { clockMapping = null, fps } = source;
+    store.setState({ clockMapping, clockErrorMs: clockMapping ? boundCameraDelay(clockMapping, fps) : 0 });
+    onFlowing();
+  }
+
   function onError(error) {
-    if (!isOver) onFailure(error);
+    if (!isOver) onFailure(error, isFlowing ? undefined : source);
   }
 
   function check() {
     if (--patience === 0) return onError(new Error("No frames are arriving."));
-    store.setState({ fps: meter.read(), clockMapping: source.clockMapping ?? null });
+    store.setState({ fps: meter.read() });
     onCheck();
   }
 

@@ -3,6 +3,8 @@
 export const WAYS_TO_FIRE = ["atOnce", "countdown", "commands"];
 export const GUN_SOUNDS = ["pistol", "tone", "horn"];
 export const GUN_DELAY_MS = { min: 0, max: 500, step: 10 };
+/** Time for a coach who works alone to walk from the phone to the start, before the commands. */
+export const WALK_BACK_S = { min: 0, max: 120, step: 15 };
 export const FLASH_MS = 200;
 export const RECALL_MS = 10000;
 
@@ -13,20 +15,21 @@ const SETTLE_MS = 8000;
 const HOLD_MS = { min: 1800, max: 3000 };
 
 /**
- * The `cues` to show, each `{ cue, afterMs }`, and when the shot should be heard, all counted from the press, so that
- * a late step delays no other. `chance`, from 0 to 1, sets the hold, which the athletes must not be able to learn.
+ * Returns the seconds to wait first, `walkS`; then the `cues` to show, each `{ cue, afterMs }`, and when the shot should
+ * be heard. Those are counted from the end of the wait, so that a late step delays no other. `chance`, from 0 to 1, sets
+ * the hold, which the athletes must not be able to learn.
  */
-export function planShot(way, chance) {
-  if (way === "countdown") {
+export function planShot({ wayToFire, walkBackS }, chance) {
+  if (wayToFire === "countdown") {
     const cues = COUNTS.map((count, index) => ({ cue: String(count), afterMs: index * 1000 }));
-    return { cues, shotAfterMs: COUNTS.length * 1000 };
+    return { walkS: 0, cues, shotAfterMs: COUNTS.length * 1000 };
   }
-  if (way === "commands") {
+  if (wayToFire === "commands") {
     const cues = [
       { cue: "marks", afterMs: 0 },
       { cue: "set", afterMs: SETTLE_MS },
     ];
-    return { cues, shotAfterMs: SETTLE_MS + HOLD_MS.min + chance * (HOLD_MS.max - HOLD_MS.min) };
+    return { walkS: walkBackS, cues, shotAfterMs: SETTLE_MS + HOLD_MS.min + chance * (HOLD_MS.max - HOLD_MS.min) };
   }
-  return { cues: [], shotAfterMs: 0 };
+  return { walkS: 0, cues: [], shotAfterMs: 0 };
 }

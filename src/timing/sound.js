@@ -5,6 +5,11 @@ const MAX_DISTANCE_M = 200;
 
 const travelMs = (metres) => (metres / SOUND_M_PER_S) * 1000;
 
+export const MAX_TRAVEL_MS = travelMs(MAX_DISTANCE_M);
+
+/** From frost to a hot day, sound's speed differs by 3% either way. */
+export const travelErrorMs = (metres) => travelMs(metres) * 0.03;
+
 /** When this phone fires, athletes `metres` away hear it later. */
 export const zeroWhenFiring = (onsetMs, metres) => onsetMs + travelMs(metres);
 

@@ -1,11 +1,11 @@
 // expo-audio's player, as AVPlayer and ExoPlayer behave behind it.
 import { Platform } from "react-native";
 import { sessionGain, speaker } from "./fakeSpeaker";
+import { avPlayerClock, exoPlayerClock } from "./playerClocks";
+import { createRandom } from "./race/random";
 
 const LOAD_MS = 40;
 const DURATION_MS = 800;
-/** ExoPlayer brings its position up to date only this often. */
-const ANDROID_UPDATE_MS = 10;
 
 /** The players that the library still lists. On Android one that is only released stays there. */
 export const livePlayers = new Set();
@@ -15,14 +15,12 @@ export function createAudioPlayer(name) {
   const loadedMs = speaker.faults.has("load") ? Infinity : performance.now() + LOAD_MS;
   let restMs = 0;
   let isReleased = false;
-  /** While playing: `{ onsetMs, timer }`. */
+  /** While playing: `{ onsetMs, positionAt, timer }`. */
   let run = null;
 
   function positionMs() {
     if (!run) return restMs;
-    const nowMs = performance.now();
-    const readMs = Platform.OS === "android" ? nowMs - (nowMs % ANDROID_UPDATE_MS) : nowMs;
-    const playedMs = restMs + Math.max(readMs - run.onsetMs, 0);
+    const playedMs = restMs + run.positionAt(performance.now());
     return player.loop ? playedMs % DURATION_MS : Math.min(playedMs, DURATION_MS);
   }
   function sound() {
@@ -32,7 +30,12 @@ export function createAudioPlayer(name) {
   function start() {
     if (speaker.faults.has("stall")) return;
     const delayMs = speaker.delayMs();
-    run = { onsetMs: performance.now() + delayMs, timer: setTimeout(sound, delayMs) };
+    const onsetMs = performance.now() + delayMs;
+    const positionAt = (Platform.OS === "android" ? exoPlayerClock : avPlayerClock)(
+      onsetMs,
+      createRandom(Math.round(onsetMs)),
+    );
+    run = { onsetMs, positionAt, timer: setTimeout(sound, delayMs) };
   }
   function stop() {
     restMs = positionMs();

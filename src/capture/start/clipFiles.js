@@ -2,7 +2,7 @@
 import { runInSlices } from "../../utils/slices.js";
 import { decodeTimes, encodeTimes } from "../timesFile.js";
 import { writeInFolder } from "../writeInFolder.js";
-import { findFlash } from "./flash.js";
+import { findFlashes } from "./flash.js";
 import { findSounds } from "./onsets.js";
 
 const encodeLevels = (levels) => new Uint8Array(Float32Array.from(levels).buffer);
@@ -22,7 +22,7 @@ export async function writeClip(job, { frames, sound }) {
   };
 }
 
-/** Resolves to `{ frames: { times, brightness, flashMs }, sound: { startMs, peaks, soundsMs, gunMs } }`, either null. */
+/** Resolves to `{ frames: { times, brightness, flashesMs }, sound: { startMs, peaks, soundsMs, shotsMs } }`, either null. */
 export async function readClip(files, clip) {
   const frames = clip.brightnessPath && {
     times: decodeTimes(await files.readBytes(clip.frameTimestampsPath), 0),
@@ -33,7 +33,7 @@ export async function readClip(files, clip) {
     peaks: decodeLevels(await files.readBytes(clip.audioPeaksPath)),
   };
   return {
-    frames: frames ? { ...frames, flashMs: findFlash(frames) } : null,
+    frames: frames ? { ...frames, flashesMs: findFlashes(frames) } : null,
     sound: sound ? { ...sound, ...(await runInSlices(findSounds(sound))) } : null,
   };
 }

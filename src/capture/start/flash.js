@@ -1,4 +1,4 @@
-// Finds a flash in the brightness of a clip's frames.
+// Finds flashes in the brightness of a clip's frames.
 
 const SAMPLE_STEP_PX = 6;
 /** In luma levels of 255, averaged over the band. */
@@ -37,9 +37,14 @@ function riseAt({ times, brightness }, at) {
   return rise;
 }
 
-/** The time of the first lit frame of the first clear flash, or null. */
-export function findFlash(frames) {
+/** The time of the first lit frame of each clear flash. */
+export function findFlashes(frames) {
   const rises = frames.times.map((_, at) => (at > 1 ? riseAt(frames, at) : 0));
   const greatest = rises.reduce((most, rise) => Math.max(most, rise), 0);
-  return greatest > 0 ? frames.times[rises.findIndex((rise) => rise >= greatest * FLASH_SHARE)] : null;
+  const flashesMs = [];
+  rises.forEach((rise, at) => {
+    const isNew = frames.times[at] > (flashesMs.at(-1) ?? -Infinity) + CALM_MS;
+    if (rise > 0 && rise >= greatest * FLASH_SHARE && isNew) flashesMs.push(frames.times[at]);
+  });
+  return flashesMs;
 }

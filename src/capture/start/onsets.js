@@ -18,6 +18,8 @@ const DIRECT = { rise: 1.5, share: 0.2, calmMs: 250 };
 /** Shares of the strongest sound: the least that is listed, and the least that can be the gun. */
 const LISTED_SHARE = 0.02;
 const GUN_SHARE = 0.2;
+/** A syllable swells after its first burst. A start tone, or a shot in a hall, begins with this share of its height. */
+const UNSWELLING = 0.75;
 
 function highest(peaks, from, to) {
   let top = 0;
@@ -25,13 +27,13 @@ function highest(peaks, from, to) {
   return top;
 }
 
-function strengthAt(peaks, onset, before) {
-  const top = highest(peaks, onset, onset + ATTACK_MS + 1);
-  if (top >= CLIPPED.level && top >= before * CLIPPED.rise) return top - before;
+/** How far a sound that reaches `top` stands out as a shot does, from 0 to 1. */
+function crestAt(peaks, onset, top, before) {
+  if (top >= CLIPPED.level && top >= before * CLIPPED.rise) return 1;
   const around = peaks.slice(Math.max(onset - AROUND.beforeMs, 0), onset + AROUND.afterMs).sort();
   const [floor, usual] = AROUND.quantiles.map((share) => Math.max(around[Math.floor(around.length * share)], 0));
   const crest = (top - floor) / (usual - floor);
-  return (top - before) * Math.min(crest / SHOT_CREST, 1) ** 4;
+  return Math.min(crest / SHOT_CREST, 1) ** 4;
 }
 
 /** In noise, a shot may stand out too little to be found by itself, where its louder echo does. */
@@ -51,13 +53,13 @@ function soundAt(peaks, at) {
   const level = before + (top - before) * ONSET_LEVEL;
   let onset = from;
   while (peaks[onset] < level) onset++;
-  return { onset: directOnset(peaks, onset, top), strength: strengthAt(peaks, onset, before) };
+  const attack = highest(peaks, onset, onset + ATTACK_MS + 1);
+  const crest = crestAt(peaks, onset, attack, before);
+  const mayBeShot = crest === 1 || attack >= highest(peaks, onset, onset + AROUND.afterMs) * UNSWELLING;
+  return { onset: directOnset(peaks, onset, top), strength: (attack - before) * crest, mayBeShot };
 }
 
-/**
- * Returns `{ soundsMs, gunMs }`: when each sharp sound begins, and the first that is nearly as strong as any
- * (null where there is none), so that neither a second shot nor an echo is taken for the start.
- */
+/** Returns `{ soundsMs, shotsMs }`: when each sharp sound begins, and those of them that could be a gun or its echo. */
 export function* findSounds({ startMs, peaks }) {
   const sounds = [];
   for (let at = BEFORE_MS; at < peaks.length; at++) {
@@ -68,10 +70,16 @@ export function* findSounds({ startMs, peaks }) {
     const last = sounds.at(-1);
     if (!last || sound.onset - last.onset > BEFORE_MS) sounds.push(sound);
     else if (sound.strength * DIRECT.share > last.strength) sounds[sounds.length - 1] = sound;
-    else last.strength = Math.max(last.strength, sound.strength);
+    else if (sound.strength > last.strength) sounds[sounds.length - 1] = { ...sound, onset: last.onset };
   }
-  const strongest = sounds.reduce((most, { strength }) => Math.max(most, strength), 0);
-  const timesOver = (share) =>
-    sounds.filter(({ strength }) => strength >= strongest * share).map(({ onset }) => startMs + onset + 0.5);
-  return { soundsMs: timesOver(LISTED_SHARE), gunMs: timesOver(GUN_SHARE)[0] ?? null };
+  const strongestOf = (some) => some.reduce((most, { strength }) => Math.max(most, strength), 0);
+  const timesOver = (share, some) => {
+    const least = strongestOf(some) * share;
+    return some.filter(({ strength }) => strength >= least).map(({ onset }) => startMs + onset + 0.5);
+  };
+  const shotsMs = timesOver(
+    GUN_SHARE,
+    sounds.filter(({ mayBeShot }) => mayBeShot),
+  );
+  return { soundsMs: [...new Set([...timesOver(LISTED_SHARE, sounds), ...shotsMs])].sort((a, b) => a - b), shotsMs };
 }

@@ -9,16 +9,16 @@ import Touch from "../common/Touch";
 const MAX_SIDE = 460;
 const READY = { text: "Fire", share: 0.28, fill: "bg-violet", colour: colours.white };
 const WAITING = { share: 0.5, fill: "bg-white", colour: colours.ink };
-const FIRED = { text: "Go", share: 0.34, fill: "bg-green", colour: colours.ink };
 const COMMANDS = {
   marks: { ...WAITING, text: "On your marks", share: 0.17 },
   set: { ...WAITING, text: "Set", share: 0.34, fill: "bg-orange" },
+  go: { ...WAITING, text: "Go", share: 0.34, fill: "bg-green" },
 };
 
 /** `share` is the size of the text, as a share of the disc's. "Go" never shows before the sound. */
-function lookOf({ stage, cue, lastShot }) {
+function lookOf({ stage, cue, walkLeftS }) {
   if (stage === "ready") return READY;
-  if (lastShot) return FIRED;
+  if (cue === "walk") return { ...WAITING, text: `Commands in ${walkLeftS} s`, share: 0.15 };
   return cue ? (COMMANDS[cue] ?? { ...WAITING, text: cue }) : READY;
 }
 
@@ -42,7 +42,7 @@ export default function FireButton({ onPress }) {
         <View className={classNames("flex-1 items-center justify-center rounded-full px-3", fill)}>
           <Label
             bold
-            aria-live="assertive"
+            aria-live={gun.cue === "walk" ? "off" : "assertive"}
             allowFontScaling={false}
             colour={colour}
             className="text-center"

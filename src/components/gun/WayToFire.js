@@ -1,8 +1,9 @@
 import { View } from "react-native";
-import { WAYS_TO_FIRE } from "../../timing/gunPlan.js";
+import { WALK_BACK_S, WAYS_TO_FIRE } from "../../timing/gunPlan.js";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Label from "../common/Label";
+import Stepper from "../common/Stepper";
 
 const WAYS = {
   atOnce: { label: "At once", icon: "flash", hint: "You give the commands, and Fire shoots." },
@@ -12,9 +13,18 @@ const WAYS = {
 
 export default function WayToFire() {
   const { changeSettings } = useApp().settings;
-  const chosen = useAppStore("settings", (state) => state.wayToFire);
+  const { wayToFire: chosen, walkBackS } = useAppStore("settings");
   return (
     <View className="gap-2">
+      {chosen === "commands" && (
+        <Stepper
+          label="Time to walk back"
+          unit="s"
+          {...WALK_BACK_S}
+          value={walkBackS}
+          onChange={(seconds) => changeSettings({ walkBackS: seconds })}
+        />
+      )}
       <View role="radiogroup" aria-label="Way to fire" className="flex-row gap-2">
         {WAYS_TO_FIRE.map((way) => (
           <Button

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { firstMoment, frameBeside, likelyStart, nextSound } from "../../capture/start/picks.js";
+import { firedAt, firstMoment, frameBeside, nextFlash, nextSound } from "../../capture/start/picks.js";
+import { likelyStart } from "../../capture/start/starts.js";
 import Shutter from "../capture/Shutter";
 import { useAppStore } from "../common/appContext";
 import Button from "../common/Button";
@@ -9,7 +11,7 @@ import Label from "../common/Label";
 import ClipTraces from "./ClipTraces";
 import PickedFrame from "./PickedFrame";
 import PickReadout from "./PickReadout";
-import UseAsZeroButton from "./UseAsZeroButton";
+import { useTimeZero } from "./useTimeZero";
 
 function chosenBefore({ selectedFrameEpochMs, selectedSoundEpochMs }) {
   if (selectedFrameEpochMs !== undefined) return { kind: "frame", epochMs: selectedFrameEpochMs };
@@ -20,39 +22,43 @@ function chosenBefore({ selectedFrameEpochMs, selectedSoundEpochMs }) {
 export default function ClipFinder({ clip, contents }) {
   const { frames, sound } = contents;
   const race = useAppStore("races", ({ races }) => races[clip.raceId]);
+  const navigation = useNavigation();
+  const zero = useTimeZero(clip, contents);
   const isCameraOn = useAppStore("camera", ({ isOn }) => isOn);
-  const [chosen, setPick] = useState(() => chosenBefore(clip) ?? likelyStart(contents));
+  const [chosen, setPick] = useState(() => chosenBefore(clip) ?? likelyStart(clip, contents, race.startEpochMs));
   const [isClose, setIsClose] = useState(false);
   const pick = chosen ?? firstMoment(contents);
-  const picks = (target) => ({ disabled: !target, onPress: () => setPick(target) });
-  const flash = frames?.flashMs && { kind: "frame", epochMs: frames.flashMs };
+  const picks = (target) => ({ repeats: true, disabled: !target, onPress: () => setPick(target) });
+  const firedMs = firedAt(pick, zero.metres ?? 0);
+  // A frame shows the gun as it fires, so a step from a sound begins where that was made, not where it was heard.
+  const steps = (by) => ({
+    repeats: true,
+    disabled: !frames || (pick.kind === "frame" && !frameBeside(frames, firedMs, by)),
+    onPress: () => zero.withDistance(pick, (metres) => setPick(frameBeside(frames, firedAt(pick, metres), by) ?? pick)),
+  });
 
   return (
     <View className="w-full max-w-page flex-1 gap-2 self-center px-3 pb-2">
-      <PickedFrame clip={clip} epochMs={pick.epochMs} />
+      <PickedFrame clip={clip} epochMs={firedMs} />
       {!chosen && (
         <Label soft size="caption" className="text-center">
-          No sharp sound or flash was found. Tap a trace, or step to the start.
+          This clip caught no shot or flash. Tap a trace, or step to the start.
         </Label>
       )}
-      <ClipTraces clip={clip} contents={contents} pick={pick} isClose={isClose} onPick={setPick} />
+      <ClipTraces clip={clip} contents={contents} pick={pick} firedMs={firedMs} isClose={isClose} onPick={setPick} />
       <View className="flex-row items-center gap-2">
-        <IconButton
-          tone="violet"
-          icon="caret-back"
-          label="Previous frame"
-          {...picks(frames && frameBeside(frames, pick, -1))}
-        />
-        <PickReadout race={race} contents={contents} pick={pick} />
-        <IconButton
-          tone="violet"
-          icon="caret-forward"
-          label="Next frame"
-          {...picks(frames && frameBeside(frames, pick, 1))}
-        />
+        <IconButton tone="violet" icon="caret-back" label="Previous frame" {...steps(-1)} />
+        <PickReadout race={race} contents={contents} pick={pick} firedMs={firedMs} />
+        <IconButton tone="violet" icon="caret-forward" label="Next frame" {...steps(1)} />
       </View>
       <View className="flex-row gap-2">
-        <Button stacked icon="flash" label="Flash" className="flex-1" {...picks(flash)} />
+        <Button
+          stacked
+          icon="flash"
+          label="Next flash"
+          className="flex-1"
+          {...picks(frames?.flashesMs.length && nextFlash(frames, pick))}
+        />
         <Button
           stacked
           icon="volume-high"
@@ -67,11 +73,28 @@ export default function ClipFinder({ clip, contents }) {
           className="flex-1"
           onPress={() => setIsClose(!isClose)}
         />
+        {sound && (
+          <Button
+            stacked
+            icon="resize"
+            label="Distance to the gun"
+            text={zero.metres === null ? "Distance" : `Gun ${zero.metres} m`}
+            className="flex-1"
+            onPress={zero.askDistance}
+          />
+        )}
       </View>
       <View className="flex-row items-center gap-2">
-        <UseAsZeroButton clip={clip} pick={pick} />
+        <Button
+          tone="blue"
+          icon="timer"
+          label="Use as time zero"
+          className="flex-1"
+          onPress={() => zero.apply(pick, navigation.goBack)}
+        />
         {isCameraOn && <Shutter compact />}
       </View>
+      {zero.dialog}
     </View>
   );
 }

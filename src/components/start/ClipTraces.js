@@ -7,16 +7,17 @@ import Trace from "./Trace";
 
 const CLOSE_UP_MS = 250;
 
-/** The waveform and the frames' brightness: of the whole clip, or `isClose` around the pick. */
-export default function ClipTraces({ clip, contents: { frames, sound }, pick, isClose, onPick }) {
-  const fromMs = isClose ? pick.epochMs - CLOSE_UP_MS : clip.fromMs;
+/** The waveform and the frames' brightness: of the whole clip, or `isClose` around the pick. A far gun is seen first. */
+export default function ClipTraces({ clip, contents: { frames, sound }, pick, firedMs, isClose, onPick }) {
+  const fromMs = isClose ? firedMs - CLOSE_UP_MS : clip.fromMs;
   const toMs = isClose ? pick.epochMs + CLOSE_UP_MS : clip.toMs;
-  const shared = { view: useMemo(() => ({ fromMs, toMs }), [fromMs, toMs]), cursorMs: pick.epochMs };
+  const view = useMemo(() => ({ fromMs, toMs }), [fromMs, toMs]);
   return (
     <>
       {sound ? (
         <Trace
-          {...shared}
+          view={view}
+          cursorMs={pick.epochMs}
           label="Waveform"
           colour={colours.green}
           trace={soundTrace}
@@ -30,7 +31,8 @@ export default function ClipTraces({ clip, contents: { frames, sound }, pick, is
       )}
       {frames && (
         <Trace
-          {...shared}
+          view={view}
+          cursorMs={firedMs}
           label="Brightness"
           colour={colours.orange}
           trace={lightTrace}

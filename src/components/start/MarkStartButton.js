@@ -23,7 +23,8 @@ export default function MarkStartButton() {
     const isWanted =
       saved.reason === "press" && navigation.isFocused() && !selectIsRecording(recorder.store.getState());
     if (isWanted) navigation.navigate("StartFinder", { clipId: saved.clipId });
-    else showToast("The start clip is saved. Open it from the badge beside the clock.", "success");
+    else if (saved.hasShot) showToast("The start clip is saved. Result will offer its shot.", "success");
+    else showToast("The start clip caught no shot or flash. Open it from the badge beside the clock.", "warning");
   }
 
   return (

@@ -24,7 +24,7 @@ export function openGunSpeaker({ clock, audioSession: { claimSpeaker, refreshAud
     const heard = await sounds.shot.play({ forMs: REHEARSAL_MS, volume: 0, signal });
     await sounds.shot.cue(signal);
     await sleep(DRAIN_MS, signal);
-    return heard?.onsetMs ? Math.max(heard.onsetMs - heard.askedMs, 0) : 0;
+    return heard?.measured ? Math.max(heard.measured.onsetMs - heard.askedMs, 0) : 0;
   }
 
   return {

@@ -34,8 +34,8 @@ export function openSound(clock, name) {
   }
 
   /**
-   * Plays the cued sound, and resolves when `forMs` of it have been heard, to `{ askedMs, onsetMs }` on the device
-   * clock. `onsetMs` is null if it could not be measured. `onHeard(onsetMs)` gets the first rough estimate.
+   * Plays the cued sound, and resolves when `forMs` of it have been heard, to `{ askedMs, measured }` on the device
+   * clock. `measured` is as `estimateOnset` gives it. `onHeard(onsetMs)` gets the first rough estimate.
    * An abort resolves to what is known so far, or to null before any sound. Rejects if the sound does not come.
    */
   async function play({ forMs, signal, volume = 1, onHeard }) {
@@ -59,7 +59,7 @@ export function openSound(clock, name) {
     } while (!hasHeardEnough() && !signal.aborted && clock.now() < askedMs + PLAY_PATIENCE_MS + forMs);
 
     const wasCutShort = isClosed || signal.aborted;
-    if (positionMs > (wasCutShort ? 0 : AUDIBLE_MS)) return { askedMs, onsetMs: estimateOnset(readings) };
+    if (positionMs > (wasCutShort ? 0 : AUDIBLE_MS)) return { askedMs, measured: estimateOnset(readings) };
     if (wasCutShort) return null;
     player.pause();
     throw new Error("The sound did not play.");

@@ -9,8 +9,10 @@ const PREVIEW_VOLUME = 0.15;
 const READY = {
   /** "ready"; "waiting" for the shot, which can be cancelled; "firing"; "fired" once the flash is over. */
   stage: "ready",
-  /** While waiting: "3", "2", "1", "marks", "set" or null. */
+  /** "3", "2", "1", "walk", "marks", "set", "go" from the flash on, or null. */
   cue: null,
+  /** The seconds left of the cue "walk". */
+  walkLeftS: 0,
   isFlashing: false,
   /** The shot that can still be recalled: `{ raceId, startedRace }`. */
   lastShot: null,
@@ -89,7 +91,7 @@ export function createGun(devices, services) {
     }
     // Fresh players for each shot: closing silences one that was cut short, or that might yet start by itself.
     closeSpeaker();
-    store.setState({ stage: "ready", cue: null });
+    store.setState({ stage: "ready", cue: null, walkLeftS: 0 });
     if (isArmed) loadSpeaker();
   }
 

@@ -25,7 +25,7 @@ export async function flash({ store, settings, camera, haptics }, afterMs, signa
   const source = settings.store.getState().torchFlash ? camera.store.getState().source : null;
   let isLighting = true;
   const lighting = switchTorch(source, true).then(() => (isLighting = false));
-  store.setState({ isFlashing: true });
+  store.setState({ isFlashing: true, cue: "go" });
   haptics.thump();
 
   await sleep(FLASH_MS, signal);

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { createStore } from "zustand";
-import { GUN_DELAY_MS, GUN_SOUNDS, WAYS_TO_FIRE } from "../../timing/gunPlan.js";
+import { GUN_DELAY_MS, GUN_SOUNDS, WALK_BACK_S, WAYS_TO_FIRE } from "../../timing/gunPlan.js";
 
 export const SLIT_WIDTH_PX = { min: 1, max: 16 };
 /** Null asks for the camera's best rate. */
@@ -13,6 +13,7 @@ const DEFAULTS = {
   keyMap: { startStop: "volumeUp", record: "volumeDown" },
   gunSound: "pistol",
   wayToFire: "atOnce",
+  walkBackS: 0,
   gunDelayMs: 0,
   torchFlash: true,
   autoStartWithGun: true,
@@ -28,6 +29,7 @@ const Settings = z.object({
   keyMap: z.object({ startStop: Key, record: Key }),
   gunSound: z.enum(GUN_SOUNDS),
   wayToFire: z.enum(WAYS_TO_FIRE),
+  walkBackS: z._default(z.int().check(z.gte(WALK_BACK_S.min), z.lte(WALK_BACK_S.max)), 0),
   gunDelayMs: z.int().check(z.gte(GUN_DELAY_MS.min), z.lte(GUN_DELAY_MS.max)),
   torchFlash: z.boolean(),
   autoStartWithGun: z.boolean(),

@@ -88,7 +88,7 @@ export function createMarkStart({ clock, microphone }, services) {
     try {
       if (!frames && !sound) throw new Error("Neither the camera nor the microphone delivered anything.");
       if (!race) throw new Error("Its race was deleted.");
-      return { clipId: await storeClip(race, { fromMs, toMs, frames, sound, video }), reason };
+      return { ...(await storeClip(race, { fromMs, toMs, frames, sound, video })), reason };
     } catch (error) {
       video.release();
       showToast(`The start clip was not saved. ${error.message}`, "error");
@@ -96,10 +96,12 @@ export function createMarkStart({ clock, microphone }, services) {
     }
   }
 
-  /** Begins a clip, or ends the one that is running. The press that begins one resolves to `{ clipId, reason }` or null. */
+  /** Begins a clip, or ends the running one. The press that begins one resolves to `{ clipId, hasShot, reason }` or null. */
   async function pressMarkStart() {
     if (end) return end("press");
     if (isBusy) return;
+    if (!camera.store.getState().source)
+      return void showToast("The camera is not running, so no start can be marked.", "error");
     isBusy = true;
     // The system's question would cut short a finish that is being recorded.
     if (!isDemo() && !isRecordingFinish()) await askForMicrophone().catch(() => {});

@@ -1,13 +1,16 @@
 // Storing, using and deleting start clips.
 import { createStore } from "zustand";
 import { readClip, writeClip } from "../../capture/start/clipFiles.js";
-import { keepVideoFrom } from "../../capture/start/keptVideo.js";
+import { zeroOf } from "../../capture/start/picks.js";
+import { keepVideoFrom, listStarts } from "../../capture/start/starts.js";
 import { writeVideo } from "../../capture/writeCapture.js";
-import { zeroWhenHearing } from "../../timing/sound.js";
-import { byId, without } from "../../utils/records.js";
+import { byId, newestFirst, without } from "../../utils/records.js";
 import { onRaceClock } from "../races/createRaceBook";
 import { folderOfRecord } from "../storage/kinds";
 import { START_CLIPS } from "./schema";
+
+/** A distance to the gun holds for the heats of one event, on one day. */
+const SAME_DAY_MS = 12 * 3600000;
 
 const clipFolderOf = (id) => folderOfRecord(START_CLIPS, id);
 
@@ -28,12 +31,7 @@ export function createStartClips({ files, newId }, { storage, races }) {
   const removeFiles = (id) => files.remove(clipFolderOf(id)).catch(() => {});
 
   /** A clip without video still has its waveform and brightness. */
-  async function addVideo(job, clip, video, startEpochMs) {
-    const { id, fromMs, toMs } = clip;
-    const keptMs = await readClip(files, clip).then(
-      (contents) => keepVideoFrom(clip, contents, startEpochMs),
-      () => fromMs,
-    );
+  async function addVideo(job, { id, toMs }, video, keptMs) {
     const window = { startMs: keptMs - job.offsetMs, endMs: toMs - job.offsetMs };
     // A limit is met by trimming both ends, and the start lies near one of them.
     const fields = await writeVideo(job, (path) => video.cut({ ...window, path, limitBytes: Infinity })).catch(
@@ -43,7 +41,7 @@ export function createStartClips({ files, newId }, { storage, races }) {
     else removeFiles(id);
   }
 
-  /** Takes a recording on the device clock. Resolves to the clip's id once it can be opened; its video follows. */
+  /** Takes a recording on the device clock. Resolves to `{ clipId, hasShot }` once it can be opened; its video follows. */
   async function storeClip(race, { fromMs, toMs, frames, sound, video }) {
     const id = newId();
     const job = { files, folder: clipFolderOf(id), offsetMs: race.clockOffsetMs };
@@ -51,42 +49,48 @@ export function createStartClips({ files, newId }, { storage, races }) {
       removeFiles(id);
       throw error;
     });
-    putClips([
-      {
-        id,
-        raceId: race.id,
-        fromMs: onRaceClock(race, fromMs),
-        toMs: onRaceClock(race, toMs),
-        guideX: race.guideX,
-        ...fields,
-        isCutting: true,
-        createdAt: new Date().toISOString(),
-      },
-    ]);
-    addVideo(job, clipById(id), video, race.startEpochMs);
-    return id;
+    const clip = {
+      id,
+      raceId: race.id,
+      fromMs: onRaceClock(race, fromMs),
+      toMs: onRaceClock(race, toMs),
+      guideX: race.guideX,
+      ...fields,
+      isCutting: true,
+      createdAt: new Date().toISOString(),
+    };
+    putClips([clip]);
+    const contents = await readClip(files, clip).catch(() => ({}));
+    addVideo(job, clip, video, keepVideoFrom(clip, contents, race.startEpochMs));
+    return { clipId: id, hasShot: listStarts(contents).length > 0 };
   }
 
-  function zeroAtFrame({ id, raceId }, epochMs) {
-    races.setTimeZero(raceId, { kind: "frame", epochMs, startSource: "startFrame" });
-    updateClip(id, { selectedFrameEpochMs: epochMs, selectedSoundEpochMs: undefined });
+  /** How far away the gun was, in metres: as given for this clip, or for the last heat of its event. Null if never. */
+  function gunDistanceOf(clip) {
+    const eventOf = ({ raceId }) => races.raceById(raceId)?.eventLabel;
+    const isAlike = (other) => eventOf(other) === eventOf(clip) && Math.abs(other.fromMs - clip.fromMs) < SAME_DAY_MS;
+    const known = [clip, ...newestFirst(store.getState().clips).filter(isAlike)];
+    return known.find(({ gunDistanceM }) => gunDistanceM !== undefined)?.gunDistanceM ?? null;
   }
 
-  function zeroAtSound({ id, raceId }, heardMs, gunDistanceM) {
-    races.setTimeZero(raceId, {
-      kind: "sound",
-      epochMs: zeroWhenHearing(heardMs, gunDistanceM),
-      startSource: "startFrame",
+  /** Makes a pick of the clip's `contents` time zero. `metres` is for a sound. Returns the id of the race that it starts. */
+  function zeroAtPick(clip, contents, pick, metres) {
+    const { kind, epochMs } = pick;
+    updateClip(clip.id, {
+      selectedFrameEpochMs: kind === "frame" ? epochMs : undefined,
+      selectedSoundEpochMs: kind === "sound" ? epochMs : undefined,
+      ...(kind === "sound" && { gunDistanceM: metres }),
     });
-    updateClip(id, { selectedFrameEpochMs: undefined, selectedSoundEpochMs: heardMs, gunDistanceM });
+    return races.setTimeZero(clip.raceId, { kind, startSource: "startFrame", ...zeroOf(contents, pick, metres) });
   }
 
   return {
     store,
     putClips,
     storeClip,
-    zeroAtFrame,
-    zeroAtSound,
+    gunDistanceOf,
+    zeroAtPick,
+    setGunDistance: (id, gunDistanceM) => updateClip(id, { gunDistanceM }),
     clipsOfRace: (raceId) => Object.values(store.getState().clips).filter((clip) => clip.raceId === raceId),
     deleteClips: (ids) => store.setState(({ clips }) => ({ clips: without(clips, ids) })),
   };

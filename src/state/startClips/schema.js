@@ -16,7 +16,7 @@ const StartClip = z.object({
   /** When the first peak begins. There is one for each millisecond. */
   audioStartMs: z.optional(z.number()),
   selectedFrameEpochMs: z.optional(z.number()),
-  /** Where time zero was taken from a sound: when it was heard, and how far away the gun was. */
+  /** When the sound was heard, where time zero was taken from one. */
   selectedSoundEpochMs: z.optional(z.number()),
   gunDistanceM: z.optional(z.number()),
   /** While its video is on its way. */

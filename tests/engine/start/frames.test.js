@@ -1,5 +1,5 @@
-import { brightnessOf, findFlash } from "../../../src/capture/start/flash.js";
-import { frameBeside, likelyStart, nextSound, soundNear } from "../../../src/capture/start/picks.js";
+import { brightnessOf, findFlashes } from "../../../src/capture/start/flash.js";
+import { frameBeside, nextFlash, nextSound, soundNear, zeroOf } from "../../../src/capture/start/picks.js";
 import { lightTrace, soundTrace } from "../../../src/capture/start/traces.js";
 import { greyBand } from "../../support/plainBands.js";
 
@@ -22,10 +22,13 @@ describe.each([30, 240])("at %i fps", (fps) => {
     ["from a torch", pulse(1000, 200, 60)],
     ["that is faint", pulse(1000, 100, 3)],
     ["whose first frame is partly lit", (ms) => pulse(1000, 200, 8)(ms) + pulse(1001, 199, 70)(ms)],
-    ["before a brighter one", (ms) => pulse(1000, 100, 30)(ms) + pulse(2500, 100, 60)(ms)],
     ["after the light has changed for good", (ms) => pulse(300, 9000, 40)(ms) + pulse(1000, 100, 20)(ms)],
   ])("a flash %s is found at its first frame", (_, levelAt) => {
-    expect(findFlash(film(fps, levelAt))).toBe(1000);
+    expect(findFlashes(film(fps, levelAt))).toEqual([1000]);
+  });
+
+  test("a false start's flash and a brighter one after it are both found", () => {
+    expect(findFlashes(film(fps, (ms) => pulse(1000, 100, 30)(ms) + pulse(2500, 100, 60)(ms)))).toEqual([1000, 2500]);
   });
 
   test.each([
@@ -33,24 +36,28 @@ describe.each([30, 240])("at %i fps", (fps) => {
     ["a passing cloud", (ms) => 30 * Math.sin(ms / 700)],
     ["flickering lamps", (ms) => 6 * Math.sin((2 * Math.PI * ms) / 10 + 1)],
   ])("%s is no flash", (_, levelAt) => {
-    expect(findFlash(film(fps, levelAt))).toBeNull();
+    expect(findFlashes(film(fps, levelAt))).toEqual([]);
   });
 });
 
+test("Flash goes round all of them", () => {
+  const next = (epochMs) => nextFlash({ flashesMs: [1000, 14000] }, { epochMs }).epochMs;
+  expect([0, 1000, 14000].map(next)).toEqual([1000, 14000, 1000]);
+});
+
 test.each([
-  [1000, 1290, { kind: "frame", epochMs: 1000 }],
-  [1020, 1000, { kind: "frame", epochMs: 1020 }],
-  [3000, 1000, { kind: "sound", epochMs: 1000 }],
-  [null, 1000, { kind: "sound", epochMs: 1000 }],
-  [1000, null, { kind: "frame", epochMs: 1000 }],
-  [null, null, null],
-])("a flash at %p and a bang at %p open at %j", (flashMs, gunMs, pick) => {
-  expect(likelyStart({ frames: { flashMs }, sound: { gunMs } })).toEqual(pick);
+  ["a frame, by the wait since the one before", { kind: "frame", epochMs: 100 }, 100, 100, 67],
+  ["a sharp sound, by the microphone", { kind: "sound", epochMs: 500 }, 0, 500, 40],
+  ["a far sound, also by the air's warmth", { kind: "sound", epochMs: 500 }, 100, 208.5, 49],
+  ["a sound that was only pointed at, by far more", { kind: "sound", epochMs: 600 }, 0, 600, 140],
+])("time zero is in doubt for %s", (_, pick, metres, epochMs, errorMs) => {
+  const contents = { frames: { times: Float64Array.of(0, 33, 100) }, sound: { soundsMs: [500] } };
+  expect(zeroOf(contents, pick, metres)).toEqual({ epochMs: expect.closeTo(epochMs, 1), errorMs });
 });
 
 test("a step goes to the neighbouring frame, also from a sound between two, and stops at the ends", () => {
   const frames = { times: Float64Array.of(0, 33, 66) };
-  const step = (epochMs, by) => frameBeside(frames, { epochMs }, by)?.epochMs;
+  const step = (epochMs, by) => frameBeside(frames, epochMs, by)?.epochMs;
   expect([step(33, 1), step(33, -1), step(30, 1), step(30, -1)]).toEqual([66, 0, 33, 0]);
   expect([step(0, -1), step(66, 1)]).toEqual([undefined, undefined]);
 });

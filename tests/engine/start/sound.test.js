@@ -30,7 +30,7 @@ test.each([
   ["clipped for a quarter of a second", [word(300, 0.8), shot(SHOT_MS, 30, 70)]],
   ["in a hall", [crowd(0.005), word(300, 0.4), shot(SHOT_MS, 0.6), shot(SHOT_MS + 10, 0.3, 150)]],
 ])("a shot is found within 2 ms %s", (_, sounds) => {
-  expect(Math.abs(hear(mix(...sounds)).gunMs - SHOT_MS)).toBeLessThan(2);
+  expect(Math.abs(hear(mix(...sounds)).shotsMs[0] - SHOT_MS)).toBeLessThan(2);
 });
 
 test("both of two shots are listed", () => {
@@ -41,7 +41,11 @@ test.each([
   ["silence", () => 0],
   ["wind and a crowd", mix(wind(0.7), crowd(0.1))],
 ])("%s holds no shot", (_, sound) => {
-  expect(hear(sound)).toEqual({ soundsMs: [], gunMs: null });
+  expect(hear(sound)).toEqual({ soundsMs: [], shotsMs: [] });
+});
+
+test("a starter's words are sharp sounds, but no shot", () => {
+  expect(hear(mix(word(200, 0.7), word(700, 0.7)))).toEqual({ soundsMs: [200.5, 700.5], shotsMs: [] });
 });
 
 test("however late buffers arrive, and at any rate, a sound is late only by the least delay", () => {
@@ -49,7 +53,7 @@ test("however late buffers arrive, and at any rate, a sound is late only by the 
   fc.assert(
     fc.property(delays, fc.constantFrom(16000, 22050, 44100, 48000), fc.nat(20), (delaysMs, rate, stalled) => {
       const lateMs = (n) => (n === 24 ? 3 : delaysMs[n] + (n === stalled ? 300 : 0));
-      expect(Math.abs(hear(shot(SHOT_MS), { rate, lateMs }).gunMs - 3 - SHOT_MS)).toBeLessThan(1.5);
+      expect(Math.abs(hear(shot(SHOT_MS), { rate, lateMs }).shotsMs[0] - 3 - SHOT_MS)).toBeLessThan(1.5);
     }),
     { seed: 5, numRuns: 8 },
   );

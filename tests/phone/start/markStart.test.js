@@ -2,12 +2,16 @@ import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { readClip as readClipFiles } from "../../../src/capture/start/clipFiles.js";
 import { decodeTimes } from "../../../src/capture/timesFile.js";
+import { useAppStore } from "../../../src/components/common/appContext";
+import ShotOffer from "../../../src/components/start/ShotOffer";
+import { selectCurrentRace } from "../../../src/state/races/createRaceBook";
 import { disk } from "../../support/disk";
 import { camera } from "../../support/fakeCamera";
 import { microphone } from "../../support/fakeMicrophone";
 import { recorders } from "../../support/fakeRecorder";
 import { speaker } from "../../support/fakeSpeaker";
-import { addMark, app, currentRace, newPhone, resultsOfRace } from "../../support/phone";
+import { addMark, app, currentRace, newPhone, resultsOfRace, toast } from "../../support/phone";
+import { renderScreens } from "../../support/screens";
 import { shot } from "../../support/startSounds";
 import { goTo, launchWhole, pass, tap, type } from "../../support/wholeApp";
 
@@ -108,6 +112,85 @@ test("a gun heard from 100 m puts time zero 292 ms before its sound, and the mic
   if (Platform.OS === "ios") expect(speaker.session).toMatchObject({ category: "playback", isActive: true });
 });
 
+test("a step from a far gun's sound begins where it was fired, and the distance is not asked again", async () => {
+  const heardMs = shootIn(1013);
+  await recordClip(2000);
+  await tap("Next frame");
+  await tap("At the finish of a 100 m");
+  await tap("Use as time zero");
+  expect(Math.abs(currentRace().startEpochMs - (heardMs - 291.5))).toBeLessThan(FRAME_MS + 4);
+  expect(currentRace().startErrorMs).toBe(34);
+});
+
+test("after a false start the finder opens on the flash nearest the Start press, and goes round", async () => {
+  const atMs = performance.now() + 500;
+  camera.scene = (x, y, ms) => (ms >= atMs && (ms - atMs) % 3000 < 200 && ms < atMs + 4000 ? 230 : 90);
+  await tap("Mark start");
+  await pass(3700);
+  await tap("Start");
+  await pass(3000);
+  await openClip();
+  expect(screen.getByText(/: flash 2 of 2$/)).toBeTruthy();
+  await tap("Next flash");
+  expect(screen.getByText(/: flash 1 of 2$/)).toBeTruthy();
+});
+
+describe("the offer of a recorded shot", () => {
+  const Offer = () => <ShotOffer race={useAppStore("races", selectCurrentRace)} />;
+
+  /** Runs a heat that is started by hand 250 ms after its shot is heard, or with no shot. */
+  async function startHeat({ hasShot = true } = {}) {
+    const heardMs = hasShot && shootIn(713);
+    await act(async () => void app.startClips.pressMarkStart());
+    await pass(963);
+    act(() => app.races.pressStartStop(app.devices.clock.now()));
+    await pass(3000);
+    await pass(500);
+    return heardMs;
+  }
+
+  beforeEach(async () => {
+    app.camera.holdCamera();
+    screen.unmount();
+    renderScreens({ Offer });
+    await pass(500);
+  });
+
+  test("asks for the distance once, and in the event's next heat takes one tap", async () => {
+    await startHeat();
+    await tap("Use the shot");
+    await tap("At the finish of a 100 m");
+    expect(screen.queryByText("Use the shot")).toBeNull();
+
+    act(() => void app.races.createRace({ name: "Heat 2" }));
+    const heardMs = await startHeat();
+    expect(screen.getByText("Shot heard from 100 m: times +0.54 s")).toBeTruthy();
+    await tap("Use the shot");
+    expect(Math.abs(currentRace().startEpochMs - (heardMs - 291.5))).toBeLessThan(4);
+    expect(currentRace()).toMatchObject({ startSource: "startFrame", startErrorMs: 49 });
+
+    act(() => void app.races.createRace({ name: "Heat 1", eventLabel: "400 m" }));
+    await startHeat();
+    await tap("Use the shot");
+    expect(screen.getByText("How far away was the gun?")).toBeTruthy();
+  });
+
+  test("says when the clip caught none", async () => {
+    await startHeat({ hasShot: false });
+    expect(screen.getByText("The start clip caught no shot")).toBeTruthy();
+    expect(screen.queryByText("Use the shot")).toBeNull();
+  });
+});
+
+test("with no camera Mark start says so, and records nothing", async () => {
+  await goTo("background");
+  await act(() => app.startClips.pressMarkStart());
+  expect([app.startClips.store.getState().recordingSinceMs, toast().text]).toEqual([
+    null,
+    expect.stringMatching(/camera/),
+  ]);
+});
+
 test("sound comes back, on time, after a video view has taken iOS's audio session", async () => {
   await tap("Mark start");
   await pass(1000);
@@ -117,7 +200,7 @@ test("sound comes back, on time, after a video view has taken iOS's audio sessio
   await tap("Mark start");
   await pass(1000);
   const { sound } = await whileTimePasses(readClip());
-  expect(Math.abs(sound.gunMs - heardMs)).toBeLessThan(4);
+  expect(Math.abs(sound.shotsMs[0] - heardMs)).toBeLessThan(4);
   expect(microphone.streams.size).toBe(0);
 });
 

@@ -5,36 +5,44 @@ import CaptureGrid from "../components/gallery/CaptureGrid";
 import RaceActions from "../components/gallery/RaceActions";
 import RaceFilter from "../components/gallery/RaceFilter";
 import SelectionBar from "../components/gallery/SelectionBar";
-import { useSelection } from "../components/gallery/useSelection";
-import { selectCapturesOf } from "../state/captures/createCaptures";
+import { subtitlesOf, tilesOf } from "../meet/gallery.js";
 import { newestFirst } from "../utils/records.js";
 
 export default function GalleryScreen({ navigation, route }) {
   const races = useAppStore("races", (state) => state.races);
   const captures = useAppStore("captures", (state) => state.captures);
   const [raceId, setRaceId] = useState(route.params?.raceId);
-  const selection = useSelection();
+  const [selectedIds, setSelectedIds] = useState([]);
   const race = races[raceId];
   const raceList = useMemo(() => newestFirst(races), [races]);
-  const shown = useMemo(() => newestFirst(race ? selectCapturesOf(race.id, { captures }) : captures), [race, captures]);
-  const open = useCallback((captureId) => navigation.push("Result", { captureId }), [navigation]);
+  const subtitles = useMemo(() => subtitlesOf(raceList), [raceList]);
+  const allTiles = useMemo(() => tilesOf(Object.values(captures)), [captures]);
+  const tiles = allTiles.filter((tile) => (race ? tile.raceId === race.id : races[tile.raceId]));
+  // Only what shows can be selected, so a tile that is deleted in any other way leaves the selection.
+  const selected = tiles.filter(({ id }) => selectedIds.includes(id));
 
+  const open = useCallback((_, captureId) => navigation.push("Result", { captureId }), [navigation]);
+  const toggle = useCallback(
+    (id) => setSelectedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    [],
+  );
   function filterBy(id) {
-    selection.clear();
+    setSelectedIds([]);
     setRaceId(id);
   }
 
   return (
     <Page title="Gallery" scrolls={false}>
-      {raceList.length > 0 && <RaceFilter races={raceList} raceId={race?.id ?? null} onChange={filterBy} />}
-      {race && <RaceActions race={race} captureCount={shown.length} />}
+      {raceList.length > 0 && (
+        <RaceFilter races={raceList} subtitles={subtitles} raceId={race?.id ?? null} onChange={filterBy} />
+      )}
+      {race && <RaceActions race={race} tileCount={tiles.length} />}
       <CaptureGrid
-        captures={shown}
-        selectedIds={selection.ids}
-        onPress={selection.ids.length > 0 ? selection.toggle : open}
-        onLongPress={selection.toggle}
+        {...{ tiles, subtitles, selectedIds }}
+        onPress={selected.length > 0 ? toggle : open}
+        onLongPress={toggle}
       />
-      {selection.ids.length > 0 && <SelectionBar ids={selection.ids} onDone={selection.clear} />}
+      {selected.length > 0 && <SelectionBar tiles={selected} onDone={() => setSelectedIds([])} />}
     </Page>
   );
 }

@@ -16,20 +16,26 @@ function NoFinishes() {
   );
 }
 
-export default function CaptureGrid({ captures, selectedIds, ...handlers }) {
+export default function CaptureGrid({ tiles, subtitles, selectedIds, ...handlers }) {
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / TILE_WIDTH));
   return (
     <FlatList
       key={columns}
-      data={captures}
-      extraData={selectedIds}
+      data={tiles}
+      extraData={[selectedIds, subtitles]}
       numColumns={columns}
       initialNumToRender={4}
       windowSize={5}
       contentContainerClassName="p-2.5"
       ListEmptyComponent={NoFinishes}
       renderItem={({ item }) => (
-        <CaptureTile capture={item} columns={columns} isSelected={selectedIds.includes(item.id)} {...handlers} />
+        <CaptureTile
+          tile={item}
+          subtitle={subtitles[item.raceId]}
+          columns={columns}
+          isSelected={selectedIds.includes(item.id)}
+          {...handlers}
+        />
       )}
     />
   );

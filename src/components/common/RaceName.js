@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import { splitHeatName } from "../../meet/nextHeat.js";
+import { classNames } from "../../utils/classNames.js";
+import Label from "./Label";
+
+/** A race's name on one line. A long one gives way before its heat number does. Other props go to Label. */
+export default function RaceName({ name, className, ...look }) {
+  const { event, heat } = splitHeatName(name);
+  const stem = heat && event ? event : name;
+  return (
+    <View className={classNames("shrink flex-row overflow-hidden", className)}>
+      <Label {...look} numberOfLines={1} className="shrink">
+        {stem}
+      </Label>
+      {stem !== name && <Label {...look}>{name.slice(stem.length).replaceAll(" ", "\u00a0")}</Label>}
+    </View>
+  );
+}

@@ -1,25 +1,19 @@
-import { readFine, readSlit } from "../../src/capture/readCapture.js";
-import { placeScan } from "../../src/media/draw/placeScan.js";
+import { openFindings } from "../../src/capture/openScan.js";
+import { drawRacePicture } from "../../src/capture/racePicture.js";
 import { decodeTiles } from "../../src/media/draw/tiles.js";
-import { drawPicture } from "../../src/media/picture/drawPicture.js";
 import { rasterToPng } from "../../src/media/png.js";
-import { rankMarks } from "../../src/timing/results.js";
-import { runAtOnce } from "../../src/utils/runAtOnce.js";
 import { createNodeStudio } from "../lib/nodeStudio.mjs";
 
-/** Writes the picture that Save image makes, with the suggestions as marks. */
+const MARK = { readFrom: "fine", errorMs: 2, label: "", counts: true, entryId: null, call: null };
+/** A file's start and frames are on one clock, and the start is given. */
+const EXACT = { startErrorMs: 0, syncErrorMs: 0, entries: [], wind: null };
+
+/** Writes the picture that Save image makes, with the sure suggestions as marks. */
 export async function writePicture({ Skia, files, race, capture, path }) {
-  const stored = (await readFine(files, capture)) ?? (await readSlit(files, capture));
-  const tiles = decodeTiles(Skia, Skia.Data.fromBytes(stored.png), {
-    steps: stored.times.length,
-    stepPx: stored.stepPx,
-  });
-  const marks = (stored.suggestions ?? []).map((found, colourIndex) => ({
-    ...found,
-    colourIndex,
-    label: "",
-    counts: true,
-  }));
-  const finish = { race, capture, results: rankMarks(marks, race), scan: placeScan(stored, tiles) };
-  await files.writeBytes(path, rasterToPng(Skia, runAtOnce(drawPicture(createNodeStudio(Skia), finish))));
+  const shelf = { files, decodeScan: (png, shape) => decodeTiles(Skia, Skia.Data.fromBytes(png), shape) };
+  const marks = ((await openFindings(shelf, capture))?.suggestions ?? [])
+    .filter(({ isSure }) => isSure !== false)
+    .map((found, index) => ({ ...MARK, ...found, id: index, captureId: capture.id, colourIndex: index }));
+  const request = { race: { ...EXACT, ...race, marks }, captures: [{ clockErrorMs: 0, ...capture }] };
+  await files.writeBytes(path, rasterToPng(Skia, await drawRacePicture(createNodeStudio(Skia), shelf, request)));
 }

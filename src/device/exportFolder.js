@@ -5,14 +5,18 @@ import { files } from "./files";
 
 const FOLDER = new Directory(Paths.cache, "exports").uri.replace(/\/$/, "");
 
-/** `item` is `{ name, bytes }` or `{ name, path }`. Resolves to the copy's `uri`, and `remove()`, which never fails. */
-export async function makeExportCopy({ name, bytes, path }) {
+/**
+ * An item has a `name`, a `mimeType`, and its `bytes`, a stored `path`, or `write(path)`, which makes the file.
+ * Resolves to the copy's `uri`, and `remove()`, which never fails.
+ */
+export async function makeExportCopy({ name, bytes, path, write }) {
   const folder = new Directory(FOLDER, `${Date.now()}-${randomUUID()}`);
   const copy = new File(folder, name);
   const remove = () => files.remove(folder.uri).catch(() => {});
   try {
     folder.create({ intermediates: true });
     if (bytes) await files.writeBytes(copy.uri, bytes);
+    else if (write) await write(copy.uri);
     else await new File(Paths.document, path).copy(copy);
   } catch (error) {
     await remove();

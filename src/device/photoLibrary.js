@@ -9,7 +9,7 @@ export async function mayAddToLibrary(mayAsk) {
   return granted;
 }
 
-/** `item` is `{ name }` with `bytes` or a stored `path`. */
+/** `item` is as `makeExportCopy` takes it. */
 export async function addToLibrary(item) {
   const copy = await makeExportCopy(item);
   await Asset.create(copy.uri).finally(copy.remove);

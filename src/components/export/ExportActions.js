@@ -1,31 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { windowOf } from "../../media/timeline/spans.js";
 import { selectIsSaving } from "../../state/exports/createExports";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
-import { videoAction } from "./videoAction";
+import ShareDialog from "./ShareDialog";
 
-const LOOK = { stacked: true, className: "flex-1 px-0" };
+const LOOK = { stacked: true, tone: "quiet", className: "flex-1 px-0" };
 
-/** Result's buttons for saving and sharing. An image is seen as a preview first. */
-export default function ExportActions({ capture }) {
+/** Result's buttons for saving and sharing. `capture` is under the cursor, and `spanInView()` gives the stretch that shows. */
+export default function ExportActions({ capture, spanInView = () => windowOf(capture) }) {
   const { saveVideo } = useApp().exports;
-  const { showToast } = useApp().toasts;
   const navigation = useNavigation();
-  const isSavingVideo = useAppStore("exports", selectIsSaving("video", capture));
-  const preview = (intent) => () => navigation.navigate("Picture", { captureId: capture.id, intent });
+  const race = useAppStore("races", ({ races }) => races[capture.raceId]);
+  const isSavingVideo = useAppStore("exports", selectIsSaving("video", race));
+  const [sharedSpan, setSharedSpan] = useState(null);
+  const preview = (intent) => navigation.navigate("Picture", { raceId: race.id, captureId: capture.id, intent });
   return (
     <>
-      <Button {...LOOK} tone="green" icon="image" label="Save image" onPress={preview("save")} />
+      <Button {...LOOK} icon="image-outline" label="Save image" onPress={() => preview("save")} />
       <Button
         {...LOOK}
-        tone={capture.videoPath && "green"}
-        icon={isSavingVideo ? "hourglass" : "download"}
+        icon={isSavingVideo ? "hourglass" : "download-outline"}
         label="Save video"
         text={isSavingVideo ? "Saving…" : undefined}
         disabled={isSavingVideo}
-        onPress={videoAction(capture, saveVideo, showToast)}
+        onPress={() => saveVideo(race, spanInView())}
       />
-      <Button {...LOOK} tone="blue" icon="share-social" label="Share" onPress={preview("share")} />
+      <Button {...LOOK} icon="share-social-outline" label="Share" onPress={() => setSharedSpan(spanInView())} />
+      {sharedSpan && (
+        <ShareDialog
+          race={race}
+          span={sharedSpan}
+          onChoosePage={() => preview("share")}
+          onClose={() => setSharedSpan(null)}
+        />
+      )}
     </>
   );
 }

@@ -2,41 +2,36 @@ import { View } from "react-native";
 import { selectIsSaving, selectIsSharing } from "../../state/exports/createExports";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
-import { videoAction } from "./videoAction";
 
-const LOOK = { stacked: true, className: "flex-1" };
+/** Beyond this many pages, saving all is no longer what one tap should do. */
+const MOST_PAGES = 30;
 
 /** The button for what the user came to do, `intent`, is the coloured one. `picture` is undefined until it is made. */
-export default function PictureActions({ capture, picture, intent }) {
-  const { savePicture, sharePicture, shareVideo } = useApp().exports;
-  const { showToast } = useApp().toasts;
-  const isSaving = useAppStore("exports", selectIsSaving("image", capture));
+export default function PictureActions({ race, picture, pageCount, intent }) {
+  const { savePicture, saveAllPages, sharePicture } = useApp().exports;
+  const isSaving = useAppStore("exports", selectIsSaving("image", race));
   const isSharing = useAppStore("exports", selectIsSharing);
+  const look = { stacked: true, className: "flex-1", disabled: !picture || isSaving || isSharing };
+  const savesAll = pageCount > 1 && pageCount <= MOST_PAGES;
   return (
     <View className="flex-row gap-2">
       <Button
-        {...LOOK}
+        {...look}
         tone={intent === "save" ? "green" : undefined}
         icon={isSaving ? "hourglass" : "download"}
-        label="Save image"
+        label={savesAll ? `Save all ${pageCount}` : "Save image"}
         text={isSaving ? "Saving…" : undefined}
-        disabled={!picture || isSaving}
-        onPress={() => savePicture(capture, picture)}
+        onPress={() => (savesAll ? saveAllPages : savePicture)(race, picture)}
       />
+      {savesAll && (
+        <Button {...look} icon="download-outline" label="Save this page" onPress={() => savePicture(race, picture)} />
+      )}
       <Button
-        {...LOOK}
+        {...look}
         tone={intent === "share" ? "blue" : undefined}
         icon="share-social"
-        label="Share image"
-        disabled={!picture || isSharing}
+        label={pageCount > 1 ? "Share this page" : "Share image"}
         onPress={() => sharePicture(picture)}
-      />
-      <Button
-        {...LOOK}
-        icon="videocam"
-        label="Share video"
-        disabled={isSharing}
-        onPress={videoAction(capture, shareVideo, showToast)}
       />
     </View>
   );

@@ -1,60 +1,123 @@
-import { colours, markColour } from "../../utils/theme.js";
+import { createPacer, runInSlices } from "../../utils/slices.js";
+import { colours } from "../../utils/theme.js";
 import { drawMarks } from "../draw/marks.js";
 import { withClip, withPaint } from "../draw/paint.js";
 import { drawRuler } from "../draw/ruler.js";
-import { drawScan, drawScanDoubts } from "../draw/scan.js";
+import { disposeTiles } from "../draw/tiles.js";
+import { drawTimeline, drawTimelineDoubts } from "../draw/timeline.js";
+import { touching } from "../timeline/spans.js";
 import { HAIRLINE_PX } from "./flags.js";
-import { layOutPicture, RULER_TEXT_SIZE } from "./layOutPicture.js";
+import { layOutPicture } from "./layOutPicture.js";
+import { PAGE } from "./page.js";
 
 /** Skia's name for four bytes a pixel, not premultiplied. This folder cannot import its enums. */
 export const RGBA_BYTES = { colorType: 4, alphaType: 3 };
 
-/** The scan is drawn this many rows at a time, so that no step holds the thread for long. */
-const ROWS_PER_STEP = 64;
+/** A scan is drawn this many lines at a time, so that no step holds the thread for long. */
+const LINES_PER_STEP = 64;
+/** More than all footnotes at once take. Which of them apply is known only when the scans have been opened. */
+const NOTES_HEIGHT = 520;
+const LOST_SCAN = { kind: "lost", tiles: [], pieces: [], coarse: [], gaps: [] };
 
-function* drawScanBlock({ Skia, typefaces }, canvas, { scan, race }, { frame: { axis, height, rows }, marks }) {
-  for (let y = 0; y < height; y += ROWS_PER_STEP) {
-    const part = { x: 0, y, width: axis.width, height: Math.min(ROWS_PER_STEP, height - y) };
-    withClip(canvas, part, () => drawScan(Skia, canvas, scan, axis, rows));
-    yield;
+/** Holds one scan's pixels at a time, since a race can have hundreds. `seen` is what each one said of itself. */
+function createScanHolder(openScan) {
+  const seen = [];
+  let held = { captureId: null, scan: LOST_SCAN };
+  const close = () => disposeTiles(held.scan.tiles);
+  async function take(captureId) {
+    if (captureId !== held.captureId) {
+      close();
+      held = { captureId, scan: await openScan(captureId).catch(() => LOST_SCAN) };
+      seen.push({ captureId, kind: held.scan.kind, coarse: held.scan.coarse, gaps: held.scan.gaps });
+    }
+    return { [captureId]: held.scan };
   }
-  const font = Skia.Font(typefaces.regular, RULER_TEXT_SIZE);
-  const lines = marks.map(({ epochMs, y, colourIndex }) => ({ epochMs, y, colour: markColour(colourIndex) }));
-  withClip(canvas, { x: 0, y: 0, width: axis.width, height }, () => {
-    drawScanDoubts(Skia, canvas, scan, axis, { top: 0, height, font });
-    drawMarks(Skia, canvas, lines, axis, { ...rows, scale: HAIRLINE_PX });
-  });
+  return { take, close, seen };
+}
+
+async function drawStretch({ Skia, canvas, holder, pace, race, timeline }, stretch, row) {
+  const { fromMs, toMs, axis, marks } = stretch;
+  const { scanHeight: height, scanRows, font } = row;
+  const unfolded = { ...timeline, parts: [{ fromMs, toMs, atMs: fromMs, lengthMs: toMs - fromMs, fold: null }] };
+  for (const { captureId } of touching(timeline.pieces, stretch)) {
+    const scans = await holder.take(captureId);
+    for (let y = 0; y < height; y += LINES_PER_STEP) {
+      const lines = { x: 0, y, width: axis.width, height: Math.min(LINES_PER_STEP, height - y) };
+      withClip(canvas, lines, () => drawTimeline(Skia, canvas, unfolded, scans, axis, scanRows));
+      await pace();
+    }
+    drawTimelineDoubts(Skia, canvas, unfolded, scans, axis, { top: 0, height, font });
+  }
+  withClip(canvas, { x: 0, y: 0, width: axis.width, height }, () =>
+    drawMarks(Skia, canvas, marks, axis, { ...scanRows, scale: HAIRLINE_PX }),
+  );
   drawRuler(Skia, canvas, axis, { top: height, font, startEpochMs: race.startEpochMs });
+}
+
+async function drawRow(job, row) {
+  const font = job.Skia.Font(job.typefaces.regular, row.textSize);
+  for (const stretch of row.stretches) {
+    job.canvas.translate(stretch.x, 0);
+    await drawStretch(job, stretch, { ...row, font });
+    job.canvas.translate(-stretch.x, 0);
+  }
   font.dispose();
 }
 
-const drawBox = (Skia, canvas, { rect, radius, colour }) =>
-  withPaint(Skia, colour, (paint) => canvas.drawRRect({ rect, rx: radius, ry: radius }, paint));
+function drawItem({ Skia, lettering, canvas }, item) {
+  if (item.kind === "box") {
+    const { rect, radius, colour } = item;
+    return withPaint(Skia, colour, (paint) => canvas.drawRRect({ rect, rx: radius, ry: radius }, paint));
+  }
+  canvas.save();
+  if (item.isTurned) canvas.rotate(-90, item.x, item.y);
+  lettering.draw(canvas, item);
+  canvas.restore();
+}
+
+async function drawBlocks(job, blocks) {
+  for (const block of blocks) {
+    job.canvas.save();
+    job.canvas.translate(PAGE.margin, block.top);
+    if (block.stretches) await drawRow(job, block);
+    for (const item of block.items) {
+      drawItem(job, item);
+      await job.pace();
+    }
+    job.canvas.restore();
+  }
+}
 
 /**
- * Draws the picture of `finish`, as `layOutPicture` takes it, and returns `{ width, height, pixels }` in RGBA.
- * `studio` is `{ Skia, typefaces, lettering }`. The surface is in memory, where no texture limit applies.
+ * Draws a page of a race's picture. `request` is as `layOutPicture` takes it, `studio` is `{ Skia, typefaces, lettering }`,
+ * and `openScan(captureId)` resolves to a scan from `placeScan`. Resolves to `{ width, height, pixels }` in RGBA, with the
+ * `pageCount` and the `captureIds` that show. The surface is in memory, where no texture limit applies.
  */
-export function* drawPicture(studio, finish) {
+export async function drawPicture(studio, request, openScan) {
   const { Skia, lettering } = studio;
-  const { width, height, blocks } = yield* layOutPicture(lettering, finish);
-  const surface = Skia.Surface.Make(width, height);
+  const { width, margin } = PAGE;
+  const page = await runInSlices(layOutPicture(lettering, request));
+  const surface = Skia.Surface.Make(width, page.bottom + NOTES_HEIGHT + margin);
+  const holder = createScanHolder(openScan);
   try {
     const canvas = surface.getCanvas();
+    const job = { ...studio, ...request, canvas, holder, pace: createPacer() };
     canvas.clear(Skia.Color(colours.ink));
-    for (const block of blocks) {
-      canvas.save();
-      canvas.translate(block.left, block.top);
-      if (block.frame) yield* drawScanBlock(studio, canvas, finish, block);
-      for (const item of block.items) {
-        if (item.kind === "text") lettering.draw(canvas, item);
-        else drawBox(Skia, canvas, item);
-        yield;
-      }
-      canvas.restore();
-    }
-    return { width, height, pixels: canvas.readPixels(0, 0, { width, height, ...RGBA_BYTES }) };
+    await drawBlocks(job, page.blocks);
+    const isBlank = holder.seen.length > 0 && holder.seen.every(({ kind }) => kind === "lost");
+    if (isBlank) throw new Error("The scan is missing or damaged.");
+    const notes = page.layOutNotes(holder.seen);
+    await drawBlocks(job, notes.blocks);
+    const height = notes.bottom + margin;
+    return {
+      width,
+      height,
+      pixels: canvas.readPixels(0, 0, { width, height, ...RGBA_BYTES }),
+      pageCount: page.pageCount,
+      captureIds: holder.seen.map(({ captureId }) => captureId),
+    };
   } finally {
+    holder.close();
     surface.dispose();
   }
 }

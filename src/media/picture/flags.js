@@ -1,10 +1,6 @@
 // The labels of the hairlines. Names fly as flags above the scan, where they hide no athlete; a chip beside each
-// torso repeats the place.
-import { clamp } from "../../utils/clamp.js";
-import { markColour } from "../../utils/theme.js";
-import { xOfTime } from "../draw/axis.js";
+// torso repeats the place. A mark here is one of `rankRace`'s, with its `colour` and its `x` along the row.
 import { layOutLabels } from "../draw/labels.js";
-import { pillText } from "../draw/marks.js";
 import { boxItem, labelledBox } from "./page.js";
 
 export const HAIRLINE_PX = 2;
@@ -19,17 +15,18 @@ const MAX_TIERS = 4;
 const MAX_CHIPS = 12;
 const CLEARANCE = 16;
 
-const placeOnly = ({ place }) => pillText({ place });
+// Each begins with the place or a dash, so that a bib is never taken for a place.
+const placeOnly = ({ placeText }) => placeText;
+const withName = ({ placeText, label }) => (label ? `${placeText} · ${label}` : placeText);
 // The left-to-right mark keeps the time out of a name that runs right to left.
-const withTime = (mark) => `${pillText(mark)}\u200e · ${mark.timeText}`;
+const withTime = (mark) => (mark.status ? withName(mark) : `${withName(mark)}\u200e · ${mark.timeText}`);
 
 /** Each mark's `{ mark, x, text, width, box }`; `box` is null where there is no room. */
 function* arrange(lettering, marks, textOf, yOf, area) {
   const labels = [];
   for (const mark of marks) {
     const text = textOf(mark);
-    const x = clamp(xOfTime(area.axis, mark.epochMs), 0, area.axis.width);
-    labels.push({ mark, text, width: lettering.measure(text, STYLE), x });
+    labels.push({ mark, text, width: lettering.measure(text, STYLE), x: mark.x });
     yield;
   }
   const wanted = labels.map(({ mark, x, width }) => ({
@@ -42,11 +39,11 @@ function* arrange(lettering, marks, textOf, yOf, area) {
 }
 
 const itemsOf = ({ mark, text, width }, box, radius) =>
-  labelledBox(box, markColour(mark.colourIndex), radius, { text, width, style: STYLE });
+  labelledBox(box, mark.colour, radius, { text, width, style: STYLE });
 
 function* fullestFlags(lettering, marks, axis) {
   const fly = (textOf, tiers) => arrange(lettering, marks, textOf, () => Infinity, { axis, height: tiers * PITCH });
-  for (const textOf of [withTime, pillText]) {
+  for (const textOf of [withTime, withName]) {
     const flags = yield* fly(textOf, MAX_TIERS);
     if (flags.every(({ box }) => box)) return flags;
   }
@@ -56,7 +53,7 @@ function* fullestFlags(lettering, marks, axis) {
   }
 }
 
-/** The block that stands on the scan. Every one of `marks` must lie on the axis, and gets a flag. */
+/** The block that stands on a row, whose width and direction `axis` gives. Every one of `marks` gets a flag. */
 export function* layOutFlags(lettering, marks, axis) {
   if (marks.length === 0) return { height: 0, items: [] };
   const flags = yield* fullestFlags(lettering, marks, axis);
@@ -65,7 +62,7 @@ export function* layOutFlags(lettering, marks, axis) {
   const height = Math.max(...tops) - highest + HEIGHT + POLE;
   const poles = flags.map(({ mark, x, box }) => {
     const y = box.y - highest;
-    return boxItem({ x: x - HAIRLINE_PX / 2, y, width: HAIRLINE_PX, height: height - y }, markColour(mark.colourIndex));
+    return boxItem({ x: x - HAIRLINE_PX / 2, y, width: HAIRLINE_PX, height: height - y }, mark.colour);
   });
   const cloths = flags.flatMap((flag) => itemsOf(flag, { ...flag.box, y: flag.box.y - highest }, 4));
   return { height, items: [...poles, ...cloths] };
@@ -74,10 +71,10 @@ export function* layOutFlags(lettering, marks, axis) {
 const isNear = (box, { x, y }) =>
   x > box.x - CLEARANCE && x < box.x + box.width + CLEARANCE && y > box.y - CLEARANCE && y < box.y + HEIGHT + CLEARANCE;
 
-/** The items that lie on the scan, from a `frameScan`. The scan is the evidence, so no chip may hide a torso. */
-export function* layOutChips(lettering, marks, { axis, height, rows }) {
+/** The items that lie on the scan, from `frameRace`. The scan is the evidence, so no chip may hide a torso. */
+export function* layOutChips(lettering, marks, axis, { height, scanRows }) {
   if (marks.length > MAX_CHIPS) return [];
-  const yOf = ({ y }) => rows.top + y * rows.height;
+  const yOf = ({ y }) => scanRows.top + y * scanRows.height;
   const chips = yield* arrange(lettering, marks, placeOnly, yOf, { axis, height });
   const isClear = ({ box }) => box && !chips.some(({ mark, x }) => isNear(box, { x, y: yOf(mark) }));
   return chips.filter(isClear).flatMap((chip) => itemsOf(chip, chip.box, HEIGHT / 2));

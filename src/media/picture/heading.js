@@ -1,7 +1,10 @@
-import { describeStart } from "../../timing/format.js";
+import { describePrecision } from "../../meet/precision.js";
+import { DEMO_NOTICE, describeDate } from "../../meet/wording.js";
+import { describeStart, formatWind } from "../../timing/format.js";
 import { colours } from "../../utils/theme.js";
+import { tidyText } from "../../utils/typed.js";
 import { labelledBox, textBlock } from "./page.js";
-import { DEMO_NOTICE, describeDate, describeScan } from "./wording.js";
+import { describeScan } from "./wording.js";
 
 const TITLE = { size: 72, bold: true };
 const EVENT = { size: 44 };
@@ -21,17 +24,23 @@ function badgeRow(lettering, badges) {
   return { height: BADGE_HEIGHT, items };
 }
 
-/** The blocks that name race, event, date, frame rate and start. */
-export function layOutHeading(lettering, { race, capture, scan }) {
-  const facts = `${describeDate(capture.createdAt)}  ·  ${describeScan(scan, capture.fps)}`;
+/** The blocks that name race, event, date, frame rate, precision, start and wind. `pageText` may be empty. */
+export function layOutHeading(lettering, { race, captures, timeline, pageText }) {
+  const first = captures.find(({ id }) => id === timeline.pieces[0].captureId);
+  const facts = [describeDate(first.createdAt), describeScan(timeline, captures), pageText].filter(Boolean);
   const badges = [
     [describeStart(race), race.startEpochMs === null ? colours.orange : colours.green],
-    ...(capture.isDemo ? [[DEMO_NOTICE, colours.orange]] : []),
+    race.wind !== null && [`wind ${formatWind(race.wind)} m/s`, colours.mist],
+    captures.some(({ isDemo }) => isDemo) && [DEMO_NOTICE, colours.orange],
+  ];
+  const lines = [
+    [tidyText(race.name), TITLE, 6],
+    [tidyText(race.eventLabel), EVENT, 8],
+    [facts.join("  ·  "), FACTS, 4],
+    [describePrecision(race, captures), { ...FACTS, colour: colours.white }, GAP],
   ];
   return [
-    textBlock(lettering, race.name, TITLE, 6),
-    ...(race.eventLabel ? [textBlock(lettering, race.eventLabel, EVENT, 8)] : []),
-    textBlock(lettering, facts, FACTS, GAP),
-    badgeRow(lettering, badges),
+    ...lines.filter(([text]) => text).map((line) => textBlock(lettering, ...line)),
+    badgeRow(lettering, badges.filter(Boolean)),
   ];
 }

@@ -12,7 +12,7 @@ const ATTACHED = "[\\p{M}\\u200d\\u{1f3fb}-\\u{1f3ff}\\u{1f1e6}-\\u{1f1ff}\\u{e0
 
 export const boxItem = (rect, colour, radius = 0) => ({ kind: "box", rect, colour, radius });
 
-/** `style` is `{ size, bold, colour }`, and `y` the middle of the line. */
+/** `style` is `{ size, bold, colour }`, and `y` the middle of the line. One that `isTurned` reads upwards. */
 export const textItem = (text, x, y, style) => ({ kind: "text", text, x, y, colour: colours.white, ...style });
 
 /** A filled box with `text`, which is `width` wide, in its middle. */
@@ -51,3 +51,15 @@ export function textBlock(lettering, text, style, gap) {
 }
 
 export const spacer = (height) => ({ height, items: [] });
+
+export const heightOf = (blocks) => blocks.reduce((sum, { height }) => sum + height, 0);
+
+/** Gives each block its `top`, from `from` down. Returns `{ blocks, bottom }`. */
+export function stack(from, blocks) {
+  let bottom = from;
+  const placed = blocks.map((block) => {
+    bottom += block.height;
+    return { ...block, top: Math.round(bottom - block.height) };
+  });
+  return { blocks: placed, bottom: Math.ceil(bottom) };
+}

@@ -1,25 +1,27 @@
 // Saving and sharing. What goes out is always a copy, so no failure here can harm a capture.
 import { createStore } from "zustand";
+import { joinVideos } from "../../capture/video/joinVideos.js";
+import { planSavedVideo } from "../../capture/video/savedVideo.js";
 import { fileStem } from "../../media/picture/fileName.js";
-import { resultsText } from "../../media/picture/resultsText.js";
-import { rankMarks } from "../../timing/results.js";
+import { windowOf } from "../../media/timeline/spans.js";
 import { createPictureMaker } from "./createPictureMaker";
 
 const REFUSED = "Allow this app to add photos in the phone's Settings.";
 
 const SHARING = "share";
-const savingKey = (noun, capture) => `${noun} ${capture.id}`;
+const savingKey = (noun, { id }) => `${noun} ${id}`;
 
 export const selectIsSharing = ({ running }) => running.includes(SHARING);
 /** `noun` is "image" or "video". */
-export const selectIsSaving = (noun, capture) => (state) => state.running.includes(savingKey(noun, capture));
+export const selectIsSaving = (noun, race) => (state) => state.running.includes(savingKey(noun, race));
 
 export function createExports(devices, { captures, races: { raceById }, settings, showToast }) {
-  const { haptics, addToLibrary, mayAddToLibrary, shareFile, shareText } = devices;
+  const { files, haptics, addToLibrary, mayAddToLibrary, shareFile } = devices;
   /** `running` holds the keys of the exports under way. */
   const store = createStore(() => ({ running: [] }));
+  const { makePicture, previewPicture } = createPictureMaker(devices, captures);
 
-  /** Runs `send` unless the same export is under way, and says what came of it. Resolves to that, or to undefined. */
+  /** Runs `send` unless the same export is under way, and says what came of it. */
   async function runExport(key, noun, failure, send) {
     if (store.getState().running.includes(key)) return;
     store.setState(({ running }) => ({ running: [...running, key] }));
@@ -27,7 +29,6 @@ export function createExports(devices, { captures, races: { raceById }, settings
       const outcome = await send();
       if (outcome === "added") showToast(`Saved the ${noun} to your photo library.`, "success");
       if (outcome === "downloaded") showToast(`Downloaded the ${noun}.`, "success");
-      return outcome;
     } catch (error) {
       haptics.warning();
       showToast(`${failure} ${error.message}`, "error");
@@ -36,42 +37,70 @@ export function createExports(devices, { captures, races: { raceById }, settings
     }
   }
 
-  async function save(noun, capture, item, mayAsk) {
+  /** Adds each of `items`, which are made one at a time by calling them, and names the `captureIds` that they show. */
+  function save(key, noun, items, mayAsk = true) {
     const failure = `The ${noun} is not in your photo library, but stays in this app.`;
-    const outcome = await runExport(savingKey(noun, capture), noun, failure, async () => {
+    return runExport(key, items.length > 1 ? `${items.length} ${noun}s` : noun, failure, async () => {
       if (!(await mayAddToLibrary(mayAsk))) throw new Error(REFUSED);
-      return addToLibrary(item);
+      let outcome;
+      for (const make of items) {
+        const item = await make();
+        outcome = await addToLibrary(item);
+        if (outcome === "added") item.captureIds.forEach((id) => captures.updateCapture(id, { savedToLibrary: true }));
+      }
+      return outcome;
     });
-    if (outcome === "added") captures.updateCapture(capture.id, { savedToLibrary: true });
   }
 
   /** There is one share sheet, and Android refuses a second while it is open. */
   const share = (noun, send) => runExport(SHARING, noun, `Could not share the ${noun}.`, send);
 
-  const videoOf = ({ raceId, createdAt, videoPath }) => ({
-    name: `${fileStem(raceById(raceId).name, createdAt)}.mp4`,
-    mimeType: "video/mp4",
-    path: videoPath,
-  });
-
-  /** `picture` is from `makePicture`. */
-  const savePicture = (capture, picture) => save("image", capture, picture, true);
-  const sharePicture = (picture) => share("image", () => shareFile(picture));
-  const saveVideo = (capture) => save("video", capture, videoOf(capture), true);
-  const shareVideo = (capture) => share("video", () => shareFile(videoOf(capture)));
-
-  async function shareResults(race) {
-    const results = rankMarks(race.marks, race);
-    if (results.length === 0) return showToast("There are no results yet. Mark the finishers first.");
-    await share("results", () => shareText(resultsText(race, results), fileStem(race.name, race.createdAt)));
+  /** `plan` is from `planSavedVideo`. */
+  function videoOf({ name }, { captures: shown, fromMs, toMs, isWhole }) {
+    async function write(path) {
+      if (!(await joinVideos({ files, captures: shown, fromMs, toMs, path })))
+        throw new Error("It has no frames here.");
+    }
+    return {
+      name: `${fileStem(name, shown[0].createdAt)}.mp4`,
+      mimeType: "video/mp4",
+      captureIds: shown.map(({ id }) => id),
+      ...(isWhole ? { path: shown[0].videoPath } : { write }),
+    };
   }
+
+  /** Runs `send(item)` on the video of a stretch `{ fromMs, toMs }` of a race, or says why there is none. */
+  function withVideo(race, span, send) {
+    const { refusal, ...plan } = planSavedVideo(captures.capturesOfRace(race.id), span);
+    return refusal ? showToast(refusal) : send(videoOf(race, plan));
+  }
+
+  /** `picture` is from `makePicture` or `previewPicture`. */
+  const savePicture = (race, picture) => save(savingKey("image", race), "image", [() => picture]);
+
+  /** Saves every page of the picture that `picture` is one page of. */
+  function saveAllPages(race, picture) {
+    const { pageCount, request } = picture;
+    const pageAt = (pageIndex) => (pageIndex === request.pageIndex ? picture : makePicture({ ...request, pageIndex }));
+    const pages = Array.from({ length: pageCount }, (_, pageIndex) => () => pageAt(pageIndex));
+    return save(savingKey("image", race), "image", pages);
+  }
+
+  /** Shares the finishers' picture unseen. Where it has several pages, it calls `choosePage` instead. */
+  const shareFinishers = (race, choosePage) =>
+    share("image", async () => {
+      const picture = await makePicture({ race, view: "finishers", pageIndex: 0 });
+      return picture.pageCount > 1 ? choosePage() : shareFile(picture);
+    });
 
   /** It never asks for permission: a prompt would cover the camera, and on Android stop it, as athletes finish. */
   function saveNewVideos(now, before) {
     if (!settings.store.getState().autoSaveVideo) return;
     for (const capture of Object.values(now.captures)) {
       const wasAwaited = before.captures[capture.id]?.pending.includes("video");
-      if (wasAwaited && capture.videoPath) save("video", capture, videoOf(capture), false);
+      if (!wasAwaited || !capture.videoPath) continue;
+      const item = videoOf(raceById(capture.raceId), planSavedVideo([capture], windowOf(capture)));
+      save(savingKey("video", capture), "video", [() => item], false);
     }
   }
 
@@ -83,13 +112,14 @@ export function createExports(devices, { captures, races: { raceById }, settings
 
   return {
     store,
-    makePicture: createPictureMaker(devices, captures.files),
     share,
+    previewPicture,
     savePicture,
-    sharePicture,
-    saveVideo,
-    shareVideo,
-    shareResults,
+    saveAllPages,
+    sharePicture: (picture) => share("image", () => shareFile(picture)),
+    shareFinishers,
+    saveVideo: (race, span) => withVideo(race, span, (item) => save(savingKey("video", race), "video", [() => item])),
+    shareVideo: (race, span) => withVideo(race, span, (item) => share("video", () => shareFile(item))),
     saveNewVideos,
     askAsSwitchedOn,
   };

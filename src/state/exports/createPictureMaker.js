@@ -1,48 +1,53 @@
-// Makes the PNG that Save image and Share send out.
+// Makes the PNGs that Save image and Share send out.
 import pLimit from "p-limit";
-import { readFine, readSlit } from "../../capture/readCapture.js";
-import { placeScan } from "../../media/draw/placeScan.js";
-import { disposeTiles } from "../../media/draw/tiles.js";
-import { drawPicture } from "../../media/picture/drawPicture.js";
+import { drawRacePicture } from "../../capture/racePicture.js";
 import { fileStem } from "../../media/picture/fileName.js";
-import { runInSlices } from "../../utils/slices.js";
 
 const SUFFIXES = { finishers: "", whole: "_whole", slit: "_slit" };
 
-export function createPictureMaker({ decodeScan, encodePng, openStudio }, captureFiles) {
+export const inTimeOrder = (captures) => [...captures].sort((a, b) => a.windowStartMs - b.windowStartMs);
+
+export function createPictureMaker({ decodeScan, encodePng, openStudio }, { files, capturesOfRace }) {
+  /** One at a time, since each holds tens of MB. */
   const inTurn = pLimit(1);
-  let latest;
+  let previewed;
 
-  async function openScan(read, capture) {
-    const stored = await read(captureFiles, capture);
-    const tiles = stored && (await decodeScan(stored.png, { steps: stored.times.length, stepPx: stored.stepPx }));
-    if (!tiles) throw new Error("The scan is missing or damaged.");
-    return placeScan(stored, tiles);
+  async function annotate({ race, view, pageIndex }, captures) {
+    const request = { race, captures, isWhole: view === "whole", pageIndex };
+    const { pageCount, captureIds, ...raster } = await drawRacePicture(
+      await openStudio(),
+      { files, decodeScan },
+      request,
+    );
+    return { bytes: await encodePng(raster), pageCount, captureIds };
   }
 
-  async function annotate(finish) {
-    const studio = await openStudio();
-    const scan = await openScan(readFine, finish.capture).catch(() => openScan(readSlit, finish.capture));
-    const raster = await runInSlices(drawPicture(studio, { ...finish, scan })).finally(() => disposeTiles(scan.tiles));
-    return encodePng(raster);
+  async function readBare({ pageIndex }, captures) {
+    const { id, imagePath } = captures[Math.min(pageIndex, captures.length - 1)];
+    return { bytes: await files.readBytes(imagePath), pageCount: captures.length, captureIds: [id] };
   }
 
-  /** One at a time, since each holds tens of MB. There is one preview, so only the latest of those waiting is wanted. */
-  function annotateInTurn(finish) {
-    latest = finish;
-    return inTurn(() => {
-      if (finish !== latest) throw new Error("Another picture was asked for.");
-      return annotate(finish);
-    });
+  async function make(request) {
+    const { race, view } = request;
+    const captures = inTimeOrder(capturesOfRace(race.id));
+    const page = await (view === "slit" ? readBare : annotate)(request, captures);
+    const pageIndex = Math.min(request.pageIndex, page.pageCount - 1);
+    const number = page.pageCount > 1 ? `_${String(pageIndex + 1).padStart(String(page.pageCount).length, "0")}` : "";
+    const name = `${fileStem(race.name, captures[0].createdAt)}${SUFFIXES[view]}${number}.png`;
+    return { ...page, name, mimeType: "image/png", request: { ...request, pageIndex } };
   }
 
-  /** Resolves to `{ name, mimeType, bytes }`. `view` is "finishers", "whole", or "slit" for the bare slit image. */
-  async function makePicture({ race, capture, results, view }) {
-    const bytes = await (view === "slit"
-      ? captureFiles.readBytes(capture.imagePath)
-      : annotateInTurn({ race, capture, results, isWhole: view === "whole" }));
-    return { name: `${fileStem(race.name, capture.createdAt)}${SUFFIXES[view]}.png`, mimeType: "image/png", bytes };
-  }
+  return {
+    /**
+     * `request` is `{ race, view, pageIndex }`. `view` is "finishers", "whole", or "slit" for the bare slit images, of
+     * which each capture is a page. Resolves to `{ name, mimeType, bytes, pageCount, captureIds, request }`.
+     */
+    makePicture: (request) => inTurn(make, request),
 
-  return makePicture;
+    /** The same, but there is one preview, so only the latest of those that wait is made. */
+    previewPicture(request) {
+      previewed = request;
+      return inTurn(() => (request === previewed ? make(request) : Promise.reject(new Error("Another is wanted."))));
+    },
+  };
 }

@@ -1,15 +1,15 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web";
 import { createNodeStudio } from "../../../scripts/lib/nodeStudio.mjs";
+import { drawRacePicture } from "../../../src/capture/racePicture.js";
 import { DEMO_RUNNERS } from "../../../src/media/demo/scene.js";
-import { drawPicture } from "../../../src/media/picture/drawPicture.js";
-import { rasterToPng } from "../../../src/media/png.js";
-import { runAtOnce } from "../../../src/utils/runAtOnce.js";
 import { markColour } from "../../../src/utils/theme.js";
-import { DEMO_MARKS, finishOf, placeStored, scanDemoRace } from "../../support/demoFinish.js";
+import { raceWith } from "../../support/meetRaces.js";
+import { captureAt, marksAt, scanDemoRace, shelveScan } from "../../support/pictureRaces.js";
 
 const Skia = JsiSkApi(global.CanvasKit);
 const studio = createNodeStudio(Skia);
+const shelf = shelveScan(Skia, scanDemoRace());
 
 /** How many pixels of each column are within `tolerance` of a colour. */
 function countByColumn({ width, pixels }, hex, tolerance) {
@@ -23,10 +23,8 @@ function countByColumn({ width, pixels }, hex, tolerance) {
   return counts;
 }
 
-test("each hairline stands at the front of its runner's vest", () => {
-  const stored = scanDemoRace();
-  const scan = placeStored(Skia, { ...stored, png: rasterToPng(Skia, stored.raster) });
-  const picture = runAtOnce(drawPicture(studio, finishOf(scan, DEMO_MARKS)));
+test("each hairline stands at the front of its runner's vest", async () => {
+  const picture = await drawRacePicture(studio, shelf, { race: raceWith(marksAt()), captures: [captureAt()] });
   expect(picture.pixels).toHaveLength(picture.width * picture.height * 4);
   DEMO_RUNNERS.forEach(({ vest }, index) => {
     const hairlineX = countByColumn(picture, markColour(index), 8).findIndex((count) => count > 500);
@@ -34,6 +32,25 @@ test("each hairline stands at the front of its runner's vest", () => {
     expect(hairlineX - chestX).toBeGreaterThan(0);
     expect(hairlineX - chestX).toBeLessThan(6);
   });
+});
+
+test("finishers of several captures are all drawn, from one scan at a time, also where one is damaged", async () => {
+  const captures = [captureAt(0), captureAt(20000, { finePath: "gone.png" }), captureAt(60000)];
+  const marks = [marksAt(0)[3], marksAt(20000)[2], marksAt(60000)[4]];
+  let open = 0;
+  let mostOpen = 0;
+  function decodeScan(png, shape) {
+    const tiles = shelf.decodeScan(png, shape);
+    const { image } = tiles[0];
+    const dispose = image.dispose.bind(image);
+    image.dispose = () => open-- && dispose();
+    mostOpen = Math.max(mostOpen, ++open);
+    return tiles;
+  }
+  const picture = await drawRacePicture(studio, { ...shelf, decodeScan }, { race: raceWith(marks), captures });
+  const showsVest = (lane) => countByColumn(picture, DEMO_RUNNERS[lane - 1].vest, 14).some((count) => count > 3);
+  expect([4, 3, 5].map(showsVest)).toEqual([true, false, true]);
+  expect([mostOpen, open]).toEqual([1, 0]);
 });
 
 test("a line of text is drawn where, and as wide as, it was measured", () => {

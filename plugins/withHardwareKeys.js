@@ -9,19 +9,21 @@ import com.github.kevinejohn.keyevent.KeyEventModule`;
 
 // Before the views see it: a focused button would take Enter, and the window would change the volume.
 const OVERRIDE = `  override fun dispatchKeyEvent(event: KeyEvent): Boolean {
+    fun isShown(id: String) = ReactFindViewUtil.findView(window.decorView, id) != null
     val isTimingKey = when (event.keyCode) {
       KeyEvent.KEYCODE_VOLUME_UP,
       KeyEvent.KEYCODE_VOLUME_DOWN,
       KeyEvent.KEYCODE_HEADSETHOOK,
       KeyEvent.KEYCODE_MEDIA_PLAY_PAUSE -> true
-      KeyEvent.KEYCODE_ENTER -> currentFocus !is EditText
+      // In a text field, only a remote's Enter, and only where it has an action.
+      KeyEvent.KEYCODE_ENTER -> currentFocus !is EditText || (event.device?.isVirtual == false && isShown("timing-enter"))
       else -> false
     }
     val keys = KeyEventModule.getInstance()
     if (!isTimingKey || keys == null) return super.dispatchKeyEvent(event)
     // Only this call carries a number to JavaScript. It is given the time at which the key went down.
     keys.onKeyMultipleEvent(event.keyCode, event.downTime.toInt(), event)
-    return ReactFindViewUtil.findView(window.decorView, "timing-keys") != null || super.dispatchKeyEvent(event)
+    return isShown("timing-keys") || super.dispatchKeyEvent(event)
   }
 `;
 

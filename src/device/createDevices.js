@@ -16,7 +16,7 @@ import { createMicrophone } from "./microphone";
 import { net } from "./network";
 import { addToLibrary, mayAddToLibrary } from "./photoLibrary";
 import { pickFile } from "./pickFile";
-import { holdScreenAwake } from "./screenAwake";
+import { createScreenAwake } from "./screenAwake";
 import { shareFile, shareText } from "./share";
 import { openGunSpeaker } from "./sound/gunSpeaker";
 import { playBriefly } from "./sound/playBriefly";
@@ -38,7 +38,7 @@ export function createDevices() {
     appState: AppState,
     clock,
     readSleptMs,
-    holdScreenAwake,
+    ...createScreenAwake(),
     haptics,
     net,
     newId: randomUUID,

@@ -154,7 +154,8 @@ function wire(
       // The clock goes first: whatever stamps frames or messages waits for it.
       if (isInFront) clockKeeper.wake();
       else clockKeeper.rest();
-      if (!isInFront) gun.silence();
+      if (isInFront) devices.retakeScreenAwake();
+      else gun.silence();
       camera.update();
       sync.runRole();
     },

@@ -1,6 +1,9 @@
 import { pass, setAppState } from "../support/gunRig";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { useState } from "react";
+import { BackHandler, Platform } from "react-native";
+import Dialog from "../../src/components/common/Dialog";
+import Screen from "../../src/components/common/Screen";
 import KeyActions from "../../src/components/keys/KeyActions";
 import KeySettings from "../../src/components/keys/KeySettings";
 import { sendKeyEvent } from "../fakes/react-native-keyevent";
@@ -16,6 +19,11 @@ const onlyOn = (platform) => (Platform.OS === platform ? describe : () => {});
 
 const Capture = () => <KeyActions actions={actions} />;
 
+function Typing() {
+  const [isOpen, setIsOpen] = useState(true);
+  return <Screen>{isOpen && <Dialog icon="flag" title="Bib" onClose={() => setIsOpen(false)} />}</Screen>;
+}
+
 async function go(name) {
   act(() => navigation.navigate(name, undefined, { pop: true }));
   await pass(1000);
@@ -28,7 +36,7 @@ async function press(key, heldMs) {
 
 beforeEach(() => {
   Object.values(actions).forEach((action) => action.mockClear());
-  renderScreens({ Home: Blank, Capture, Result: Blank, Gun: Blank, Settings: KeySettings });
+  renderScreens({ Home: Blank, Capture, Result: Blank, Gun: Blank, CameraCheck: Blank, Settings: KeySettings, Typing });
 });
 
 afterEach(async () => {
@@ -72,17 +80,22 @@ test("a held key is one press, also when Result opens meanwhile", async () => {
   expect(speaker.volume).toBe(volume);
 });
 
-test("on Result both keys act, and the volume stays", async () => {
+test.each([
+  ["Result", [1, 1]],
+  ["Settings", [1, 1]],
+  ["Gun", [0, 1]],
+  ["Typing", [1, 1]],
+])("over the camera, on %s, Start/Stop and Record act %j times, and the volume stays", async (name, times) => {
   const { volume } = speaker;
   await go("Capture");
-  await go("Result");
+  await go(name);
   await press("volumeUp");
   await press("volumeDown");
-  expect(counts()).toEqual([1, 1]);
+  expect(counts()).toEqual(times);
   expect(speaker.volume).toBe(volume);
 });
 
-test.each([[["Home"]], [["Result"]], [["Capture", "Settings"]], [["Capture", "Home"]]])(
+test.each([[["Home"]], [["Result"]], [["Capture", "CameraCheck"]], [["Capture", "Home"]]])(
   "after %j the keys only change the volume",
   async (route) => {
     const { volume, volumeSteps } = speaker;
@@ -188,13 +201,21 @@ onlyOn("android")("on Android", () => {
 
   test.each([
     [["Home"], true],
-    [["Capture", "Settings"], true],
+    [["Capture", "CameraCheck"], true],
     [["Capture"], false],
     [["Capture", "Result"], false],
     [["Capture", "Gun"], false],
   ])("after %j it is %s that the system gets a headset's button and Enter", async (route, isSystems) => {
     for (const name of route) await go(name);
     expect([pressKey("headset"), pressKey("enter")]).toEqual([isSystems, isSystems]);
+  });
+
+  test("Back closes a dialog, and not its screen", async () => {
+    const listening = jest.spyOn(BackHandler, "addEventListener");
+    await go("Typing");
+    expect(screen.getByText("Bib")).toBeTruthy();
+    act(() => expect(listening.mock.lastCall[1]()).toBe(true));
+    expect(screen.queryByText("Bib")).toBeNull();
   });
 
   test("a key that is held while Capture opens starts no race", async () => {

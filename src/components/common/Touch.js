@@ -23,7 +23,7 @@ export default function Touch({
   style,
   ...props
 }) {
-  const { devices, pressGuard } = useApp();
+  const { devices, pressGuard, clockKeeper } = useApp();
   const [isHeld, setIsHeld] = useState(false);
   const touch = useRef({ isDown: false, liftedMs: -Infinity, isEcho: false });
   const side = sizes.touch * useScale();
@@ -40,7 +40,7 @@ export default function Touch({
     touch.current.isEcho = pressGuard.isEcho(press, repeats);
     if (!onInstant) return;
     pressGuard.note(press);
-    if (!touch.current.isEcho) onInstant(press.atMs);
+    if (!touch.current.isEcho) clockKeeper.whenSure(press.atMs, onInstant);
   }
   function land(event) {
     touch.current.isDown = true;

@@ -29,7 +29,7 @@ export default function KeySettings() {
         />
       ))}
       <Label soft size="caption">
-        {`Both act on Capture and on Result. ${KEYS_NOTE}`}
+        {`They act whenever the camera runs, also over a result or a dialog. ${KEYS_NOTE}`}
       </Label>
     </Card>
   );

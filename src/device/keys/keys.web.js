@@ -13,8 +13,10 @@ const NAMES = {
   Enter: "enter",
 };
 
-const isForAnother = ({ target, altKey, ctrlKey, metaKey }) =>
-  altKey || ctrlKey || metaKey || target.closest?.("input, textarea");
+const TYPED = ["p", "P", "Enter"];
+
+const isForAnother = ({ key, target, altKey, ctrlKey, metaKey }) =>
+  altKey || ctrlKey || metaKey || (TYPED.includes(key) && target.closest?.("input, textarea"));
 
 export function createKeys({ clock: { timeOfEvent } }) {
   /** Gives each press of one of `keys` to `onPress(key, atMs)`, until the returned function is called. */

@@ -11,7 +11,7 @@ async function applyTo(mod, contents) {
 test("MainActivity gets the key override once, however often the plugin runs", async () => {
   const once = await applyTo("mainActivity", ACTIVITY);
   expect(once).toMatch(/import android\.view\.KeyEvent[^]*class MainActivity[^]*override fun dispatchKeyEvent/);
-  expect(once).toMatch(/import .*\.ReactFindViewUtil\n[^]*findView\(window\.decorView, "timing-keys"\)/);
+  expect(once).toMatch(/import .*\.ReactFindViewUtil\n[^]*isShown\("timing-keys"\)/);
   expect(await applyTo("mainActivity", once)).toBe(once);
 });
 

@@ -9,6 +9,7 @@ function createPhone() {
   const launch = () =>
     createClock({ monotonicMs: () => phone.monotonicMs, wallMs: () => phone.trueMs + phone.wallErrorMs });
   phone.clock = launch();
+  phone.clock.resume(null, 0);
   phone.happen = {
     run: (ms) => ((phone.trueMs += ms), (phone.monotonicMs += ms)),
     sleep: (ms) => ((phone.trueMs += ms), (phone.sleptMs += ms)),
@@ -21,7 +22,7 @@ function createPhone() {
   phone.away = (events, knowsUptime = true) => {
     const reading = phone.clock.read(knowsUptime ? phone.sleptMs : null);
     events.forEach(([name, ms]) => phone.happen[name](ms));
-    phone.clock.resume(reading, knowsUptime ? phone.sleptMs : null);
+    phone.clock.resume(reading, knowsUptime ? phone.sleptMs + (phone.noiseMs ?? 0) : null);
   };
   return phone;
 }
@@ -73,5 +74,34 @@ test("a noisy reading of uptime does not move a clock that never slept", () => {
   phone.happen.run(10e3);
   phone.happen.wallForward(15);
   phone.clock.resume(reading, -4);
+  expect(phone.clock.now()).toBe(phone.trueMs);
+});
+
+test("a restart shifts nothing, whatever the wall clock's drift and the uptime's noise", () => {
+  const small = fc.integer({ min: -39, max: 39 });
+  const holds = (driftMs, noiseMs) => {
+    const phone = Object.assign(createPhone(), { noiseMs });
+    phone.away([["run", 5000], ["wallForward", driftMs], ["restart"]]);
+    return phone.clock.now() === phone.trueMs;
+  };
+  fc.assert(fc.property(small, small, holds), { seed: 3 });
+});
+
+test.each([
+  ["in the background", [["sleep", 10 * HOUR_MS]]],
+  ["with the app closed", [["sleep", 60e3], ["restart"]]],
+])("the wall clock may go forward by more than the uptime %s", (_, absence) => {
+  const phone = createPhone();
+  phone.away([["wallForward", 100 * HOUR_MS], ...absence]);
+  expect(phone.clock.now()).toBe(phone.trueMs);
+});
+
+test("a reboot is noticed by a phone that has since been up for longer, but has slept less", () => {
+  const phone = createPhone();
+  phone.away([["sleep", HOUR_MS]]);
+  phone.away([
+    ["reboot", 0],
+    ["run", 49 * HOUR_MS],
+  ]);
   expect(phone.clock.now()).toBe(phone.trueMs);
 });

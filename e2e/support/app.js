@@ -89,12 +89,13 @@ export async function storedFile(page, path) {
 
 export const storedTimes = async (page, path) => new Float64Array(new Uint8Array(await storedFile(page, path)).buffer);
 
-/** Presses Record, and resolves to the new capture's record once its fine scan and video are done. */
+/** Presses Record, and resolves to the record of its window once its fine scan and video are done. */
 export async function recordFinish(page) {
-  const before = (await stored(page, "capture:")).map(({ id }) => id);
+  // What crossed before the press's window is stored too, as a capture of its own.
+  const sinceMs = Date.now() - 1000;
   await button(page, "Record").click();
   const finished = async () =>
-    (await stored(page, "capture:")).find(({ id, pending }) => !before.includes(id) && !pending.length);
+    (await stored(page, "capture:")).find(({ pressEpochMs, pending }) => pressEpochMs > sinceMs && !pending.length);
   await expect.poll(finished, { timeout: 60000 }).toBeTruthy();
   return finished();
 }

@@ -1,9 +1,9 @@
 // What a client does with the server's race.
 import { onRaceClock } from "../../../src/state/races/createRaceBook";
 import { wifi } from "../../support/fakeWifi";
+import { lineBand, runnersAt } from "../../support/lineScene";
 import { app, currentRace, launch, newPhone, now } from "../../support/phone";
 import { pass } from "../../support/phoneTime";
-import { greyBand } from "../../support/plainBands";
 import { clockOf, CODE, peerServer, sharedRace } from "../../support/syncPeers";
 
 const host = "192.168.1.7";
@@ -20,10 +20,11 @@ async function join(clock = clockOf(300000)) {
   await pass(200);
 }
 
-/** Presses Record in front of a still picture. Resolves to a function that gives the press's race time and race. */
+/** Presses Record as a runner comes. Resolves to a function that gives the press's race time and race. */
 async function recordFinish(meanwhile) {
   const known = app.captures.store.getState().captures;
-  const frames = setInterval(() => app.camera.ring.push(greyBand({ timestampMs: now(), width: 16 })), 40);
+  const scene = runnersAt([now() + 300]);
+  const frames = setInterval(() => app.camera.ring.push(lineBand(scene, now())), 40);
   app.camera.store.setState({ isOn: true });
   app.recorder.pressRecord(now());
   await pass(500);

@@ -104,6 +104,11 @@ test("an iPhone's backup holds the records along with the pictures", () => {
   assert.match(read(find("ios", /^[^/]+\/Info\.plist$/)), /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
 });
 
+test("iOS builds the patched expo-audio from its source, not from Expo's ready-made framework", async () => {
+  const { stdout } = await run("npx expo-modules-autolinking resolve --platform apple --json");
+  assert.deepEqual(JSON.parse(stdout).configuration.buildFromSource, ["expo-audio"]);
+});
+
 for (const name of readdirSync("patches")) {
   test(`${name} is applied`, () => {
     const [, ...files] = readFileSync(join("patches", name), "utf8").split(/^diff --git .*\n/m);

@@ -7,20 +7,16 @@ export function createAudioSession() {
   let isMicrophoneOpen = false;
   let speakerClaims = 0;
 
-  const isSpeakerClaimed = () => speakerClaims > 0;
-
   /** Sets the mode that the present users need. Other libraries change it too, so call this before each sound. */
   async function refreshAudioSession() {
-    // A change of mode can interrupt the microphone, so it is left alone until a sound must be heard.
-    if (isMicrophoneOpen && !isSpeakerClaimed()) return;
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      allowsRecording: isMicrophoneOpen,
-      // Another app's music would otherwise play on at the gun's volume.
-      interruptionMode: isSpeakerClaimed() ? "doNotMix" : "mixWithOthers",
-    });
-    if (Platform.OS !== "ios") return;
-    // The microphone leaves the measurement mode behind, which plays quietly.
+    const isIos = Platform.OS === "ios";
+    // Any change can stop iOS's microphone, whose own category already suits the gun (see patches/expo-audio).
+    if (isIos && isMicrophoneOpen) return;
+    // Another app's music would otherwise play on at the gun's volume.
+    const interruptionMode = speakerClaims > 0 ? "doNotMix" : "mixWithOthers";
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode });
+    if (!isIos || isMicrophoneOpen) return;
+    // A video leaves its own mode behind.
     await VolumeManager.setMode("Default");
     // Only an active session reports the volume keys.
     await VolumeManager.setActive(true);
@@ -38,11 +34,11 @@ export function createAudioSession() {
     };
   }
 
-  /** The microphone calls this once its stream has started, and once it has stopped. Never rejects. */
+  /** The microphone calls this before its stream starts, and once it has stopped. */
   function setMicrophoneOpen(isOpen) {
     isMicrophoneOpen = isOpen;
-    return refreshQuietly();
+    if (!isOpen) refreshQuietly();
   }
 
-  return { isSpeakerClaimed, refreshAudioSession, claimSpeaker, setMicrophoneOpen };
+  return { refreshAudioSession, claimSpeaker, setMicrophoneOpen };
 }

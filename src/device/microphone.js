@@ -6,7 +6,7 @@ const FORMAT = { sampleRate: 48000, channels: 1, encoding: "float32" };
 const CHECK_MS = 150;
 const MOST_EMPTY_CHECKS = 3;
 
-export function createMicrophone({ isSpeakerClaimed, setMicrophoneOpen }) {
+export function createMicrophone({ setMicrophoneOpen }) {
   /** Asks for the microphone where the system still would. On Android even an unseen question pauses the camera. */
   async function askForMicrophone() {
     const { granted, canAskAgain } = await getRecordingPermissionsAsync();
@@ -28,17 +28,15 @@ export function createMicrophone({ isSpeakerClaimed, setMicrophoneOpen }) {
       emptyChecks = 0;
       isAfterBreak = false;
     });
-    const start = () => stream.start().then(() => void setMicrophoneOpen(true));
 
     /** iOS ends a stream, and says nothing, when a video view takes the audio session or a headset comes or goes. */
     async function keepRunning(signal) {
       for (await sleep(CHECK_MS, signal); !signal.aborted; await sleep(CHECK_MS, signal)) {
-        // A stream starts in iOS's record-only category, which would silence the gun.
-        if (++emptyChecks <= MOST_EMPTY_CHECKS || isSpeakerClaimed()) continue;
+        if (++emptyChecks <= MOST_EMPTY_CHECKS) continue;
         emptyChecks = 0;
         isAfterBreak = true;
         stream.stop();
-        await start().catch(() => {});
+        await stream.start().catch(() => {});
       }
     }
 
@@ -49,7 +47,8 @@ export function createMicrophone({ isSpeakerClaimed, setMicrophoneOpen }) {
       setMicrophoneOpen(false);
     }
 
-    await start().catch((error) => {
+    setMicrophoneOpen(true);
+    await stream.start().catch((error) => {
       close();
       throw error;
     });

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import { speaker } from "../support/fakeSpeaker";
+import { changeRoute } from "./react-native-volume-manager";
 
 export { createAudioPlayer } from "../support/fakePlayer";
 export { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "../support/fakeMicrophone";
@@ -7,8 +8,8 @@ export { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsA
 export async function setAudioModeAsync({ playsInSilentMode, allowsRecording, interruptionMode = "mixWithOthers" }) {
   speaker.failIf("session");
   if (Platform.OS !== "ios") return;
-  const { session } = speaker;
-  session.category = !playsInSilentMode ? "ambient" : allowsRecording ? "playAndRecord" : "playback";
+  const category = !playsInSilentMode ? "ambient" : allowsRecording ? "playAndRecord" : "playback";
+  const mixes = interruptionMode !== "doNotMix";
   // The mode is reset only where the category has no options.
-  if (!allowsRecording && interruptionMode === "doNotMix") session.mode = "default";
+  changeRoute({ category, mixes, ...(!allowsRecording && !mixes && { mode: "default" }) });
 }

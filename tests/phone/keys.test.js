@@ -166,10 +166,11 @@ onlyOn("ios")("on iOS", () => {
     expect(speaker.volume).toBe(9 / 16);
   });
 
-  test("the keys still work after the microphone has shut the session", async () => {
+  test("the keys still work after the microphone has closed on a session that was shut", async () => {
     await go("Capture");
     speaker.session.isActive = false;
-    await app.devices.audioSession.setMicrophoneOpen(false);
+    app.devices.audioSession.setMicrophoneOpen(false);
+    await pass(1000);
     await press("volumeDown");
     expect(counts()).toEqual([0, 1]);
   });

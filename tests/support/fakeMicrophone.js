@@ -1,5 +1,6 @@
-// expo-audio's microphone: its permission and its stream, which delivers 100 ms at a time on both platforms.
+// expo-audio's microphone, as patched: its permission and its stream, which delivers 100 ms at a time on both platforms.
 import { Platform } from "react-native";
+import { changeRoute } from "../fakes/react-native-volume-manager";
 import { speaker } from "./fakeSpeaker";
 
 const BUFFER_MS = 100;
@@ -54,8 +55,11 @@ class AudioStream {
     if (microphone.status !== "granted") throw new Error("Recording permission has not been granted");
     if (microphone.streams.has(this)) return;
     microphone.streams.add(this);
-    if (Platform.OS === "ios")
-      Object.assign(speaker.session, { category: "record", mode: "measurement", isActive: true });
+    if (Platform.OS === "ios") {
+      speaker.session.isActive = true;
+      changeRoute({ category: "playAndRecord", mode: "default", mixes: false });
+    }
+    this.sessionChanges = speaker.sessionChanges;
     this.deliver(performance.now(), 0);
   }
 
@@ -64,8 +68,9 @@ class AudioStream {
     const fromMs = startMs + index * BUFFER_MS;
     this.timer = setTimeout(
       () => {
-        // iOS stops the engine for good in a category without input, as expo-video sets, and reports nothing.
-        if (Platform.OS === "ios" && !/record/i.test(speaker.session.category)) return;
+        // iOS may stop the engine for good at any change of the session, and reports nothing.
+        const isUnchanged = this.sessionChanges === speaker.sessionChanges && /record/i.test(speaker.session.category);
+        if (Platform.OS === "ios" && !isUnchanged) return;
         const samples = new Float32Array((sampleRate * BUFFER_MS) / 1000).map((_, n) =>
           microphone.soundAt(fromMs + (n * 1000) / sampleRate),
         );
@@ -81,7 +86,7 @@ class AudioStream {
 
   stop() {
     clearTimeout(this.timer);
-    if (microphone.streams.delete(this) && Platform.OS === "ios") speaker.session.isActive = false;
+    microphone.streams.delete(this);
   }
 
   release() {

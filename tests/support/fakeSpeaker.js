@@ -3,7 +3,11 @@ import { Platform } from "react-native";
 
 const blank = () => ({
   /** iOS's audio session, as the volume library leaves it at launch. */
-  session: { category: "ambient", mode: "default", isActive: true },
+  session: { category: "ambient", mode: "default", mixes: true, output: "speaker", isActive: true },
+  /** How often the session's route or mode has changed. */
+  sessionChanges: 0,
+  /** iOS keeps a volume for each output, for "media" and for a "call". One not listed is as loud as the last. */
+  routeVolumes: new Map(),
   isSilentSwitchOn: false,
   /** The system's media volume, from 0 to 1, and the number of its steps. */
   volume: Platform.OS === "ios" ? 0.5 : 7 / 15,

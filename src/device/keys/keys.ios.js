@@ -9,6 +9,8 @@ export const KEYS_NOTE =
 const STEP = { min: 0.03, max: 0.11 };
 /** A held key repeats sooner than this. */
 const REPEAT_MS = 700;
+/** For this long after the output or the category has changed, a new volume is that route's own. */
+const REROUTING_MS = 500;
 
 export function createKeys({ clock, audioSession, systemVolume }) {
   const { adoptVolume, holdVolume, restingLevel, settleVolume } = systemVolume;
@@ -18,16 +20,22 @@ export function createKeys({ clock, audioSession, systemVolume }) {
   /** Gives each press of one of `keys` to `onPress(key, atMs)`, until the returned function is called. */
   function takeKeys(keys, onPress) {
     let lastLevel = null;
+    let lastRoute = null;
+    let reroutedMs = -Infinity;
 
-    function notice({ volume }) {
+    /** `route` comes from patches/react-native-volume-manager, which also reports it alone as it changes. */
+    function notice({ volume, route }) {
       const atMs = clock.now();
+      if (route !== (lastRoute ?? route)) reroutedMs = atMs;
+      lastRoute = route;
+      if (volume === undefined) return;
       const restLevel = restingLevel();
       const jump = Math.min(Math.abs(volume - restLevel), Math.abs(volume - (lastLevel ?? restLevel)));
       lastLevel = restLevel === null ? null : volume;
       // The app's own changes are reported too: the gun's, and each return to rest.
       if (restLevel === null || Math.abs(volume - restLevel) < STEP.min) return;
-      // More than a step is another output, with a volume of its own.
-      if (jump > STEP.max) return adoptVolume(volume);
+      // More than a step is no key either: a Bluetooth output may tell its volume long after it has connected.
+      if (atMs - reroutedMs < REROUTING_MS || jump > STEP.max) return adoptVolume(volume);
 
       settleVolume();
       const key = volume > restLevel ? "volumeUp" : "volumeDown";
@@ -38,6 +46,10 @@ export function createKeys({ clock, audioSession, systemVolume }) {
 
     // A call in progress refuses the session, and has the volume keys for itself.
     audioSession.refreshAudioSession().catch(() => {});
+    VolumeManager.getVolume().then(
+      ({ route }) => (lastRoute ??= route),
+      () => {},
+    );
     const releaseVolume = holdVolume();
     const subscription = VolumeManager.addVolumeListener(notice);
     return () => {

@@ -75,7 +75,7 @@ test("a demo finish downloads as picture, slit image, video and text", async ({ 
   expect([picture.ending, picture.bytes.readUInt32BE(16)]).toEqual([".png", 1920]);
   for (const { vest } of DEMO_RUNNERS) expect(countPixels(picture.path, vest), vest).toBeGreaterThan(100);
 
-  await page.getByRole("radio", { name: "Whole window" }).click();
+  await page.getByRole("radio", { name: "All filmed" }).click();
   const whole = await downloadBy(page, "Share image");
   expect(whole.ending).toBe("_whole.png");
   expect(whole.bytes.readUInt32BE(20)).toBeLessThan(picture.bytes.readUInt32BE(20));
@@ -84,7 +84,13 @@ test("a demo finish downloads as picture, slit image, video and text", async ({ 
   const slit = await downloadBy(page, "Save image");
   expect(slit.bytes.equals(await storedFile(page, capture.imagePath))).toBe(true);
 
-  const results = await downloadBy(page, "Share results");
+  await button(page, "Back").click();
+  await button(page, "Share").click();
+  const shared = await downloadBy(page, "Picture with times");
+  expect(shared.bytes.equals(picture.bytes)).toBe(true);
+  await button(page, "Share").click();
+  await page.getByRole("button", { name: "Results", exact: true }).last().click();
+  const results = await downloadBy(page, "As text");
   expect(results.ending).toBe(".txt");
   expect(results.bytes.toString()).toMatch(
     /Start: hand start\nDemo: .*\n\n1\. Zoë .* \| 0:\d4\.62 \| hand time \d?4\.7h\n2\. 007 \|/,

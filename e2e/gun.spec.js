@@ -40,7 +40,10 @@ async function openGun(page, place = "Beside the start") {
   if (await page.evaluate(async () => (await navigator.permissions.query({ name: "camera" })).state === "granted"))
     await expect(page.getByText(/\d+ fps/).first()).toBeVisible();
   await button(page, "Gun").click();
-  await button(page, place).click();
+  // The second tap lands on Fire, which lies beneath.
+  await button(page, place).dblclick();
+  await page.waitForTimeout(600);
+  expect(await soundNames(page)).toEqual([]);
 }
 
 test("Fire plays the sound, flashes and starts the race at the sound; Recall takes it back", async ({ page }) => {

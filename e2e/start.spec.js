@@ -58,12 +58,12 @@ test.describe("with a flash and no microphone", () => {
     await button(page, "Back").click();
 
     await openClip(page);
-    await expect(page.getByText(/^Frame \d+ of \d+: flash$/)).toBeVisible();
+    await expect(page.getByText(/^Frame \d+ of \d+: flash/)).toBeVisible();
     await expect(page.getByText("No sound")).toBeVisible();
     await button(page, "Previous frame").click();
     await expect(page.getByText(/^Frame \d+ of \d+$/)).toBeVisible();
     await button(page, "Next frame").click();
-    const frame = Number((await page.getByText(/: flash$/).textContent()).match(/\d+/)[0]) - 1;
+    const frame = Number((await page.getByText(/: flash/).textContent()).match(/\d+/)[0]) - 1;
     await button(page, "Use as time zero").click();
     await expect(page.getByText("recorded start").last()).toBeVisible();
 
@@ -79,13 +79,13 @@ test.describe("with a flash and no microphone", () => {
 });
 
 test.describe("with two shots and no flash", () => {
-  const sound = mix(crowd(0.01), shot(800, 0.6), shot(1700, 0.8));
+  const sound = mix(crowd(0.01), shot(800, 0.6), shot(2700, 0.8));
   test.use({ cameraFile: footage(false), microphoneFile: wavOf(sound, 20000) });
 
-  test("the first shot is picked, and a gun 100 m away puts time zero 292 ms before its sound", async ({ page }) => {
+  test("the last shot is picked, and a gun 100 m away puts time zero 292 ms before its sound", async ({ page }) => {
     await createRace(page);
     await recordClip(page, 4000);
-    await expect(page.getByText("Sharp sound", { exact: true })).toBeVisible();
+    await expect(page.getByText("Sharp sound 2 of 2")).toBeVisible();
     await button(page, "Use as time zero").click();
     await page.getByLabel("Distance in metres").fill("100,0 m");
     await button(page, "Use this distance").click();
@@ -94,9 +94,9 @@ test.describe("with two shots and no flash", () => {
     expect((await storedRace(page)).startEpochMs - clip.selectedSoundEpochMs).toBeCloseTo(-291.5, 0);
 
     await openClip(page);
-    await expect(page.getByText("+292 ms from time zero")).toBeVisible();
+    await expect(page.getByText("+0 ms from time zero")).toBeVisible();
     await button(page, "Next sound").click();
-    await expect(page.getByText(/^\+119[123] ms from time zero$/)).toBeVisible();
+    await expect(page.getByText(/^−(1899|190[01]) ms from time zero$/)).toBeVisible();
   });
 });
 
@@ -107,7 +107,7 @@ test("the demo race's flash is found at its time zero", async ({ page }) => {
   await button(page, "Start").click();
   await expect(page.getByText("The start clip is saved")).toBeVisible();
   await openClip(page);
-  await expect(page.getByText(/: flash$/)).toBeVisible();
+  await expect(page.getByText(/: flash/)).toBeVisible();
   await expect(page.getByText(/^\+\d{1,2} ms from time zero$/)).toBeVisible();
   await expect(page.getByText(/Preparing the video|no picture of this moment/)).toBeHidden();
 });

@@ -5,6 +5,7 @@ import { counted } from "../utils/counted.js";
 import { once } from "../utils/once.js";
 import { createCamera } from "./camera/createCamera";
 import { createCameraCheck } from "./camera/createCameraCheck";
+import { createKnockWatch } from "./camera/createKnockWatch";
 import { createVideo } from "./camera/createVideo";
 import { createCaptureMaker } from "./captures/createCaptureMaker";
 import { createCaptures } from "./captures/createCaptures";
@@ -127,6 +128,7 @@ function buildServices(devices) {
     races,
     captures: { ...captures, resumeScans, moveCapture: races.moveCapture },
     camera,
+    knock: createKnockWatch({ camera }),
     cameraCheck: createCameraCheck(devices, { camera, video, showToast }),
     video,
     recorder,
@@ -144,7 +146,7 @@ const onChange = ({ store }, select, react) =>
 
 function wire(
   devices,
-  { presence, settings, clockKeeper, races, captures, camera, video, recorder, gun, sync, exports },
+  { presence, settings, clockKeeper, races, captures, camera, knock, video, recorder, gun, sync, exports },
 ) {
   devices.appState.addEventListener("change", (state) => presence.store.setState(presenceIn(state)));
   onChange(
@@ -166,7 +168,7 @@ function wire(
   for (const { store } of [races, settings, recorder]) store.subscribe(camera.update);
   onChange(camera, ({ source }) => source, video.followSource);
   for (const field of ["source", "isOn"]) onChange(camera, (state) => state[field], recorder.followCamera);
-  for (const { addBand } of [video, recorder]) camera.ring.subscribe(addBand);
+  for (const { addBand } of [video, recorder, knock]) camera.ring.subscribe(addBand);
   races.store.subscribe(recorder.followRaces);
 
   captures.store.subscribe(exports.saveNewVideos);

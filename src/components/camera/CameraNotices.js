@@ -7,6 +7,7 @@ import { fallsShort, formatAccuracy } from "../../timing/rateMeter.js";
 import { useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
 import CameraProblem from "./CameraProblem";
+import KnockNotice from "./KnockNotice";
 import Level from "./Level";
 
 function RateNotice({ fps, wantedFps, isDemo }) {
@@ -33,24 +34,29 @@ const selectStatus = ({ source, fps, wantedFps, problem, clockMapping }) => ({
   isDelayUnknown: clockMapping?.name === "arrival",
 });
 
-/** What the timer should know about the camera. Touches pass through all but the permission card. */
+/** What the timer should know about the camera. Touches pass through all but the permission card and a knock. */
 export default function CameraNotices() {
   const { source, fps, wantedFps, isDelayUnknown } = useAppStore("camera", useShallow(selectStatus));
   const isFocused = useIsFocused();
   if (!source) return <CameraProblem />;
   const isDemo = source.kind === "demo";
   return (
-    <View pointerEvents="none" className="flex-row flex-wrap gap-1.5">
-      {isDemo && (
-        <Pill tone="violet" icon="color-palette">
-          Demo race: drawn, not filmed
-        </Pill>
-      )}
-      {fps !== null && <RateNotice fps={fps} wantedFps={wantedFps} isDemo={isDemo} />}
-      {!isDemo && isFocused && <Level />}
-      {source.focusAt && fps === null && <Pill icon="scan">Tap the track to hold focus</Pill>}
-      {source.kind === "phone" && !source.video && <Pill icon="videocam-off">No video: this phone can only scan</Pill>}
-      {isDelayUnknown && <Pill icon="time-outline">Camera delay unknown: up to 0.1 s late</Pill>}
-    </View>
+    <>
+      <View pointerEvents="none" className="flex-row flex-wrap gap-1.5">
+        {isDemo && (
+          <Pill tone="violet" icon="color-palette">
+            Demo race: drawn, not filmed
+          </Pill>
+        )}
+        {fps !== null && <RateNotice fps={fps} wantedFps={wantedFps} isDemo={isDemo} />}
+        {!isDemo && isFocused && <Level />}
+        {source.focusAt && fps === null && <Pill icon="scan">Tap the track to hold focus</Pill>}
+        {source.kind === "phone" && !source.video && (
+          <Pill icon="videocam-off">No video: this phone can only scan</Pill>
+        )}
+        {isDelayUnknown && <Pill icon="time-outline">Camera delay unknown: up to 0.1 s late</Pill>}
+      </View>
+      <KnockNotice />
+    </>
   );
 }

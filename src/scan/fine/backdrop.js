@@ -6,11 +6,21 @@ const REFRESH_MS = 30;
 /** The line is left as it was, free of noise, while it stays within this difference. */
 const UNCHANGED = 7;
 
+/** A flag for each grid row in which an outline, or its edge, may lie on the line. */
+function rowsCovered({ runs }, lineColumn) {
+  const flags = new Uint8Array(runs.length);
+  runs.forEach((inRow, row) => {
+    if (inRow.some(({ from, to }) => from <= lineColumn + 1 && to >= lineColumn))
+      flags.fill(1, Math.max(row - 1, 0), row + 2);
+  });
+  return flags;
+}
+
 /**
  * Draws the line without the athletes, who are drawn over it: the slit's own pixels, except where an outline lies on the
- * line and hides them. Those come from the plate.
+ * line and hides them. Those come from the plate. `outlined(key)` gives a key's outline.
  */
-export function* drawBackdrop(sheet, { grid, background, keys }) {
+export function* drawBackdrop(sheet, { grid, background, keys }, outlined) {
   const { rowPitch, rows, toV } = grid;
   const { height, colour, yStepX, yStepY, cStepX, cStepY } = keys[0].band;
   const toWord = pixelConverter(colour);
@@ -27,12 +37,14 @@ export function* drawBackdrop(sheet, { grid, background, keys }) {
     since[pair] = line;
   }
 
-  function show({ band, gains, onLine }, line) {
+  function show(key, line) {
+    const { band, gains } = key;
     const { data, guide, drop, top, bottom } = band;
     const lineColumn = lineColumnOf(grid, band);
     const lumaAt = band.yOffset + guide * yStepX;
     const chromaAt = band.uOffset + ((guide + band.chromaLead) >> 1) * cStepX;
-    const isBusy = onLine.includes(1);
+    const isBusy = key.onLine.includes(1);
+    const onLine = isBusy && rowsCovered(outlined(key), lineColumn);
     for (let pair = 0, pairs = height / 2, shown = -drop; pair < pairs; pair++, shown += 2) {
       const y = shown < top ? top : shown > bottom - 2 ? bottom - 2 : shown;
       const chroma = chromaAt + (y >> 1) * cStepY;

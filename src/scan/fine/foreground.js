@@ -2,28 +2,39 @@
 import { lineColumnOf, STRIP_ROWS } from "./grid.js";
 import { lightChange } from "./light.js";
 
-/** Most of the picture is empty, so one row of each strip is first tried at cells this far apart. */
+/** Most of the picture is empty, so one row of each strip is tried at cells this far apart, and closer beside a body. */
 const PROBE_STEP = 6;
+const NEAR_PROBE_STEP = 5;
 /** How quickly a row's gain follows the light. A cloud takes longer than this, and an athlete's edge much less. */
 const LIGHT_LAG_MS = 60;
 /** How quickly a row that shows no background at all gives up its gain, which may be what hides it. */
 const FORGET_MS = 1500;
 
 /** An outline may reach this many cells to either side of those at which it is seen, and one row up or down. */
-export const OUTLINE_CELLS = 2;
+const OUTLINE_CELLS = 2;
 
 const NO_CELLS = [];
 
-/** Lists every `step`-th cell that stands out, and returns how much brighter than expected the others are. */
-function readRow(grid, row, band, scene, gain, first, step, cells) {
+/**
+ * Lists a row's cells that stand out, and returns how much brighter than expected the others are. It reads every cell
+ * near those of the row `beside` it and near any that it finds, and elsewhere only probes.
+ */
+function readRow(grid, row, band, scene, gain, beside, cells) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
   const { y: ys, u: us, v: vs, tolerance } = scene;
   const { data } = band;
   const luma = band.yOffset + grid.lumaRows[row];
   const chroma = band.uOffset + grid.chromaRows[row];
+  const near = OUTLINE_CELLS;
+  const step = beside.length > 0 ? NEAR_PROBE_STEP : PROBE_STEP;
+  let hint = 0;
+  let hinted = beside.length > 0 ? (beside[0] >> 24) - near : columns;
+  let closeUntil = -1;
+  let before = -1;
   let seen = 0;
   let excess = 0;
-  for (let column = first; column < columns; column += step) {
+  const firstProbe = (lineColumnOf(grid, band) + row) % step;
+  for (let column = firstProbe < hinted ? firstProbe : Math.max(hinted, 0); column < columns;) {
     const at = chroma + chromaColumns[column];
     const y = data[luma + lumaColumns[column]];
     const u = data[at];
@@ -32,11 +43,21 @@ function readRow(grid, row, band, scene, gain, first, step, cells) {
     const du = u - 128 - us[column] * gain;
     const dv = v - 128 - vs[column] * gain;
     if ((dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv) > tolerance[column]) {
+      if (column + near > closeUntil) closeUntil = column + near;
+      if (column > before + 1) {
+        column = before + 1;
+        continue;
+      }
       cells.push((column << 24) | (y << 16) | (u << 8) | v);
     } else {
       seen += y + 1;
       excess += dy;
     }
+    for (; hinted <= column; hinted = ++hint < beside.length ? (beside[hint] >> 24) - near : columns) {
+      if (hinted + 2 * near > closeUntil) closeUntil = hinted + 2 * near;
+    }
+    before = column;
+    column = column < closeUntil ? column + 1 : column + step < hinted ? column + step : hinted;
   }
   return seen > 0 ? excess / seen : undefined;
 }
@@ -87,34 +108,21 @@ export function createForegroundReader(grid, background) {
     const change = lightChange(grid, band, (row, column) => background[row].y[column] * last[row]);
     const cells = new Array(rows).fill(NO_CELLS);
     const gains = new Array(rows);
-    let lowestRead = -1;
-    let excess;
 
-    function readWhole(row, nextRow) {
+    function read(row, beside) {
+      const gain = last[row] * change;
       const found = [];
-      excess = readRow(grid, row, band, background[row], last[row] * change, 0, 1, found);
-      const kept = withoutSpecks(found, cells[nextRow] ?? NO_CELLS);
+      const excess = readRow(grid, row, band, background[row], gain, beside, found);
+      const kept = found.length > 0 ? withoutSpecks(found, beside) : found;
       if (kept.length > 0) cells[row] = kept;
-      return kept.length > 0;
+      gains[row] = excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow);
     }
 
-    const probed = [];
-    for (let row = 0, isBelowSomething = false; row < rows; row++) {
-      const gain = last[row] * change;
-      if (isBelowSomething) {
-        isBelowSomething = readWhole((lowestRead = row), row - 1);
-      } else if (row % STRIP_ROWS === 0) {
-        excess = readRow(grid, row, band, background[row], gain, row % PROBE_STEP, PROBE_STEP, probed);
-        if (probed.length > 0) {
-          probed.length = 0;
-          isBelowSomething = readWhole(row, row - 1);
-          const ownExcess = excess;
-          for (let above = row - 1; isBelowSomething && above > lowestRead && readWhole(above, above + 1);) above--;
-          [excess, lowestRead] = [ownExcess, row];
-        }
-      }
-      if (row % STRIP_ROWS > 0 && row > lowestRead) gains[row] = gains[row - 1];
-      else gains[row] = excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow);
+    for (let row = 0, above = NO_CELLS; row < rows; above = cells[row++]) {
+      if (above !== NO_CELLS || row % STRIP_ROWS === 0) read(row, above);
+      else gains[row] = gains[row - 1];
+      for (let top = row; top > 0 && cells[top] !== NO_CELLS && cells[top - 1] === NO_CELLS; top--)
+        read(top - 1, cells[top]);
     }
     return (before = { band, cells, gains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) });
   };

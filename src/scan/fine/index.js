@@ -1,6 +1,6 @@
 // The fine scan: what was on the line at every millisecond. Between two frames, each part of the picture is read
 // where it was in the nearer frame, at guide − speed × (instant − frame time).
-import { holdStill } from "../ground/holdStill.js";
+import { holdStill, isSameView } from "../ground/holdStill.js";
 import { findSteadyStretches, unseenMoves } from "../ground/steady.js";
 import { suggestTorsos } from "../torsos/index.js";
 import { measureHeading } from "./heading.js";
@@ -11,13 +11,11 @@ import { createSheet, holdSlit } from "./sheet.js";
 /** With fewer frames than this, athletes cannot be told from the background. */
 const LEAST_BANDS = 5;
 
-const VIEW = ["left", "guide", "width", "colour", "yOffset", "yStepX", "yStepY", "uOffset", "vOffset", "cStepY"];
-
 /** Splits the bands wherever the guide was moved or the camera changed. */
 function splitViews(bands) {
   const views = [];
   bands.forEach((band, index) => {
-    if (index > 0 && VIEW.every((field) => band[field] === bands[index - 1][field])) views[views.length - 1].push(band);
+    if (index > 0 && isSameView(band, bands[index - 1])) views[views.length - 1].push(band);
     else views.push([band]);
   });
   return views;
@@ -46,7 +44,7 @@ function* planView(view) {
   const stretches = yield* findSteadyStretches(bands);
   const plans = [];
   for (const frames of stretches) {
-    const within = bands.filter(
+    const within = view.filter(
       ({ timestampMs }) => timestampMs >= frames[0].timeMs && timestampMs <= frames[frames.length - 1].timeMs,
     );
     if (within.length >= LEAST_BANDS) plans.push(yield* planStretch(holdStill(within, frames)));

@@ -4,9 +4,11 @@
 /** Cells whose colours are this far apart are different things. */
 export const UNLIKE = 56;
 /** A crowded row is sampled, so that it costs no more than this many comparisons. */
-const MOST_COMPARISONS = 500;
+const MOST_COMPARISONS = 200;
 /** A perfect match is worth 1 to each of its cells, and one of unlike colours this much: the outline still fits. */
 export const OUTLINE_WORTH = 0.3;
+/** A cell that a shift takes out of the band is neither matched nor refuted. */
+export const UNSEEN_WORTH = 0.4;
 
 /** How far apart two cells' colours are. */
 export function difference(a, b) {
@@ -32,54 +34,61 @@ export function unmatched(cells, others, shift, slack) {
   return left;
 }
 
-function addVotes(votes, { from, to }, columns, phase) {
+function addVotes(votes, { from, to }, reach, phase) {
   const count = to.length;
   const step = Math.ceil((from.length * count) / MOST_COMPARISONS);
   const least = 2 * step * OUTLINE_WORTH;
   const worth = (2 * step * (1 - OUTLINE_WORTH)) / UNLIKE;
-  for (let index = phase % step; index < from.length; index += step) {
+  const unlike = UNLIKE;
+  for (let index = phase % step, first = 0; index < from.length; index += step) {
     const cell = from[index];
-    const zero = columns - (cell >> 24);
+    const zero = reach - (cell >> 24);
     const y = (cell >> 16) & 255;
     const u = (cell >> 8) & 255;
     const v = cell & 255;
-    for (let at = 0; at < count; at++) {
+    while (first < count && zero + (to[first] >> 24) < 0) first++;
+    for (let at = first; at < count; at++) {
       const other = to[at];
+      const vote = zero + (other >> 24);
+      if (vote > 2 * reach) break;
       const dy = ((other >> 16) & 255) - y;
       const du = ((other >> 8) & 255) - u;
       const dv = (other & 255) - v;
-      const likeness = UNLIKE - (dy < 0 ? -dy : dy) - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
-      votes[zero + (other >> 24)] += likeness > 0 ? least + likeness * worth : least;
+      const likeness = unlike - (dy < 0 ? -dy : dy) - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
+      votes[vote] += likeness > 0 ? least + likeness * worth : least;
     }
   }
 }
 
-/**
- * Tries every shift on one strip's rows. At index `columns + shift`, `votes` counts the cells that find their like,
- * and `unseen` those that leave the band; `cells` counts them all.
- */
-export function tally(rows, columns) {
-  const votes = new Array(2 * columns + 1).fill(0);
-  const unseen = new Array(2 * columns + 1).fill(0);
-  let cells = 0;
-  rows.forEach((row, phase) => {
-    const { from, to } = row;
-    cells += from.length + to.length;
-    if (from.length > 0 && to.length > 0) addVotes(votes, row, columns, phase);
-    for (let index = 0; index < from.length; index++) {
-      const column = from[index] >> 24;
-      unseen[2 * columns - column]++;
-      unseen[columns - column - 1]++;
-    }
-    for (let index = 0; index < to.length; index++) {
-      const column = to[index] >> 24;
-      unseen[columns + column + 1]++;
-      unseen[column]++;
-    }
-  });
-  for (let shift = 2; shift <= columns; shift++) {
-    unseen[columns + shift] += unseen[columns + shift - 1];
-    unseen[columns - shift] += unseen[columns - shift + 1];
+/** Notes for each cell the least shift to the left, and to the right, at which it has no place in the other frame. */
+function addExits(exits, cells, sign, columns, reach) {
+  for (let index = 0, count = cells.length; index < count; index++) {
+    const column = cells[index] >> 24;
+    if (column < reach) exits[reach - sign * (column + 1)]++;
+    if (columns - column <= reach) exits[reach + sign * (columns - column)]++;
   }
-  return { votes, unseen, cells };
+}
+
+/**
+ * Tries every shift of up to `reach` on one strip's rows. At index `reach + shift`, `votes` counts the cells that find
+ * their like, and `scores` adds what those are worth that leave the band; `cells` counts them all.
+ */
+export function tally(rows, columns, reach) {
+  const votes = new Float32Array(2 * reach + 1);
+  const scores = new Float32Array(2 * reach + 1);
+  let cells = 0;
+  for (let phase = 0; phase < rows.length; phase++) {
+    const { from, to } = rows[phase];
+    cells += from.length + to.length;
+    if (from.length > 0 && to.length > 0) addVotes(votes, rows[phase], reach, phase);
+    addExits(scores, from, 1, columns, reach);
+    addExits(scores, to, -1, columns, reach);
+  }
+  const worth = UNSEEN_WORTH;
+  scores[reach] = votes[reach];
+  for (let left = reach - 1, right = reach + 1, goneLeft = 0, goneRight = 0; left >= 0; left--, right++) {
+    scores[left] = votes[left] + worth * (goneLeft += scores[left]);
+    scores[right] = votes[right] + worth * (goneRight += scores[right]);
+  }
+  return { votes, scores, cells };
 }

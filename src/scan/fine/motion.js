@@ -29,11 +29,10 @@ function coversColumn(cells, column) {
 }
 
 /** What differs between two keys in one strip, or null if nothing does. */
-function changesIn(grid, strip, earlier, later) {
-  const lineColumn = lineColumnOf(grid, later.band);
+function changesIn(grid, strip, earlier, later, lineColumn) {
   let change = null;
   const rows = [];
-  for (let row = strip * STRIP_ROWS; row < Math.min((strip + 1) * STRIP_ROWS, grid.rows); row++) {
+  for (let row = strip * STRIP_ROWS, end = row + STRIP_ROWS; row < end && row < grid.rows; row++) {
     const from = earlier.cells[row];
     const to = later.cells[row];
     if (from.length + to.length === 0) continue;
@@ -51,11 +50,12 @@ function changesIn(grid, strip, earlier, later) {
 /** The best shift of each strip that has rows to match, where it is good enough. */
 function* matchStrips(rowsByStrip, columns, reach, leastShare) {
   const tallies = [];
-  for (const rows of rowsByStrip) {
-    tallies.push(rows && tally(rows, columns));
-    if (rows) yield;
+  for (let strip = 0; strip < rowsByStrip.length; strip++) {
+    const rows = rowsByStrip[strip];
+    tallies.push(rows && tally(rows, columns, reach));
+    if (rows && strip % 8 === 0) yield;
   }
-  const matches = yield* chooseShifts(tallies, columns, reach);
+  const matches = yield* chooseShifts(tallies, reach);
   return matches.map((match) =>
     match.strips >= LEAST_STRIPS && match.support >= LEAST_SUPPORT && match.share >= leastShare ? match : undefined,
   );
@@ -67,7 +67,7 @@ function leftOver(rows, { shift }) {
     from: unmatched(from, to, whole, 1),
     to: unmatched(to, from, -whole, 1),
   }));
-  return rest.some(({ from, to }) => from.length > 1 && to.length > 1) ? rest : null;
+  return rest.some(({ from, to }) => from.length >= LEAST_WIDTH && to.length >= LEAST_WIDTH) ? rest : null;
 }
 
 /**
@@ -78,12 +78,13 @@ function leftOver(rows, { shift }) {
 export function* measurePair(grid, earlier, later) {
   const { columns, pitch } = grid;
   const elapsedMs = later.band.timestampMs - earlier.band.timestampMs;
+  const lineColumn = lineColumnOf(grid, later.band);
   const changes = [];
   for (let strip = 0; strip < grid.strips; strip++) {
-    changes.push(changesIn(grid, strip, earlier, later));
-    if (changes[strip]) yield;
+    changes.push(changesIn(grid, strip, earlier, later, lineColumn));
   }
   if (!changes.some(Boolean)) return changes;
+  yield;
 
   const fastest = (FASTEST_WIDTHS_PER_S * later.band.frameWidth * elapsedMs) / 1000 / pitch;
   const reach = Math.floor(Math.min(fastest + 1, 0.85 * columns));

@@ -8,13 +8,11 @@ const DOUBTFUL = 1 << 24;
 export const SURE = 2 << 24;
 const COLOUR = DOUBTFUL - 1;
 
-/** A cell differs at all beyond this part of its tolerance and this part of its brightness, which light alone changes. */
-const FAINT = 0.25;
+/** A cell differs at all this far short of its tolerance, plus this part of its brightness, which light alone changes. */
+const FAINT_SHORTFALL = 14;
 const FAINT_LIGHT = 0.06;
 /** Sharpening and compression leave an echo beside a body, of this part of its contrast. */
 const ECHO = 0.1;
-/** A cell may be a body's unless it is this much nearer to the background's colour than to the body's. */
-const SAME_COLOUR = 4;
 /** The most of a body that may be hidden, downwards and across, as parts of the picture's height. */
 const LONGEST_GAP = 1 / 5;
 const WIDEST_GAP = 1 / 10;
@@ -53,13 +51,19 @@ export function outlineOf(grid, background, { band, gains, cells: found }) {
   // Cells to grow from, each as its place << 8 | its brightness. Growth passes through an echo without keeping it.
   const waiting = [];
   const isTried = new Uint8Array(rows * columns);
-  function growInto(row, column, besideLevel) {
+  function growInto(row, column, besideLevel, sideways) {
     if (column < 0 || column >= columns) return;
     isTried[row * columns + column] = 1;
     const { y, tolerance } = background[row];
     const colour = colourAt(row, column);
-    const excess = changeAt(row, column, colour) - FAINT * tolerance[column] - FAINT_LIGHT * y[column];
-    if (excess <= 0) return;
+    const excess = changeAt(row, column, colour) - tolerance[column] + FAINT_SHORTFALL - FAINT_LIGHT * y[column];
+    if (excess <= 0) {
+      // Beside a post the tolerance is too wide to tell, so the cell beyond decides.
+      const isBlind = tolerance[column] > tolerance[column + sideways] + FAINT_SHORTFALL;
+      if (isBlind && isTried[row * columns + column + sideways] === 0)
+        growInto(row, column + sideways, besideLevel, sideways);
+      return;
+    }
     if (excess > ECHO * Math.abs(besideLevel - y[column])) add(row, column, DOUBTFUL | colour);
     waiting.push(((row * columns + column) << 8) | (colour >> 16));
   }
@@ -70,12 +74,15 @@ export function outlineOf(grid, background, { band, gains, cells: found }) {
     const step = down ? columns : 1;
     const start = row * columns + column;
     const end = start + (count + 1) * step;
+    if (down && !(cells[start - 1] && cells[start + 1] && cells[end - 1] && cells[end + 1])) return;
     // The cells at an edge are blends, so the colours are taken from one further in.
     const one = cells[start - step] || cells[start];
     const other = cells[end + step] || cells[end];
     for (let n = 1, misses = 0; n <= count; n++) {
       const colour = colourAt(row + n * down, column + n * right);
-      const allowed = changeAt(row + n * down, column + n * right, colour) + SAME_COLOUR;
+      // It is the body's unless it is clearly nearer to the background's colour.
+      const doubt = background[row + n * down].tolerance[column + n * right] - FAINT_SHORTFALL;
+      const allowed = changeAt(row + n * down, column + n * right, colour) + doubt;
       if (difference(colour, one) <= allowed || difference(colour, other) <= allowed) misses = 0;
       else if (++misses > PINHOLE || (count === 1 && cells[start] >= SURE && cells[end] >= SURE)) return;
     }
@@ -101,10 +108,10 @@ export function outlineOf(grid, background, { band, gains, cells: found }) {
     const row = (at / columns) | 0;
     const column = at - row * columns;
     const level = waiting[index] & 255;
-    if (isTried[at - 1] === 0) growInto(row, column - 1, level);
-    if (isTried[at + 1] === 0) growInto(row, column + 1, level);
-    if (isTried[at - columns] === 0) growInto(row - 1, column, level);
-    if (isTried[at + columns] === 0) growInto(row + 1, column, level);
+    if (isTried[at - 1] === 0) growInto(row, column - 1, level, -1);
+    if (isTried[at + 1] === 0) growInto(row, column + 1, level, 1);
+    if (isTried[at - columns] === 0) growInto(row - 1, column, level, 0);
+    if (isTried[at + columns] === 0) growInto(row + 1, column, level, 0);
   }
 
   const longestGap = LONGEST_GAP * rows;

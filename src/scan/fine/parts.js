@@ -1,146 +1,166 @@
 // Gives each part of a body near the line its own speed. A strip's layers time the torsos, but in the same strip a
 // planted foot stands still and a swinging one goes at twice their pace. So each run of an outline tries the layers,
 // standing still, and each run of the other frame, and the choice is made along the limb, at a price for each change.
-import { lineColumnOf, STRIP_ROWS } from "./grid.js";
-import { difference, OUTLINE_WORTH, UNLIKE } from "./match.js";
-import { SURE } from "./outline.js";
+import { STRIP_ROWS } from "./grid.js";
+import { OUTLINE_WORTH, UNLIKE, UNSEEN_WORTH } from "./match.js";
 
-/** No limb goes faster than this many times its body, nor backwards faster than this many. */
-const FASTEST_LIMB = 2.5;
-const FASTEST_BACKWARDS = 0.5;
-const SPARE_CELLS = 3;
 /** Shifts closer than this many cells cannot be told apart in one row. */
 const SAME_SHIFT = 1.4;
-
-/** What a cell is worth, against 1 for finding its like: if it lands on nothing, or leaves the band. */
+/** What a cell that lands on nothing is worth, against 1 for finding its like. */
 const MISS_WORTH = -0.4;
-const UNSEEN_WORTH = 0.4;
 /** A layer is measured over many rows, so it gets this much more for each cell. */
 const LAYER_BONUS = 0.15;
+/** A run that one shift fits this well for each cell looks for no other. */
+const GOOD_FIT = 0.85;
+/** A run is cut in two if that fits better by this much. */
+const CUT_PRICE = 3;
 /** For each cell that joins two rows, the price of each cell by which their shifts differ, and the most it comes to. */
 const STEP_PRICE = 0.15;
 const JUMP_PRICE = 1.2;
 
-/** What the cell at `at` is worth if it lands on `target`. */
-function worthOf(cell, target) {
-  if (target === 0) return MISS_WORTH;
-  const likeness = 1 - difference(cell, target) / UNLIKE;
-  return likeness > 0 ? OUTLINE_WORTH + (1 - OUTLINE_WORTH) * likeness : OUTLINE_WORTH;
-}
-
+/** How well the cells `from` up to `to` of the row at `offset` find their like `shift` further on. */
 function fitOf({ own, other, columns }, offset, from, to, shift) {
   const whole = Math.round(shift);
+  const slope = (1 - OUTLINE_WORTH) / UNLIKE;
   let fit = 0;
   for (let column = from; column < to; column++) {
     const cell = own[offset + column];
-    const target = column + whole;
-    if (cell >= SURE) fit += target < 0 || target >= columns ? UNSEEN_WORTH : worthOf(cell, other[offset + target]);
+    if (cell === 0) continue;
+    const target = column + whole < 0 || column + whole >= columns ? -1 : other[offset + column + whole];
+    if (target <= 0) {
+      fit += target < 0 ? UNSEEN_WORTH : MISS_WORTH;
+      continue;
+    }
+    const dy = ((cell >> 16) & 255) - ((target >> 16) & 255);
+    const du = ((cell >> 8) & 255) - ((target >> 8) & 255);
+    const dv = (cell & 255) - (target & 255);
+    const worth = 1 - slope * ((dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv));
+    fit += worth > OUTLINE_WORTH ? worth : OUTLINE_WORTH;
   }
   return fit;
 }
 
-/** Cuts a run in two where its ends clearly go with different layers, as when one athlete passes another. */
-function cutBetweenLayers(frames, offset, { from, to }, [first, second]) {
+/** Cuts a run where its two sides clearly go with different layers, as when one athlete passes another. */
+function cutBetweenLayers(frames, offset, run, layers) {
+  const { from, to } = run;
+  if (to - from < 2 * CUT_PRICE) return [run];
   const leads = [0];
-  for (let column = from; column < to; column++) {
-    const lead = fitOf(frames, offset, column, column + 1, first) - fitOf(frames, offset, column, column + 1, second);
-    leads.push(leads[column - from] + lead);
+  for (let at = from; at < to; at++) {
+    leads.push(
+      leads[at - from] + fitOf(frames, offset, at, at + 1, layers[0]) - fitOf(frames, offset, at, at + 1, layers[1]),
+    );
   }
   const total = leads[to - from];
-  const gains = leads.map((lead) => Math.abs(2 * lead - total) - Math.abs(total));
+  const gains = leads.map((lead) => Math.abs(lead - total / 2) - Math.abs(total / 2));
   const best = Math.max(...gains);
-  if (best < 2 * SPARE_CELLS) return [{ from, to }];
+  if (best < CUT_PRICE) return [run];
   const cut = from + gains.indexOf(best);
   return [
-    ...cutBetweenLayers(frames, offset, { from, to: cut }, [first, second]),
-    ...cutBetweenLayers(frames, offset, { from: cut, to }, [first, second]),
-  ];
+    { from, to: cut },
+    { from: cut, to },
+  ].flatMap((side) => cutBetweenLayers(frames, offset, side, layers));
 }
 
-/** Makes the part of `others` that a part touches most its `side`: "above" or "below". */
-function link(part, others, side) {
-  let most = 0;
-  for (let index = 0; others && index < others.length; index++) {
-    const other = others[index];
-    const joint = (part.to < other.to ? part.to : other.to) - (part.from > other.from ? part.from : other.from) + 2;
-    if (joint > most) part[side] = { other, joint: (most = joint) };
+/** By how many cells two parts of neighbouring rows hold on to each other. Corners count. */
+const jointOf = (a, b) => (a.to < b.to ? a.to : b.to) - (a.from > b.from ? a.from : b.from) + 2;
+
+/** The one of `others` that a part touches most, or null. */
+function touchedBy(part, others) {
+  let touched = null;
+  for (let index = 0, most = 0; others && index < others.length; index++) {
+    const joint = jointOf(part, others[index]);
+    if (joint <= most) continue;
+    most = joint;
+    touched = others[index];
   }
+  return touched;
 }
 
-/** Sets each choice's `field` to its fit, less what it costs the parts that lie beyond the link. */
-function passAlong(part, linked, field) {
-  const { choices } = part;
-  const theirs = linked?.other.choices;
-  let highest = -Infinity;
-  for (let index = 0; index < choices.length; index++) {
-    const choice = choices[index];
-    let best = theirs ? -JUMP_PRICE * linked.joint : 0;
-    for (let at = 0; theirs && at < theirs.length; at++) {
-      const step = theirs[at].shift - choice.shift;
-      const total = theirs[at][field] - STEP_PRICE * linked.joint * (step < 0 ? -step : step);
-      if (total > best) best = total;
-    }
-    if ((choice[field] = choice.fit + best) > highest) highest = choice[field];
+/** Adds a shift for a part to choose, with a `total` of its fit and the best that goes with it in the limb above. */
+function offer(frames, offset, part, shift, bonus) {
+  const { choices, above } = part;
+  for (let index = 0; bonus === 0 && index < choices.length; index++) {
+    if (Math.abs(choices[index].shift - shift) < SAME_SHIFT) return;
   }
-  for (let index = 0; index < choices.length; index++) choices[index][field] -= highest;
-}
-
-function listChoices(frames, part, row, layers, limits) {
-  const { from, to, choices } = part;
-  function offer(shift, bonus, apart) {
-    for (let index = 0; index < choices.length; index++) if (Math.abs(choices[index].shift - shift) < apart) return;
-    const fit = fitOf(frames, row * frames.columns, from, to, shift) + bonus;
-    choices.push({ shift, fit, down: 0, up: 0 });
-  }
-  for (const shift of layers) offer(shift, LAYER_BONUS * (to - from), 0);
-  const inherited = part.above?.other.choices.find((choice) => choice.down === 0);
-  if (inherited) offer(inherited.shift, 0, SAME_SHIFT);
-  offer(0, 0, SAME_SHIFT);
-  for (const run of frames.otherRuns[row] ?? []) {
-    for (const shift of [run.from - from, run.to - to]) {
-      if (shift >= limits.least && shift <= limits.most) offer(shift, 0, SAME_SHIFT);
+  let fromAbove = 0;
+  if (above) {
+    const joint = jointOf(part, above);
+    const theirs = above.choices;
+    fromAbove = -JUMP_PRICE * joint;
+    for (let index = 0; index < theirs.length; index++) {
+      const step = theirs[index].shift - shift;
+      const total = theirs[index].total - above.best.total - STEP_PRICE * joint * (step < 0 ? -step : step);
+      if (total > fromAbove) fromAbove = total;
     }
   }
+  const fit = fitOf(frames, offset, part.from, part.to, shift) + bonus;
+  const choice = { shift, fit, total: fit + fromAbove };
+  choices.push(choice);
+  if (!part.best || choice.total > part.best.total) part.best = choice;
+}
+
+function listChoices(frames, row, part, layers, { least, most }) {
+  const { from, to, above } = part;
+  const offset = row * frames.columns;
+  for (let index = 0; index < layers.length; index++)
+    offer(frames, offset, part, layers[index], LAYER_BONUS * (to - from));
+  if (above) offer(frames, offset, part, above.best.shift, 0);
+  if (part.best && part.best.fit >= GOOD_FIT * (to - from)) return;
+  offer(frames, offset, part, 0, 0);
+  const runs = frames.otherRuns[row];
+  for (let index = 0; runs && index < 2 * runs.length; index++) {
+    const shift = index % 2 === 0 ? runs[index >> 1].from - from : runs[index >> 1].to - to;
+    if (shift >= least && shift <= most) offer(frames, offset, part, shift, 0);
+  }
+}
+
+/** Settles a part's shift, once that of the part below it is settled. */
+function choose(part) {
+  const { choices, below } = part;
+  if (!below || choices.length === 1) return part.best.shift;
+  const joint = jointOf(part, below);
+  let chosen;
+  for (let index = 0, highest = -Infinity; index < choices.length; index++) {
+    const { shift, total } = choices[index];
+    const worth = total - joint * Math.min(STEP_PRICE * Math.abs(shift - below.shift), JUMP_PRICE);
+    if (worth <= highest) continue;
+    highest = worth;
+    chosen = shift;
+  }
+  return chosen;
 }
 
 /**
- * The parts `{ from, to, shift }` of each grid row of the outline `own` that may reach the line on their way to `other`.
- * `shifts[strip]` lists the layers' shifts that way, in cells.
+ * For each grid row of the outline `own`, its parts `{ from, to, shift, above, below }` within the columns `reach.from` to
+ * `reach.to`. `shift` takes a part to the outline `other`, and is from `reach.least` to `reach.most` cells;
+ * `shifts[strip]` lists those of the layers. `above` and `below` are the parts that it touches most.
  */
-export function findParts(grid, band, own, other, shifts) {
-  const frames = { own: own.cells, other: other.cells, otherRuns: other.runs, columns: grid.columns };
-  const all = shifts.flat();
-  const [left, right] = [Math.min(0, ...all), Math.max(0, ...all)];
-  const spare = all.length > 0 ? SPARE_CELLS : 0;
-  const limits = {
-    least: Math.min(FASTEST_LIMB * left, -FASTEST_BACKWARDS * right) - spare,
-    most: Math.max(FASTEST_LIMB * right, -FASTEST_BACKWARDS * left) + spare,
-  };
-  const line = lineColumnOf(grid, band);
-  const isNear = ({ from, to }) =>
-    to + SPARE_CELLS + limits.most / 2 > line && from - SPARE_CELLS + limits.least / 2 <= line;
-
-  const parts = new Array(grid.rows);
-  for (let row = 0; row < grid.rows; row++) {
-    let runs = own.runs[row]?.filter(isNear);
-    if (!runs?.length) continue;
-    const layers = shifts[Math.floor(row / STRIP_ROWS)] ?? [];
-    if (layers.length > 1) runs = runs.flatMap((run) => cutBetweenLayers(frames, row * grid.columns, run, layers));
-    parts[row] = runs.map(({ from, to }) => {
-      const part = { from, to, shift: 0, choices: [], above: null, below: null };
-      link(part, parts[row - 1], "above");
-      listChoices(frames, part, row, layers, limits);
-      passAlong(part, part.above, "down");
-      return part;
-    });
+export function* findParts({ rows, columns }, own, other, shifts, reach) {
+  const frames = { own: own.cells, other: other.cells, otherRuns: other.runs, columns };
+  const parts = new Array(rows);
+  for (let row = 0; row < rows; row++) {
+    const runs = own.runs[row];
+    if (!runs) continue;
+    const layers = shifts[(row / STRIP_ROWS) | 0] ?? [];
+    for (let index = 0; index < runs.length; index++) {
+      const run = runs[index];
+      if (run.to <= reach.from || run.from > reach.to) continue;
+      const pieces = layers.length > 1 ? cutBetweenLayers(frames, row * columns, run, layers) : [run];
+      for (let at = 0; at < pieces.length; at++) {
+        const { from, to } = pieces[at];
+        const above = touchedBy(pieces[at], parts[row - 1]);
+        const part = { from, to, shift: 0, above, below: null, choices: [], best: null };
+        listChoices(frames, row, part, layers, reach);
+        (parts[row] ??= []).push(part);
+      }
+    }
+    if (row % 32 === 0) yield;
   }
-  for (let row = grid.rows - 1; row >= 0; row--) {
-    parts[row]?.forEach((part) => {
-      link(part, parts[row + 1], "below");
-      passAlong(part, part.below, "up");
-      const totalOf = ({ down, up, fit }) => down + up - fit;
-      part.shift = part.choices.reduce((best, choice) => (totalOf(choice) > totalOf(best) ? choice : best)).shift;
-    });
+  for (let row = rows - 1; row >= 0; row--) {
+    for (let index = 0, list = parts[row]; list && index < list.length; index++) {
+      list[index].below = touchedBy(list[index], parts[row + 1]);
+      list[index].shift = choose(list[index]);
+    }
   }
   return parts;
 }

@@ -3,7 +3,7 @@ import { createForegroundReader } from "./foreground.js";
 import { createGrid, STRIP_ROWS } from "./grid.js";
 import { LONGEST_PAIR_MS, measurePair } from "./motion.js";
 
-/** Frames closer than this show too little movement to measure, so only some are used: the keys. */
+/** Frames closer than this show too little movement to measure, so only some are keys. All of them are drawn. */
 const KEY_SPACING_MS = 7;
 
 /** Where a strip has no match of its own, it takes the speed of the first of these `[pairs, strips]` away that has. */
@@ -36,7 +36,7 @@ function borrowedLayers(measured, pair, strip) {
   return [];
 }
 
-function planPair(grid, earlier, later, measured, pair) {
+function planPair(grid, bands, earlier, later, measured, pair) {
   const isGap = later.band.timestampMs - earlier.band.timestampMs > LONGEST_PAIR_MS;
   const strips = [];
   const unmeasured = [];
@@ -53,7 +53,7 @@ function planPair(grid, earlier, later, measured, pair) {
   const isUnclear = unmeasured.some(
     (strip, at) => strip - unmeasured[at - LEAST_COARSE_STRIPS + 1] <= LEAST_COARSE_STRIPS,
   );
-  return { bands: [earlier.band, later.band], strips, isCoarse: isGap || isUnclear };
+  return { bands, strips, isCoarse: isGap || isUnclear };
 }
 
 /** The key that shows a grid row emptiest and most evenly lit, and so stands for its background at full resolution. */
@@ -72,8 +72,8 @@ function emptiestKey(keys, row) {
 }
 
 /**
- * Works out how to draw key bands from `holdStill`: `{ grid, background, keys, pairs }`. Each background row gains a
- * `plate`, the band that shows it emptiest, and that band's `plateGain`. Pair n has the `bands` of keys n and n + 1,
+ * Works out how to draw bands from `holdStill`: `{ grid, background, keys, pairs }`. Each background row gains a
+ * `plate`, the band that shows it emptiest, and that band's `plateGain`. Pair n has the `bands` from key n to key n + 1,
  * `isCoarse`, and `strips`: `{ layers }` for each strip that is not empty.
  */
 export function* planStretch(bands) {
@@ -82,14 +82,16 @@ export function* planStretch(bands) {
   const readForeground = createForegroundReader(grid, background);
   const keys = [];
   const measured = [];
-  for (const band of bands) {
+  for (const band of keyBands(bands)) {
     keys.push(readForeground(band));
     yield;
     if (keys.length > 1) measured.push(yield* measurePair(grid, keys[keys.length - 2], keys[keys.length - 1]));
   }
   const pairs = [];
-  for (let pair = 0; pair < measured.length; pair++) {
-    pairs.push(planPair(grid, keys[pair], keys[pair + 1], measured, pair));
+  for (let pair = 0, next = 0; pair < measured.length; pair++) {
+    const first = next;
+    next = bands.indexOf(keys[pair + 1].band, first);
+    pairs.push(planPair(grid, bands.slice(first, next + 1), keys[pair], keys[pair + 1], measured, pair));
     yield;
   }
   background.forEach((scene, row) => {

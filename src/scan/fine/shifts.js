@@ -1,8 +1,7 @@
 // Chooses each strip's shift. A body moves as one while lanes differ, so the choice is made for all strips together,
 // at a price for each change from one strip to the next (semi-global matching, in one dimension).
+import { UNSEEN_WORTH } from "./match.js";
 
-/** A cell that a shift takes out of the band is neither matched nor refuted. */
-const UNSEEN_WORTH = 0.4;
 /** In matched cells: the price of each column by which neighbouring strips differ, and the most that it comes to. */
 const STEP_PRICE = 2;
 const JUMP_PRICE = 40;
@@ -12,34 +11,30 @@ const NEARBY_STRIPS = 3;
 /** What a strip's totals tell the next: for each shift, how far it falls short of the best way to arrive at it. */
 function passOn(scores, received) {
   const count = scores.length;
-  const passed = new Array(count);
+  const passed = new Float32Array(count);
+  const price = STEP_PRICE;
   let best = -Infinity;
   let carried = -Infinity;
   for (let at = 0; at < count; at++) {
     const total = received ? scores[at] + received[at] : scores[at];
-    if (total > best) best = total;
-    carried -= STEP_PRICE;
-    passed[at] = total > carried ? (carried = total) : carried;
+    carried -= price;
+    if (total > carried) {
+      carried = total;
+      if (total > best) best = total;
+    }
+    passed[at] = carried;
   }
-  carried = -Infinity;
-  for (let at = count - 1; at >= 0; at--) {
-    const total = passed[at] - best;
-    carried -= STEP_PRICE;
+  carried = best - JUMP_PRICE;
+  for (let at = count - 1, floor = carried; at >= 0; at--) {
+    const total = passed[at];
+    if (carried > floor) carried -= price;
     if (total > carried) carried = total;
-    passed[at] = carried > -JUMP_PRICE ? carried : -JUMP_PRICE;
+    passed[at] = carried - best;
   }
   return passed;
 }
 
 const areNear = (a, b) => Math.abs(a.strip - b.strip) <= NEARBY_STRIPS;
-
-function scoresOf({ votes, unseen }, columns, reach) {
-  const scores = new Array(2 * reach + 1);
-  for (let at = 0, from = columns - reach; at <= 2 * reach; at++, from++) {
-    scores[at] = votes[from] + UNSEEN_WORTH * unseen[from];
-  }
-  return scores;
-}
 
 function bestOf({ scores, fromAbove, fromBelow }, reach) {
   let best = reach;
@@ -55,27 +50,32 @@ function bestOf({ scores, fromAbove, fromBelow }, reach) {
 }
 
 /** Judges a strip's choice together with the neighbours that made much the same one. */
-function describe(entry, neighbours, columns, reach) {
+function describe(entry, neighbours, reach) {
   const { best } = entry;
-  const at = best - reach + columns;
-  let [left, middle, right, support, seen, strips] = [0, 0, 0, 0, 0, 0];
-  for (const other of neighbours) {
+  let left = 0;
+  let middle = 0;
+  let right = 0;
+  let support = 0;
+  let seen = 0;
+  let strips = 0;
+  for (let index = 0; index < neighbours.length; index++) {
+    const other = neighbours[index];
     if (!areNear(entry, other) || Math.abs(other.best - best) > 2) continue;
-    const { votes, unseen, cells } = other.tally;
-    const own = at + other.best - best;
+    const { votes, scores, cells } = other.tally;
+    const own = other.best;
     if (votes[own] > 0) strips++;
     support += votes[own];
-    seen += cells - unseen[own];
-    left += other.scores[best - 1] ?? 0;
-    middle += other.scores[best];
-    right += other.scores[best + 1] ?? 0;
+    seen += cells - (scores[own] - votes[own]) / UNSEEN_WORTH;
+    left += scores[best - 1] ?? 0;
+    middle += scores[best];
+    right += scores[best + 1] ?? 0;
   }
   // Overlap falls off in a straight line on either side of the true shift, which places it between two columns.
   const drop = Math.max(middle, left, right) - Math.min(left, right);
   const fraction = drop > 0 ? (right - left) / (2 * drop) : 0;
   return {
     shift: best - reach + fraction,
-    matched: entry.tally.votes[at],
+    matched: entry.tally.votes[best],
     strips,
     support,
     share: support / (seen || 1),
@@ -86,27 +86,26 @@ function describe(entry, neighbours, columns, reach) {
  * For each strip with a tally: its `shift`, of at most `reach` columns, and the number of its cells `matched` by that.
  * `support` counts those of the `strips` nearby that agree, and `share` is their part of the cells that stay in the band.
  */
-export function* chooseShifts(tallies, columns, reach) {
+export function* chooseShifts(tallies, reach) {
   const entries = [];
   for (let strip = 0; strip < tallies.length; strip++) {
     if (!tallies[strip]) continue;
     const above = entries[entries.length - 1];
-    const entry = { strip, tally: tallies[strip], scores: scoresOf(tallies[strip], columns, reach) };
+    const entry = { strip, tally: tallies[strip], scores: tallies[strip].scores };
     entry.fromAbove = above && areNear(above, entry) && passOn(above.scores, above.fromAbove);
     entries.push(entry);
-    yield;
   }
+  yield;
   for (let index = entries.length - 1; index >= 0; index--) {
     const entry = entries[index];
     const below = entries[index + 1];
     entry.fromBelow = below && areNear(below, entry) && passOn(below.scores, below.fromBelow);
     entry.best = bestOf(entry, reach);
-    yield;
   }
   const matches = [];
   entries.forEach((entry, index) => {
     const neighbours = entries.slice(Math.max(index - NEARBY_STRIPS, 0), index + NEARBY_STRIPS + 1);
-    matches[entry.strip] = describe(entry, neighbours, columns, reach);
+    matches[entry.strip] = describe(entry, neighbours, reach);
   });
   return matches;
 }

@@ -1,5 +1,10 @@
 import { clamp } from "../../utils/clamp.js";
 
+const VIEW = ["left", "guide", "width", "colour", "yOffset", "yStepX", "yStepY", "uOffset", "vOffset", "cStepY"];
+
+/** Whether two of the camera's bands have the same guide and layout, so that they can be compared pixel by pixel. */
+export const isSameView = (one, other) => VIEW.every((field) => one[field] === other[field]);
+
 /**
  * The bands of a steady stretch as a still camera would have given them, so that a column and row mean the same ground
  * in all of them. They share the originals' data, and keep only the columns that all of them have. Added to each:

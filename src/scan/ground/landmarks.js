@@ -15,6 +15,8 @@ const LEAST_SHARE = 0.3;
 /** A pixel's move, and a jump to anywhere, must match this much better than staying put. */
 const STEP_GAIN = 0.02;
 const JUMP_GAIN = 0.2;
+/** Light, leaves and a turning camera wear landmarks out, until they match less than this. */
+const WORN = 0.6;
 const NEAR_PX = 8;
 const MARGIN_PX = 3;
 
@@ -30,6 +32,8 @@ function sharpestEdge(data, first, count, across, along, leastContrast) {
   let edge = null;
   let best = 2 * leastContrast - 1;
   for (let index = 0, at = first; index < count; index++, at += across) {
+    const rough = 3 * (data[at + across] - data[at - across]);
+    if (rough <= best && -rough <= best) continue;
     const contrast = stepAt(data, at, across);
     if (contrast <= best && -contrast <= best) continue;
     const sign = contrast < 0 ? -1 : 1;
@@ -91,7 +95,9 @@ function tryPlace({ edges, upright }, band, dx, dy, isHasty) {
   for (let index = 0, count = edges.length; index < count; index++) {
     const { at, across, contrast, x, y, isUpright } = edges[index];
     if (x <= 1 - dx || x >= right || y <= 1 - dy || y >= bottom) continue;
-    const share = stepAt(data, at + shift, across) / contrast;
+    const here = at + shift;
+    const step = data[here + across] + data[here + 2 * across] - data[here - across] - data[here - 2 * across];
+    const share = step / contrast;
     const match = share > 1 ? 1 : share > 0 ? share : 0;
     sum += match;
     if (isUpright) uprightSum += match;
@@ -114,6 +120,13 @@ export function sceneryOf({ band, place: { dx, dy } }, earlier) {
     y: edge.y - dy,
   }));
   return gather(edges.filter((edge) => lookAt({ edges: [edge] }, earlier.band, earlier.place).score > 0.5));
+}
+
+/** The landmarks as they are, or if they no longer match well and enough new ones do, those from `sceneryOf`. */
+export function renewed(landmarks, sighting, earlier) {
+  if (sighting.place.score >= WORN) return landmarks;
+  const fresh = sceneryOf(sighting, earlier);
+  return (fresh.upright || !landmarks.upright) && (fresh.level || !landmarks.level) ? fresh : landmarks;
 }
 
 /** How well the landmarks match at one place. */

@@ -5,7 +5,8 @@ import { trackScenery } from "./track.js";
 
 /** A camera that keeps its aim for less than this is on its way elsewhere. */
 const LEAST_STEADY_MS = 400;
-/** A camera that gets no further in this long has stopped turning. */
+/** A camera that turns by no more than this in this long has stopped. */
+const PAUSE_PX = 2;
 const PAUSE_MS = 200;
 /** Places this close are the same: frames between them in which the scenery was hidden were taken there too. */
 const SAME_PLACE_PX = 3;
@@ -18,7 +19,7 @@ function withoutTurn(frames) {
   let turnEnd = 0;
   for (let index = 1; index < frames.length; index++) {
     if (Math.abs(frames[index].timeMs - frames[turnEnd].timeMs) > PAUSE_MS) return frames.slice(turnEnd);
-    if (distance(frames[index], frames[0]) > distance(frames[turnEnd], frames[0])) turnEnd = index;
+    if (distance(frames[index], frames[0]) > distance(frames[turnEnd], frames[0]) + PAUSE_PX) turnEnd = index;
   }
   return [];
 }
@@ -35,16 +36,25 @@ function countWithinReach(frames, band) {
   return beyond < 0 ? frames.length : beyond;
 }
 
-/** The frames in which the line can be followed, from the first one at rest. */
-function followable(bands, places) {
+/** The frames in which the line can be followed, from the first one at rest. See `findSteadyStretches` for `cuts`. */
+function followable(bands, places, cuts) {
+  const upTo = (frames, count) => {
+    const kept = frames.slice(0, count);
+    return kept[count - 1]?.index === bands.length - 1 && !cuts.atEnd ? kept : withoutTurn(kept.reverse()).reverse();
+  };
   let frames = places.flatMap((place, index) => (place ? { ...place, index, timeMs: bands[index].timestampMs } : []));
-  if (frames[0].index > 0) frames = withoutTurn(frames);
-  frames.length = countWithinReach(frames, bands[0]);
-  if (frames[frames.length - 1]?.index !== bands.length - 1) frames = withoutTurn(frames.reverse()).reverse();
+  if (frames[0].index > 0 || cuts.atStart) frames = withoutTurn(frames);
+  frames = upTo(frames, countWithinReach(frames, bands[0]));
   const times = frames.map((frame) => frame.timeMs);
-  const [xs, ys] = ["dx", "dy"].map((axis) => frames.map((frame) => frame[axis]));
-  const [aimXs, aimYs] = [xs, ys].map((along) => aimsOf(times, along, bands[0].frameWidth));
-  frames.length = Math.min(aimXs.length, aimYs.length, frames.length);
+  const [aimXs, aimYs] = ["dx", "dy"].map((axis) =>
+    aimsOf(
+      times,
+      frames.map((frame) => frame[axis]),
+      bands[0].frameWidth,
+    ),
+  );
+  const count = Math.min(aimXs.length, aimYs.length);
+  if (count < frames.length) frames = upTo(frames, count);
   // Places are measured from the aim halfway through, when Record was pressed.
   const [x, y] = [aimXs[frames.length >> 1], aimYs[frames.length >> 1]];
   return frames.map(({ index, timeMs, dx, dy }, at) => {
@@ -56,12 +66,13 @@ function followable(bands, places) {
  * Splits bands of one layout into steady stretches, earliest first, and leaves out those in which the camera turns.
  * Each is a list of frames `{ index, timeMs, dx, dy, aimX, aimY }`: where the scenery is, and where it would be if the
  * camera had kept its aim. Bands in which the scenery is hidden are not listed.
+ * `cuts` tells whether the camera is known to be moving `atStart` or `atEnd` of the bands.
  */
-export function* findSteadyStretches(bands, isWhole = true) {
+export function* findSteadyStretches(bands, cuts = {}) {
   const spanMs = bands.length > 0 ? bands[bands.length - 1].timestampMs - bands[0].timestampMs : 0;
-  if (!isWhole && spanMs < LEAST_STEADY_MS) return [];
+  if ((cuts.atStart || cuts.atEnd) && spanMs < LEAST_STEADY_MS) return [];
   const { anchor, places } = yield* trackScenery(bands);
-  const frames = followable(bands, places);
+  const frames = followable(bands, places, cuts);
   const isSteady = frames.length > 0 && lengthMs(frames) >= Math.min(LEAST_STEADY_MS, spanMs);
   const anchorMs = bands[anchor].timestampMs;
   const fromMs = isSteady ? frames[0].timeMs : anchorMs - LEAST_STEADY_MS / 2;
@@ -69,9 +80,9 @@ export function* findSteadyStretches(bands, isWhole = true) {
   const before = bands.filter((band) => band.timestampMs < fromMs);
   const after = bands.filter((band) => band.timestampMs > toMs);
   return [
-    ...(yield* findSteadyStretches(before, false)),
+    ...(yield* findSteadyStretches(before, { ...cuts, atEnd: true })),
     ...(isSteady ? [frames] : []),
-    ...(yield* findSteadyStretches(after, false)),
+    ...(yield* findSteadyStretches(after, { ...cuts, atStart: true })),
   ];
 }
 

@@ -1,14 +1,13 @@
 // Follows the scenery through a run of frames, outwards from one of them.
-import { climb, findLandmarks, lookAt, sceneryOf, search } from "./landmarks.js";
+import { climb, findLandmarks, lookAt, renewed, search } from "./landmarks.js";
 
 /** The frame to start from is the emptiest of this many, since athletes add edges that are not scenery. */
-const CANDIDATES = 7;
+const CANDIDATES = 5;
 /** A match that falls below this part of the last one may mean a jump. */
-const SUDDEN_FALL = 0.8;
+const SUDDEN_FALL = 0.6;
 /** A match this close to that of the last look around needs no other. */
 const UNCHANGED = 0.015;
-/** Light, leaves and a turning camera wear landmarks out. Below this match they are renewed, at most this often. */
-const WORN = 0.6;
+/** Worn landmarks are renewed at most this often. */
 const RENEWAL_MS = 300;
 
 function* emptiestOf(bands) {
@@ -46,8 +45,7 @@ function* trackOneWay(bands, start, step, places) {
     if (!place.isFound) continue;
     last = places[index] = place;
     if (Math.abs(band.timestampMs - earlier.band.timestampMs) < RENEWAL_MS) continue;
-    const renewed = place.score < WORN && sceneryOf({ band, place }, earlier);
-    if (renewed && (renewed.upright || !landmarks.upright) && (renewed.level || !landmarks.level)) landmarks = renewed;
+    landmarks = renewed(landmarks, { band, place }, earlier);
     earlier = { band, place };
   }
 }

@@ -14,11 +14,18 @@ export function chestOf(athlete) {
   return [x + CHEST_RADIUS_M, y];
 }
 
+export const trunkOf = (athlete) => [reach(HIP, Math.PI - athlete.lean, 0.1), shoulderOf(athlete), CHEST_RADIUS_M];
+
+export function headOf(athlete) {
+  const middle = reach(shoulderOf(athlete), Math.PI - 1.2 * athlete.lean, 0.27);
+  return [middle, middle, 0.1];
+}
+
 /** The rods `[from, to, radius, colour]` of an athlete at a phase of the stride, the farthest from the camera first. */
 export function rodsOf(athlete, phase) {
   const { vest, skin, swing, trousers } = athlete;
   const shoulder = shoulderOf(athlete);
-  const head = reach(shoulder, Math.PI - 1.2 * athlete.lean, 0.27);
+  const head = headOf(athlete);
   function leg(turn) {
     const thigh = swing * (0.2 + 0.7 * Math.sin(turn));
     const knee = reach(HIP, thigh, 0.46);
@@ -41,9 +48,9 @@ export function rodsOf(athlete, phase) {
     ...arm(phase + Math.PI),
     ...leg(phase + Math.PI),
     ...leg(phase),
-    [shoulder, head, 0.045, skin],
-    [head, head, 0.1, skin],
-    [reach(HIP, Math.PI - athlete.lean, 0.1), shoulder, CHEST_RADIUS_M, vest],
+    [shoulder, head[0], 0.045, skin],
+    [...head, skin],
+    [...trunkOf(athlete), vest],
     ...arm(phase),
   ];
 }

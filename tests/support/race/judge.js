@@ -1,5 +1,6 @@
 import { buildFineScan } from "../../../src/scan/fine/index.js";
 import { runAtOnce } from "../../../src/utils/runAtOnce.js";
+import { chestOf } from "./figure.js";
 import { filmRace } from "./film.js";
 
 const VEST_LIKENESS = 110;
@@ -26,6 +27,25 @@ export function readTime({ height, times, wordAt }, { vest, chestY, pxPerM }) {
 }
 
 export const readingError = (scan, athlete) => Math.abs(readTime(scan, athlete) - athlete.crossingMs);
+
+export const isWithin = (stretches, timeMs) => stretches.some(({ fromMs, toMs }) => fromMs <= timeMs && timeMs <= toMs);
+
+/** The share of an athlete's trunk or head, given as its rod from figure.js, that the scan shows in `colours`. */
+export function shownShare({ height, wordAt, times }, athlete, [from, to, radius], colours) {
+  const { crossingMs, speedPxPerS, pxPerM, groundY, stridesPerS, swing } = athlete;
+  const seen = [];
+  for (let along = 0; along <= 1; along += 0.05) {
+    for (let across = -0.6; across <= 0.6; across += 0.1) {
+      const [x, y] = [0, 1].map((axis) => from[axis] + along * (to[axis] - from[axis]));
+      const seconds = ((chestOf(athlete)[0] - x - across * radius) * pxPerM) / speedPxPerS;
+      const bob = 0.03 * swing * Math.sin(2 * (athlete.phase + 2 * Math.PI * stridesPerS * seconds));
+      const row = Math.min(Math.round(groundY + (bob - y) * pxPerM), height - 1);
+      const word = wordAt(Math.round(crossingMs + 1000 * seconds - times[0]), row);
+      seen.push(colours.some((colour) => colourDistance(word, colour) < VEST_LIKENESS));
+    }
+  }
+  return seen.filter(Boolean).length / seen.length;
+}
 
 /** The suggestion, if any, that is within 10 ms of an athlete's crossing and at the height of the torso. */
 export const suggestionFor = (suggestions, { crossingMs, chestY }) =>

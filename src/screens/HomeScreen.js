@@ -9,6 +9,7 @@ import Label from "../components/common/Label";
 import Page from "../components/common/Page";
 import CurrentRace from "../components/home/CurrentRace";
 import RaceDialog from "../components/home/RaceDialog";
+import OpenVideoButton from "../components/video/scan/OpenVideoButton";
 import { selectCurrentRace } from "../state/races/createRaceBook";
 
 const PLACES = [
@@ -62,6 +63,7 @@ export default function HomeScreen({ navigation }) {
               onPress={() => navigation.navigate(route)}
             />
           ))}
+          {index === 1 && <OpenVideoButton stacked className="flex-1 gap-1 py-4" />}
         </View>
       ))}
       <Button

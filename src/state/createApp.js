@@ -28,6 +28,8 @@ import { START_CLIPS } from "./startClips/schema";
 import { createStorage } from "./storage/createStorage";
 import { recoverRecords } from "./storage/recovery";
 import { createSync } from "./sync/createSync";
+import { createLineMover } from "./video/createLineMover";
+import { createVideoImport } from "./video/createVideoImport";
 
 /** Stop only freezes the display, and the rest of the field may finish for this long after it. */
 const AFTER_STOP_MS = 60000;
@@ -105,6 +107,8 @@ function buildServices(devices) {
   const recorder = createRecorder(devices, {
     camera,
     video,
+    videoImport: createVideoImport(devices, { races, captures, settings }),
+    lineMover: createLineMover(devices, { races, captures, storage }),
     presence,
     races,
     captures,
@@ -131,6 +135,8 @@ function buildServices(devices) {
     knock: createKnockWatch({ camera }),
     cameraCheck: createCameraCheck(devices, { camera, video, showToast }),
     video,
+    videoImport: createVideoImport(devices, { races, captures, settings }),
+    lineMover: createLineMover(devices, { races, captures, storage }),
     recorder,
     startClips: { ...clips, ...markStart },
     gun: createGun(devices, { races, settings, camera, showToast }),

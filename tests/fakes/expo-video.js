@@ -50,6 +50,7 @@ function thumbnailOf({ width, height, lumaAt = () => 128 }, requestedTime, { max
 export function createVideoPlayer(uri) {
   const listeners = new Set();
   let seconds = 0;
+  let frames;
   const player = {
     status: "loading",
     playing: false,
@@ -76,7 +77,7 @@ export function createVideoPlayer(uri) {
     async generateThumbnailsAsync(times, options = {}) {
       // iOS loads its item apart from the constructor, and until then answers with nothing.
       if (Platform.OS === "ios" && player.status !== "readyToPlay") return [];
-      const frames = await framesOf(uri);
+      frames ??= await framesOf(uri);
       return times.map((time) => thumbnailOf(frameAt(frames, time * 1000), time, options));
     },
   };

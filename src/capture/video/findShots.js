@@ -3,13 +3,12 @@ import { AdtsOutputFormat, BufferTarget, EncodedAudioPacketSource, EncodedPacket
 import { runInSlices } from "../../utils/slices.js";
 import { findSounds } from "../start/onsets.js";
 import { createPeakMeter } from "../start/peaks.js";
+import { withoutEchoes } from "../start/starts.js";
 
 /** Sound is searched this far on either side of a moment. */
 export const SHOT_REACH_MS = 15000;
 /** A camera lays its sound against its pictures only to about this, as does a file that leaves its encoder's delay in. */
 export const SHOT_ERROR_MS = 50;
-/** Echoes follow a shot for this long, and a recall comes later. */
-const ECHO_MS = 700;
 const SAMPLES_PER_TURN = 8192;
 
 /** Copies a stretch of the track into a bare AAC stream. Having no index, it decodes from its first packet's time on. */
@@ -36,7 +35,7 @@ function* shotsIn(samples, sampleRate, startMs) {
     yield;
   }
   const { shotsMs } = yield* findSounds(meter.finish());
-  return shotsMs.filter((ms, index) => !(ms - shotsMs[index - 1] < ECHO_MS));
+  return withoutEchoes(shotsMs);
 }
 
 /**

@@ -24,7 +24,6 @@ async function describe(track) {
   // A frame before the file's zero is only there to decode later ones.
   const times = timesOf(frames).filter((ms, index, all) => ms >= 0 && ms !== all[index - 1]);
   if (times.length < 2) throw new Error("The file holds no moving picture.");
-  await track.read(frames[frames.length - 1]);
   const fps = 1000 / frameIntervalMs(times);
   const filmedFps = await readFilmedFps(track.source.input);
   return { track, times, fps, filmedFps, mayBeSlowed: fps < UNSLOWED_FPS || filmedFps > fps * 1.2 };

@@ -8,7 +8,7 @@ import { readFindings, readVideoTimes } from "../readCapture.js";
 import { CONTEXT_MS, stretchOf } from "../stretches.js";
 import { readBands } from "./videoSource.js";
 
-const SCAN_FIELD = /^(image|columnTimestamps|fine|thumbnail|hasCrossing|guideX)/;
+const SCAN_FIELD = /^(image|columnTimestamps|fine|thumbnail|hasCrossing|lacks|guideX)/;
 /** A file rounds its times to less than this. */
 const ROUNDING_MS = 0.1;
 
@@ -53,14 +53,14 @@ async function readStretch(reader, [earlier, capture, later], options) {
 }
 
 /**
- * `captures` are of one race, earliest first. `jobFor(capture)` gives a job (see makeCapture.js) with a new folder, so
+ * `captures` are of one race, earliest first. `jobFor(capture)` resolves to a job (see makeCapture.js) with a new folder, so
  * the old scans stay whole. `onProgress(fraction)` stops the work by throwing. Resolves to the changes to each record.
  */
 export async function rescan(captures, guideX, { decodeStrips, jobFor, onProgress }) {
   const changes = [];
   for (const [index, capture] of captures.entries()) {
     const { windowStartMs, windowEndMs, shiftMs } = capture;
-    const { files, ...job } = jobFor(capture);
+    const { files, ...job } = await jobFor(capture);
     const onBand = ({ timestampMs }) => {
       const within = (timestampMs - windowStartMs + CONTEXT_MS) / (windowEndMs - windowStartMs + 2 * CONTEXT_MS);
       onProgress((index + within) / captures.length);
@@ -70,10 +70,10 @@ export async function rescan(captures, guideX, { decodeStrips, jobFor, onProgres
 
     const earlier = index > 0 ? await readFindings(files, { ...captures[index - 1], ...changes[index - 1] }) : null;
     const readEarlier = async () => earlier && shiftFindings(earlier, -shiftMs);
+    const made = {};
+    const save = async (fields) => Object.assign(made, fields);
     // The new files go on the clock of those that stay.
-    const made = await makeCapture({ ...job, files, offsetMs: -shiftMs, settings: capture, readEarlier }, stretch, {
-      guideX,
-    });
+    await makeCapture({ ...job, files, offsetMs: -shiftMs, settings: capture, readEarlier, save }, stretch, { guideX });
     changes.push(Object.fromEntries(Object.entries(made).filter(([field]) => SCAN_FIELD.test(field))));
   }
   return changes;

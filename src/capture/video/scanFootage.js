@@ -42,7 +42,7 @@ function cutterOf(footage, choice, files) {
 }
 
 /**
- * `choice` is `{ guideX, fromIndex, toIndex, slowdown, originMs }`, with both frames included. `newCapture()` gives the
+ * `choice` is `{ guideX, fromIndex, toIndex, slowdown, originMs }`, with both frames included. `newCapture()` resolves to the
  * `{ job, fields }` of each capture (see makeCapture.js). `onProgress(fraction)` stops the scan by throwing.
  * Resolves to the records, earliest first, or rejects with a message for the user.
  */
@@ -66,7 +66,7 @@ export async function scanFootage(footage, choice, { decodeStrips, slitWidthPx, 
   const waiting = [];
   async function storeWaiting() {
     for (const stretch of waiting.splice(0)) {
-      const { job, fields } = newCapture();
+      const { job, fields } = await newCapture();
       const earlier = captures[captures.length - 1];
       const readEarlier = async () => (earlier ? readFindings(job.files, earlier) : null);
       const cutVideo = cutterOf(footage, choice, job.files);

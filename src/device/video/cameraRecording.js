@@ -1,5 +1,6 @@
 // One file from one of VisionCamera's recorders, as a recording for src/media/video/videoBuffer.js.
 import { Platform } from "react-native";
+import { VIDEO_RESERVE_BYTES } from "../../capture/reserves.js";
 import { openTrack } from "../../media/video/openTrack.js";
 import { LONGEST_FILE_MS } from "../../media/video/recorderSchedule.js";
 import { alignedPart } from "../../media/video/align/alignedPart.js";
@@ -8,8 +9,8 @@ import { files } from "../files";
 import { createFrameDecoder } from "./frameDecoder";
 
 const PATIENCE_MS = 5000;
-/** The slit image is the result, so video leaves it the last of the disk. */
-const LEAST_FREE_BYTES = 150e6;
+/** A recording begins only with room to run for a while before it would reach the reserve. */
+const LEAST_FREE_BYTES = VIDEO_RESERVE_BYTES + 50e6;
 /** The recorder stops by itself should JavaScript be suspended. */
 const SETTINGS = { maxDuration: LONGEST_FILE_MS / 1000 + 30 };
 /** About how long a frame takes from the sensor until Android counts it as recorded. */

@@ -29,12 +29,6 @@ async function findVideoTrack(input, size) {
   return track;
 }
 
-async function readFrame(sink, frame) {
-  const packet = await sink.getPacket(frame.seconds);
-  if (!packet) throw new Error("The file is cut short: its last frames are missing.");
-  return packet.data;
-}
-
 /**
  * Opens the video track of an MP4 or MOV file, of which only the index and the frames asked for are ever read.
  * `listFrames(fromMs, toMs)` resolves to the `{ timeMs, isKey, size }` of all that it takes to show that stretch of
@@ -73,7 +67,7 @@ export async function openTrack(files, path) {
       },
       uprightSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       listFrames: (fromMs, toMs) => listFrames(sink, fromMs, toMs),
-      read: (frame) => readFrame(sink, frame),
+      read: async (frame) => (await sink.getPacket(frame.seconds)).data,
       close,
     };
   } catch (error) {

@@ -67,10 +67,10 @@ export function createVideoImport(devices, { races, captures, settings }) {
     const choice = { ...chosen, originMs: startOfToday().getTime() };
     const race = races.draftRace({ name, guideX: choice.guideX, ...(choice.start && startFields(footage, choice)) });
     const { slitWidthPx, direction } = settings.store.getState();
-    const fields = { raceId: race.id, runId: newId(), clockErrorMs: 0 };
+    const fields = { raceId: race.id, runId: newId(), clockErrorMs: 0, isHeatSettled: true };
     const made = await runScanTask(devices, task, ({ onProgress, newJob }) => {
-      const newCapture = (id = newId()) => ({
-        job: { ...newJob(folderOf(id)), settings: { slitWidthPx, direction } },
+      const newCapture = async (id = newId()) => ({
+        job: { ...(await newJob(folderOf(id))), settings: { slitWidthPx, direction } },
         fields: { ...fields, id },
       });
       return scanFootage(footage, choice, { decodeStrips, slitWidthPx, newCapture, onProgress });

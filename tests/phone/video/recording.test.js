@@ -305,6 +305,14 @@ describe("trouble", () => {
     expect([pressed.result, disk.used()]).toEqual([null, 0]);
   });
 
+  test("a recording that is running stops when the disk comes down to its reserve", async () => {
+    camera = openCamera();
+    await pass(3000);
+    disk.capacity = 99e6;
+    await pass(1500);
+    expect(recorders.writing.size).toBe(0);
+  });
+
   test("a disk that fills during the cut leaves no half-written clip", async () => {
     camera = openCamera();
     await pass(5010);

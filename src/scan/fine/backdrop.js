@@ -70,10 +70,12 @@ export function* drawBackdrop(sheet, { grid, background, keys }, outlined) {
           v = emptyV;
         }
       }
-      const dy = (upper + lower - uppers[pair] - lowers[pair]) / 2;
       const du = u - us[pair];
       const dv = v - vs[pair];
-      if ((dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv) <= UNCHANGED) continue;
+      const slack = UNCHANGED - (du < 0 ? -du : du) - (dv < 0 ? -dv : dv);
+      const above = upper - uppers[pair];
+      const below = lower - lowers[pair];
+      if (above <= slack && -above <= slack && below <= slack && -below <= slack) continue;
       release(pair, line);
       uppers[pair] = upper;
       lowers[pair] = lower;

@@ -11,7 +11,7 @@ const LEAST_SHAKE_PX = 1.2;
 /** No one aims a phone in the hand better than this, so taking out less would not bring the line any nearer. */
 const LEAST_HAND_SHAKE_PX = 2.5;
 /** A jolt moves the picture this far in this long. */
-const LEAST_JOLT_PX = 2;
+const LEAST_JOLT_PX = 3;
 const SUDDEN_MS = 140;
 /** A mounted camera is at rest, but for its shake, for at least this share of the time. */
 const LEAST_REST = 1 / 4;
@@ -64,7 +64,7 @@ function isMounted(course, jolted, slack) {
   return rests >= LEAST_REST * jolted.length && rangeOf(unjolted) <= 1 + 1.5 * slack;
 }
 
-/** For the scenery's `places` along one axis, where it would be if the aim were kept. The list ends where a pan begins. */
+/** For the scenery's `places` from left to right, where it would be if the aim were kept. The list ends where a pan begins. */
 export function aimsOf(times, places, frameWidth) {
   if (rangeOf(places) <= 0) return places;
   const shake = shakeOf(times, places);

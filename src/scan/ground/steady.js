@@ -45,20 +45,26 @@ function followable(bands, places, cuts) {
   let frames = places.flatMap((place, index) => (place ? { ...place, index, timeMs: bands[index].timestampMs } : []));
   if (frames[0].index > 0 || cuts.atStart) frames = withoutTurn(frames);
   frames = upTo(frames, countWithinReach(frames, bands[0]));
-  const times = frames.map((frame) => frame.timeMs);
-  const [aimXs, aimYs] = ["dx", "dy"].map((axis) =>
-    aimsOf(
-      times,
-      frames.map((frame) => frame[axis]),
-      bands[0].frameWidth,
-    ),
+  const aims = aimsOf(
+    frames.map(({ timeMs }) => timeMs),
+    frames.map(({ dx }) => dx),
+    bands[0].frameWidth,
   );
-  const count = Math.min(aimXs.length, aimYs.length);
-  if (count < frames.length) frames = upTo(frames, count);
-  // Places are measured from the aim halfway through, when Record was pressed.
-  const [x, y] = [aimXs[frames.length >> 1], aimYs[frames.length >> 1]];
+  if (aims.length < frames.length) frames = upTo(frames, aims.length);
+  // Movement up and down does no harm to times, so it is left in the picture unless the sideways kind is taken out.
+  const isCorrected = frames.some(({ dx }, at) => dx !== aims[at]);
+  // Places are measured from halfway through, when Record was pressed.
+  const middle = frames.length >> 1;
   return frames.map(({ index, timeMs, dx, dy }, at) => {
-    return { index, timeMs, dx: dx - x, dy: dy - y, aimX: aimXs[at] - x, aimY: aimYs[at] - y };
+    const down = dy - frames[middle].dy;
+    return {
+      index,
+      timeMs,
+      dx: dx - aims[middle],
+      dy: down,
+      aimX: aims[at] - aims[middle],
+      aimY: isCorrected ? 0 : down,
+    };
   });
 }
 

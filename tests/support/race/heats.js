@@ -44,8 +44,12 @@ export const shaking = (timeMs) => [
 ];
 export const panFrom = (fromMs, pxPerMs) => (timeMs) => [-pxPerMs * Math.max(timeMs - fromMs, 0), 0];
 
-/** The scenes that give the fine scan most work. */
-export const HARD_SCENES = {
+const joggers = sprintFinal(1).athletes.map(({ lane }) => ({ lane, metresPerS: 3, crossingMs: 300 + 400 * lane }));
+
+/** Options for `filmRace`: the usual scene, and those that give the fine scan most work. */
+export const SCENES = {
+  "sprint final": sprintFinal(1),
+  "joggers throughout": { athletes: joggers },
   "pack of 20": packOfTwenty(1),
   "shake on textured ground": { ...sprintFinal(1), roughness: 30, moveAt: shaking },
   "trees in the wind": { ...sprintFinal(1), hasTrees: true },

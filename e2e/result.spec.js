@@ -1,5 +1,18 @@
 import { DEMO_RUNNERS, LOOP_MS } from "../src/media/demo/scene.js";
-import { button, expect, openDemo, recordFinish, stored, storedMarks, storedTimes, test } from "./support/app";
+import {
+  button,
+  expect,
+  openDemo,
+  recordFinish,
+  stored,
+  storedFile,
+  storedMarks,
+  storedTimes,
+  test,
+} from "./support/app";
+import { storeLongRace } from "./support/longRace";
+
+const FLAGS_AND_RULER_PX = 58;
 
 const cursor = (page) => page.getByRole("slider", { name: "Cursor" });
 const rows = (page) => page.getByRole("button", { name: /^Place \d/ });
@@ -16,24 +29,25 @@ async function recordDemo(page) {
   await button(page, "Start").click();
   await page.getByText("Press Record now").waitFor();
   const capture = await recordFinish(page);
-  await expect(page.getByRole("switch", { name: "Fine scan" })).toBeChecked();
-  const [{ startEpochMs }] = await stored(page, "race:");
-  return { capture, startEpochMs };
+  await expect(button(page, "Accept all")).toBeVisible();
+  await expect(cursor(page)).toHaveAttribute("aria-busy", "false");
+  const [race] = await stored(page, "race:");
+  return { race, capture, startEpochMs: race.startEpochMs };
 }
 
 async function addMark(page, label) {
   await button(page, "Add mark").click();
+  await button(page, "New name").click();
   await page.getByLabel("Bib or name").fill(label);
-  await button(page, "Done").click();
-  await expect(button(page, "Done")).toBeHidden();
-  return (await storedMarks(page)).find((mark) => mark.label === label);
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("button", { name: new RegExp(`^Place \\d, ${label}`) })).toBeVisible();
+  return (await storedMarks(page)).at(-1);
 }
 
 test("the demo race's suggestions, once accepted, give its known times and places", async ({ page }) => {
   const { capture, startEpochMs } = await recordDemo(page);
   expect(await storedMarks(page)).toEqual([]);
   await button(page, "Accept all").click();
-  await button(page, "Show all results").click();
 
   // A slow machine may press Record late, or in a later loop of the scene.
   const loopMs = Math.floor((capture.pressEpochMs - startEpochMs) / LOOP_MS) * LOOP_MS;
@@ -55,7 +69,10 @@ test("the cursor reads its column's timestamp less the start, and marks sort and
   const times = await storedTimes(page, capture.columnTimestampsPath);
   const expectColumn = (index) =>
     expect(cursor(page)).toHaveAttribute("aria-valuetext", shown(times[index] - startEpochMs));
+  await button(page, "More").click();
   await page.getByRole("switch", { name: "Fine scan" }).click();
+  await expect(page.getByRole("switch", { name: "Fine scan" })).not.toBeChecked();
+  await button(page, "More").click();
   const { columnIndex } = await addMark(page, "Second");
 
   await test.step("acceptance check 4: read a time", async () => {
@@ -79,16 +96,16 @@ test("the cursor reads its column's timestamp less the start, and marks sort and
 });
 
 test("the mouse moves the cursor, zooms to 8 times and marks with a click", async ({ page }) => {
-  await recordDemo(page);
+  const { capture } = await recordDemo(page);
   const box = await cursor(page).boundingBox();
-  const y = box.y + 70;
+  const y = box.y + 45;
   const cursorMs = async () =>
     (await cursor(page).getAttribute("aria-valuetext")).split(":").reduce((m, s) => m * 60 + Number(s)) * 1000;
 
   /** How much time lies between the clicks at two places, 200 px apart. */
   async function msAcross() {
     const readings = [];
-    for (const x of [330, 130]) {
+    for (const x of [300, 100]) {
       const before = await cursorMs();
       await page.mouse.click(x, y);
       await expect.poll(cursorMs).not.toBe(before);
@@ -97,19 +114,77 @@ test("the mouse moves the cursor, zooms to 8 times and marks with a click", asyn
     return readings[1] - readings[0];
   }
 
-  const wide = await msAcross();
+  await msAcross();
   await page.mouse.wheel(0, -3000);
-  expect(Math.abs((await msAcross()) - wide / 8)).toBeLessThan(12);
+  const { speedPxPerS } = JSON.parse(await storedFile(page, capture.fineFindingsPath));
+  const closeMs = 200 / ((8 * (box.height - FLAGS_AND_RULER_PX) * speedPxPerS) / capture.imageHeightPx / 1000);
+  expect(Math.abs((await msAcross()) - closeMs)).toBeLessThan(15);
 
   const before = await cursorMs();
-  await page.mouse.move(130, y);
+  await page.mouse.move(100, y);
   await page.mouse.down();
-  await page.mouse.move(330, y, { steps: 10 });
+  await page.mouse.move(300, y, { steps: 10 });
   await page.mouse.up();
-  await expect.poll(cursorMs).toBeLessThan(before - wide / 16);
+  await expect.poll(cursorMs).toBeLessThan(before - closeMs / 2);
 
-  await page.mouse.click(320, y);
-  await button(page, "Done").click();
+  await page.mouse.click(290, y);
+  await expect(rows(page)).toHaveCount(1);
   const [mark] = await storedMarks(page);
   await expect(cursor(page)).toHaveAttribute("aria-valuetext", shown(mark.raceTimeMs));
+});
+
+test.describe("with a finger", () => {
+  test.use({ hasTouch: true });
+
+  test("a pinch zooms about the fingers", async ({ page }) => {
+    await recordDemo(page);
+    const box = await cursor(page).boundingBox();
+    const [x, y] = [150, box.y + box.height * 0.7];
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+    /** The point of the race at a spot, found by putting a mark there. */
+    async function pointAt(spotX) {
+      const before = await cursor(page).getAttribute("aria-valuetext");
+      await page.touchscreen.tap(spotX, y);
+      await expect(cursor(page)).not.toHaveAttribute("aria-valuetext", before);
+      await button(page, "Add mark").click();
+      await expect.poll(() => storedMarks(page)).toHaveLength(1);
+      const [mark] = await storedMarks(page);
+      await button(page, "Undo add").click();
+      await expect.poll(() => storedMarks(page)).toHaveLength(0);
+      return mark;
+    }
+
+    const [under, beside] = [await pointAt(x), await pointAt(x + 60)];
+    for (const px of [20, 25, 30, 40, 50, 60, 80, 100]) {
+      const fingers = [-px, px].map((by, id) => ({ x: x + by, y, id }));
+      await touch(px === 20 ? "touchStart" : "touchMove", fingers);
+    }
+    await touch("touchEnd", []);
+    const [underNow, besideNow] = [await pointAt(x), await pointAt(x + 60)];
+    expect(Math.abs(underNow.epochMs - under.epochMs)).toBeLessThan(25);
+    expect(Math.abs(underNow.y - under.y)).toBeLessThan(0.02);
+    expect(underNow.epochMs - besideNow.epochMs).toBeLessThan((under.epochMs - beside.epochMs) / 2);
+  });
+});
+
+test("on a small phone all 12 of a long race are accepted with one tap, and every action is in reach", async ({
+  page,
+}) => {
+  const recorded = await recordDemo(page);
+  await storeLongRace(page, recorded, { name: "800 m", count: 6, everyMs: 9000, finishers: 2 });
+  await page.setViewportSize({ width: 375, height: 647 });
+  await page.reload();
+  await button(page, "Gallery").click();
+  await page.getByRole("button", { name: /^800 m, / }).click();
+  for (const name of ["Frame step", "Play video", "Save image", "Save video", "Share", "Add mark", "Accept all"]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await button(page, "Accept all").click();
+  await button(page, "Show all results").click();
+  await expect(rows(page)).toHaveCount(12);
+  await button(page, "Frame step").click();
+  await expect(button(page, "Frame step")).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Next frame")).toBeInViewport({ ratio: 1 });
 });

@@ -51,7 +51,7 @@ test.describe("with a flash and no microphone", () => {
     for (let n = 0; n < 2; n++) {
       await button(page, "Nudge later").click({ clickCount: 3 });
       await button(page, "Add mark").click();
-      await button(page, "Done").click();
+      await button(page, "Stop naming").click();
     }
     const before = { race: await storedRace(page), marks: await storedMarks(page) };
     expect(before.marks).toHaveLength(2);

@@ -44,8 +44,9 @@ async function nudge(way, times) {
 
 async function mark(label) {
   await tap("Add mark");
-  type("Bib or name (optional)", label);
-  await tap("Done");
+  await tap("New name");
+  type("Bib or name", label);
+  await tap("Save name");
 }
 
 async function joinServer(code) {
@@ -97,10 +98,12 @@ test("3. Result opens about 2 s after Record, on 4 s of scan and of video", asyn
 
 test("4. the cursor shows its column's timestamp less the start", async () => {
   const capture = await timeOneFinish();
+  await tap("More");
   await tap("Fine scan", "switch");
+  await tap("More");
   await nudge("later", 3);
   const shownSeconds = secondsIn(cursor().props["aria-valuetext"]);
-  await mark("");
+  await tap("Add mark");
   const [{ columnIndex, readFrom }] = results();
   const raceTimeMs = timesIn(capture.columnTimestampsPath)[columnIndex] - currentRace().startEpochMs;
   expect([readFrom, shownSeconds]).toEqual(["slit", Math.ceil(Math.round(raceTimeMs) / 10) / 100]);
@@ -117,7 +120,6 @@ test("5. marks added out of order are listed by time, and equal times share a pl
     screen
       .getAllByRole("button", { name: /^Place/ })
       .map(({ props }) => props.accessibilityLabel.split(", ", 2).join(" "));
-  await tap("Show all results");
   expect(rows()).toEqual(["Place 1 Ana", "Place 2 Bea", "Place 3 Cy"]);
   await mark("Dee");
   expect(rows()).toEqual(["Place 1 Ana", "Place 1 Dee", "Place 3 Bea", "Place 4 Cy"]);

@@ -1,5 +1,6 @@
 // The Result screen over stored captures, whose times are all given from START_MS.
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { ReducedMotionManager } from "react-native-reanimated/lib/module/ReducedMotion";
 import { writeFine, writeSlit, writeVideo } from "../../src/capture/writeCapture.js";
 import { encodePng } from "../../src/device/encodePng";
 import { createRaster } from "../../src/scan/colour.js";
@@ -27,16 +28,17 @@ export async function addCapture(id, race, { pressMs = 12000, isDropped = () => 
   app.captures.putCaptures([{ id, raceId: race.id, ...slit, ...rest, createdAt: race.createdAt, ...fields }]);
 }
 
-/** `torsos` are `[ms, y]`. */
-export async function addFine(id, torsos, direction = "ltr") {
+/** `torsos` are `[ms, y]` or `[ms, y, isSure]`. `found` replaces other findings. */
+export async function addFine(id, torsos, found) {
   const fromMs = app.captures.captureById(id).windowStartMs - START_MS;
   const fine = {
     raster: createRaster(3961, 4),
     times: Float64Array.from({ length: 3961 }, (_, n) => fromMs + n),
-    direction,
+    direction: "ltr",
     speedPxPerS: 4,
     coarse: [],
-    suggestions: torsos.map(([epochMs, y]) => ({ epochMs, y })),
+    suggestions: torsos.map(([epochMs, y, isSure = true]) => ({ epochMs, y, isSure })),
+    ...found,
   };
   app.captures.updateCapture(id, { ...(await writeFine(jobFor(id), fine)), pending: [] });
 }
@@ -56,6 +58,8 @@ export async function settle() {
 
 /** Opens Result over the screens named in `below`. */
 export async function openResult(params, below = ["Home", "Capture"]) {
+  // Under Jest a glide is drawn once for each millisecond.
+  ReducedMotionManager.setEnabled(true);
   renderScreens({ Home: Blank, Gallery: Blank, Capture: Blank, Result: ResultScreen }, below);
   act(() => navigation.navigate("Result", params));
   await settle();
@@ -68,8 +72,12 @@ export async function press(name, role = "button") {
   await settle();
 }
 
+export const says = (words) => screen.queryByText(words) !== null;
+
 export const readout = () => control("Cursor", "slider").props["aria-valuetext"];
 
 /** What a screen reader says of each row of the legend. */
 export const rows = () =>
-  screen.queryAllByRole("button", { name: /^(Place \d|No place)/ }).map(({ props }) => props.accessibilityLabel);
+  screen
+    .queryAllByRole("button", { name: /^(Place \d|No place|D[NQ]|Lap)/ })
+    .map(({ props }) => props.accessibilityLabel);

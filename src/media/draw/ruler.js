@@ -8,8 +8,8 @@ export function rulerHeight(fontSize) {
   return Math.round(fontSize * 2.2);
 }
 
-/** Draws a ruler for a dark ground. Its ticks hang from `top`, the lower edge of the scan. */
-export function drawRuler(Skia, canvas, axis, { top, font, startEpochMs }) {
+/** Draws a ruler for a dark ground. Its ticks hang from `top`, the lower edge of the scan. No label reaches into `covered`. */
+export function drawRuler(Skia, canvas, axis, { top, font, startEpochMs, covered }) {
   "worklet";
   const size = font.getSize();
   const measure = (text) => textWidth(font, text);
@@ -22,6 +22,7 @@ export function drawRuler(Skia, canvas, axis, { top, font, startEpochMs }) {
     }
   });
   for (const label of labels) {
+    if (covered && label.x < covered.x + covered.width && covered.x < label.x + label.width) continue;
     const rect = { x: label.x, y: top + majorHeight, width: label.width, height: rulerHeight(size) - majorHeight };
     drawCentredText(Skia, canvas, label.text, rect, font, colours.white);
   }

@@ -23,14 +23,14 @@ export function foldText({ kind, ms }) {
   return `${formatLength(ms)} ${FOLD_WORDS[kind]}`;
 }
 
-/** Runs `draw(axis)` for each stretch between folds, with the canvas moved to it and an axis in plain time. */
+/** Runs `draw(axis, x)` for each stretch between folds, with the canvas moved to its `x` and an axis in plain time. */
 function forEachStretch(canvas, timeline, axis, draw) {
   "worklet";
   for (const shown of partsOn(timeline.parts, axis)) {
     if (shown.part.fold) continue;
     canvas.save();
     canvas.translate(shown.x, 0);
-    draw(shown.axis);
+    draw(shown.axis, shown.x);
     canvas.restore();
   }
 }
@@ -66,7 +66,7 @@ function drawFold(Skia, canvas, rect, fold, font) {
     canvas.translate(rect.x + rect.width / 2, rect.y + rect.height / 2);
     canvas.rotate(-90, 0, 0);
     if (isLost) withPaint(Skia, colours.orange, (paint) => canvas.drawRect(label, paint));
-    if (rect.width >= font.getSize())
+    if (rect.width >= font.getSize() * 0.8)
       drawCentredText(Skia, canvas, text, label, font, isLost ? colours.ink : colours.white);
   });
 }
@@ -95,5 +95,8 @@ export function drawTimelineDoubts(Skia, canvas, timeline, scans, axis, area) {
 /** A ruler under each stretch. `ruler` is as `drawRuler` takes it. */
 export function drawTimelineRuler(Skia, canvas, timeline, axis, ruler) {
   "worklet";
-  forEachStretch(canvas, timeline, axis, (plain) => drawRuler(Skia, canvas, plain, ruler));
+  forEachStretch(canvas, timeline, axis, (plain, x) => {
+    const covered = ruler.covered && { x: ruler.covered.x - x, width: ruler.covered.width };
+    drawRuler(Skia, canvas, plain, { ...ruler, covered });
+  });
 }

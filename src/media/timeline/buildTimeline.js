@@ -3,7 +3,7 @@ import { choosePieces, chooseSuggestions } from "./seams.js";
 import { cutTo, lengthOf, spanAt, union, widen, windowOf, without } from "./spans.js";
 
 /** `marginMs` shows on each side of what crossed. A filmed stretch is folded only if it is `leastFoldMs` long. */
-const FOLDING = { marginMs: 600, leastFoldMs: 2500, foldMs: 250 };
+const FOLDING = { marginMs: 600, leastFoldMs: 2500, foldMs: 300 };
 /** How far an athlete's limbs reach from the torso. */
 const BODY_MS = 200;
 /** Captures this near are one stretch of film: it is about a frame at the lowest rate. */

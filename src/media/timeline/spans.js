@@ -31,6 +31,15 @@ export function touching(spans, { fromMs, toMs }) {
   );
 }
 
+/** Those of `points`, in time order, that lie within `span`. */
+export function pointsWithin(points, { fromMs, toMs }) {
+  "worklet";
+  return points.slice(
+    firstIndex(points, ({ epochMs }) => epochMs >= fromMs),
+    firstIndex(points, ({ epochMs }) => epochMs > toMs),
+  );
+}
+
 /** As `touching`, each cut to `span`. */
 export function cutTo(spans, span) {
   "worklet";

@@ -1,29 +1,35 @@
+import { nearestSpan } from "../timeline/spans.js";
+import { layOutFlags } from "./flags.js";
 import { pointAt, spotOf } from "./viewport.js";
 
 const NEAR_LINE_PX = 16;
 const NEAR_RING_PX = 22;
 
-const isInside = ({ x, y }, box) =>
-  box && x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+const nearest = (items, distanceTo, reach) =>
+  items.filter((item) => distanceTo(item) <= reach).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
 
 /**
- * What a tap at `spot` asks for: `{ edit }` a mark by its pill, `{ add }` a mark at the cursor, or `{ moveTo }` a point.
- * `reading` is the cursor's, and `boxes` are the pills of `marks`.
+ * What a tap at `spot` asks for: to `choose` a mark, to `add` one at a point, to `open` a fold, or to `moveTo` a point.
+ * `cursor` is where the cursor stands. Above the picture only flags can be tapped.
  */
-export function tapTarget(spot, { placed, headroom, reading, suggestions, marks, boxes }) {
-  const mark = marks.find((_, index) => isInside(spot, boxes[index]));
-  if (mark) return { edit: mark };
-
-  const distanceTo = (point) => Math.hypot(spotOf(placed, point).x - spot.x, spotOf(placed, point).y - spot.y);
-  const [nearest] = [...suggestions].sort((a, b) => distanceTo(a) - distanceTo(b));
-  const suggestion = nearest && distanceTo(nearest) <= NEAR_RING_PX ? nearest : null;
-  // In a close finish the next athlete's ring lies beside the cursor, and must not get the cursor's time.
-  if (suggestion && distanceTo(suggestion) < distanceTo(reading) && distanceTo(reading) > NEAR_RING_PX) {
-    return { moveTo: suggestion };
+export function tapTarget(spot, { stage, placed, cursor, marks, rings }) {
+  if (spot.y < stage.top) {
+    const offFlag = ({ left, width }) => Math.abs(spot.x - left - width / 2) - width / 2;
+    return { choose: nearest(layOutFlags(marks, placed), offFlag, NEAR_RING_PX)?.mark };
   }
+  const isOnRuler = spot.y > stage.top + stage.height;
+  const distanceTo = (point) => Math.hypot(spotOf(placed, point).x - spot.x, spotOf(placed, point).y - spot.y);
+  const isOnCursor = distanceTo(cursor) <= NEAR_RING_PX;
+  const athlete = nearest([...marks, ...rings], distanceTo, NEAR_RING_PX);
+  const isMark = marks.includes(athlete);
+  if (isMark && (!isOnCursor || athlete.epochMs === cursor.epochMs)) return { choose: athlete };
+  // In a close finish the next athlete's ring lies beside the cursor, and must not get the cursor's time.
+  if (athlete && !isOnCursor) return { moveTo: athlete };
 
-  const point = pointAt(placed, spot);
-  if (Math.abs(spotOf(placed, reading).x - spot.x) > NEAR_LINE_PX) return { moveTo: point };
-  const keepsHeight = spot.y < headroom || distanceTo(reading) <= NEAR_RING_PX;
-  return { add: keepsHeight ? reading : { ...reading, y: point.y } };
+  const point = { ...pointAt(placed, spot), ...(isOnRuler && { y: cursor.y }) };
+  if (Math.abs(spotOf(placed, cursor).x - spot.x) <= NEAR_LINE_PX) {
+    return { add: { epochMs: cursor.epochMs, y: isOnCursor ? cursor.y : point.y } };
+  }
+  const part = nearestSpan(placed.parts, point.epochMs);
+  return part.fold?.canOpen ? { open: part } : { moveTo: point };
 }

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { rulerHeight } from "../../../src/media/draw/ruler.js";
+import { flagsHeight } from "../../../src/media/viewer/flags.js";
+import { TABLET, textSizes } from "../../../src/utils/theme.js";
 import { addMark, app, buildApp, marksOfCapture } from "../../support/phone";
 import {
   addCapture,
@@ -17,9 +20,13 @@ import { onUiThread } from "../../support/uiThread";
 
 jest.mock("react-native-reanimated", () => require("../../support/uiThread").reanimatedWithUiThread);
 
-// On a stage of 400 by 400 the scan runs at 0.4 px a ms, later to the left, and the first athlete stands at x = 280.
+// On a stage of 400 by 400 the scan runs at 0.4 px a ms, later to the left, and the first athlete stands at x = 216.
 const SIDE = 400;
-const CURSOR_X = 280;
+const CURSOR_X = 216;
+// Jest's window is a tablet's, with the largest text.
+const TEXT_SIZE = textSizes.caption * TABLET.scale * 1.3;
+const FLAGS = flagsHeight(TEXT_SIZE);
+const RULER = rulerHeight(TEXT_SIZE);
 
 /** Calls a gesture's callback as the UI thread would, and lets a frame pass. */
 async function send(testId, callback, ...args) {
@@ -29,6 +36,7 @@ async function send(testId, callback, ...args) {
 
 async function drag(x, byX, onEachFrame) {
   await send("scan-pan", "onBegin", { x, y: 300 });
+  await settle();
   for (let frame = 1; frame <= 10; frame++) {
     const event = { y: 300, translationX: (byX * frame) / 10, changeX: byX / 10, changeY: 0, numberOfPointers: 1 };
     await send("scan-pan", "onChange", event);
@@ -39,22 +47,31 @@ async function drag(x, byX, onEachFrame) {
   await settle();
 }
 
+async function open() {
+  jest.useFakeTimers();
+  await openResult({ captureId: "a" });
+  fireEvent(screen.getByTestId("stage"), "layout", {
+    nativeEvent: { layout: { width: SIDE, height: SIDE + FLAGS + RULER } },
+  });
+  await settle();
+}
+
 beforeEach(async () => {
   buildApp();
   const isDropped = (ms) => ms > 11500 && ms < 12000;
   await addCapture("b", addRace({ state: "idle", startEpochMs: null }), { isDropped });
   await addVideo("b");
   await addCapture("a", addRace());
-  await addFine("a", [[11200, 0.5]]);
-  jest.useFakeTimers();
-  await openResult({ captureId: "a" });
-  fireEvent(screen.getByTestId("stage"), "layout", { nativeEvent: { layout: { width: SIDE, height: SIDE } } });
-  await settle();
+  await addFine("a", [
+    [11200, 0.1],
+    [11200, 0.9],
+  ]);
+  await open();
 });
 afterEach(() => jest.useRealTimers());
 
 test("every callback of every gesture is a worklet, so that it runs on the UI thread", () => {
-  const handlers = ["scan-pan", "scan-pinch", "scan-tap", "overview-pan"].map((id) => getByGestureTestId(id).handlers);
+  const handlers = ["scan-pan", "scan-pinch", "scan-tap"].map((id) => getByGestureTestId(id).handlers);
   expect(handlers.map(({ isWorklet }) => isWorklet.includes(true) && !isWorklet.includes(false))).not.toContain(false);
 });
 
@@ -68,7 +85,7 @@ test("dragging the cursor redraws the readout with no render and no change to a 
 });
 
 test("scrolling leaves the cursor at its time until the edge pushes it along", async () => {
-  await drag(100, 80);
+  await drag(100, 144);
   expect(readout()).toBe("0:11.20");
   await drag(100, 64);
   expect(readout()).toBe("0:11.30");
@@ -90,25 +107,39 @@ test("time stretches on its own", async () => {
 });
 
 test("a tap moves the cursor, and a tap at the cursor marks its column at that height", async () => {
-  await send("scan-tap", "onEnd", { x: 80, y: 100 }, true);
+  await send("scan-tap", "onEnd", { x: 56, y: 100 }, true);
   await settle();
-  expect([readout(), marksOfCapture("a")]).toEqual(["0:11.70", []]);
-  await send("scan-tap", "onEnd", { x: 88, y: 300 }, true);
-  expect(marksOfCapture("a")).toMatchObject([{ epochMs: START_MS + 11700, y: 0.75, readFrom: "fine" }]);
+  expect([readout(), marksOfCapture("a")]).toEqual(["0:11.60", []]);
+  await send("scan-tap", "onEnd", { x: 64, y: 300 + FLAGS }, true);
+  expect(marksOfCapture("a")).toMatchObject([{ epochMs: START_MS + 11600, y: 0.75, readFrom: "fine" }]);
 });
 
-test("a touch on the overview goes to that time", async () => {
-  fireEvent(screen.getByTestId("overview"), "layout", { nativeEvent: { layout: { width: 201, height: 44 } } });
-  await settle();
-  await send("overview-pan", "onBegin", { x: 50 });
-  await send("overview-pan", "onFinalize");
-  expect(readout()).toBe("0:13.00");
-});
-
-test("gaps, clock times, pills, the frame's column and changed tones are all drawn on the UI thread", async () => {
+test("a touch on the overview goes to that time, and a tap opens a fold", async () => {
   screen.unmount();
-  // Skia's mock makes fonts of size 0, and the hatching is spaced by that size.
-  jest.spyOn(global.CanvasKit.Font.prototype, "getSize").mockReturnValue(13);
+  jest.useRealTimers();
+  for (const [id, pressMs, torsos] of [
+    ["blank", 16000, []],
+    ["c", 20000, [[21200, 0.5]]],
+  ]) {
+    await addCapture(id, app.races.currentRace(), { pressMs });
+    await addFine(id, torsos);
+  }
+  await open();
+  // Two seconds, a fold of 0.3 s from 12.0 to 20.4, and 1.6 s more. The field fits at 0.17 px a ms.
+  fireEvent(screen.getByTestId("overview"), "layout", { nativeEvent: { layout: { width: 390, height: 26 } } });
+  await settle();
+  await send("overview-pan", "onBegin", { x: 130 });
+  await send("overview-pan", "onFinalize");
+  await settle();
+  expect(readout()).toBe("0:20.70");
+  await send("scan-tap", "onEnd", { x: 280, y: 100 }, true);
+  await settle();
+  await drag(100, -400);
+  expect(readout()).toBe("0:19.44");
+});
+
+test("gaps, clock times, flags, the frame's column and changed tones are all drawn on the UI thread", async () => {
+  screen.unmount();
   for (const y of [0.4, 0.5]) addMark("b", { epochMs: START_MS + 11200, y, readFrom: "slit", columnIndex: 30 });
   const drawText = jest.spyOn(global.CanvasKit.Canvas.prototype, "drawText");
   const makeMatrix = jest.spyOn(global.CanvasKit.ColorFilter, "MakeMatrix");

@@ -12,12 +12,11 @@ import {
   press,
   readout,
   rows,
+  says,
   settle,
   START_MS,
 } from "../../support/resultRig";
 import { navigation } from "../../support/screens";
-
-const says = (words) => screen.queryByText(words) !== null;
 
 async function open() {
   jest.useFakeTimers();
@@ -35,9 +34,9 @@ afterEach(() => jest.useRealTimers());
 test("it opens on the slit image, and goes to the first athlete when the fine scan is ready", async () => {
   await addCapture("a", addRace());
   await open();
-  expect([readout(), says("Slit image"), says("refining…")]).toEqual(["0:12.00", true, true]);
+  expect([readout(), says(/^Looking for athletes/)]).toEqual(["0:12.00", true]);
   await fineArrives();
-  expect([readout(), says("Fine scan"), says("from 25 fps")]).toEqual(["0:11.21", true, true]);
+  expect([readout(), control("Accept all") !== null]).toEqual(["0:11.21", true]);
 });
 
 test("a cursor that has been moved stays where it is when the fine scan arrives", async () => {
@@ -46,7 +45,7 @@ test("a cursor that has been moved stays where it is when the fine scan arrives"
   await press("Nudge earlier");
   expect(readout()).toBe("0:11.96");
   await fineArrives();
-  expect([readout(), says("Fine scan")]).toEqual(["0:11.96", true]);
+  expect(readout()).toBe("0:11.96");
   await press("Nudge later");
   expect(readout()).toBe("0:11.97");
 });
@@ -58,7 +57,7 @@ test.each([
   await addCapture("a", addRace({ startEpochMs }));
   await open();
   await press("Add mark");
-  await press("Done");
+  await press("Skip");
   expect([says(badge), readout(), rows()]).toEqual([true, time, [`${place}, ${time}`]]);
 });
 
@@ -79,22 +78,69 @@ test("Frame step moves one video frame, and the frame follows the cursor", async
   expect([says("Frame 75 of 100"), readout()]).toEqual([true, "0:12.96"]);
 });
 
+test("Frame step and the nudges go on from one capture to the next", async () => {
+  const race = addRace();
+  for (const [id, pressMs] of [
+    ["a", 12000],
+    ["b", 16000],
+  ]) {
+    await addCapture(id, race, { pressMs });
+    await addFine(id, [[pressMs + 1960, 0.5]]);
+    await addVideo(id);
+  }
+  await open();
+  await press("Frame step");
+  await press("Next frame");
+  expect([says("Frame 1 of 100"), readout()]).toEqual([true, "0:14.00"]);
+  await press("Nudge earlier");
+  expect([says("Frame 100 of 100"), readout()]).toEqual([true, "0:13.96"]);
+});
+
+test("only the scans near the view are open, however long the race", async () => {
+  const race = addRace();
+  for (let n = 0; n < 8; n++) {
+    await addCapture(n === 0 ? "a" : `c${n}`, race, { pressMs: 12000 + n * 10000 });
+    await addFine(n === 0 ? "a" : `c${n}`, [[12000 + n * 10000, 0.5]]);
+  }
+  const decodeScan = jest.spyOn(app.devices, "decodeScan");
+  async function countOpen() {
+    const opened = await Promise.all(decodeScan.mock.results.map(({ value }) => value));
+    return opened.filter(([{ image }]) => !image.ref.isDeleted()).length;
+  }
+  await open();
+  for (let n = 0; n < 7; n++) {
+    await press("Next athlete");
+    expect(await countOpen()).toBeLessThanOrEqual(4);
+  }
+  expect([readout(), decodeScan.mock.calls.length]).toEqual(["1:22.00", 8]);
+  screen.unmount();
+  await settle();
+  expect(await countOpen()).toBe(0);
+});
+
 test("a wrong direction setting can be corrected", async () => {
   await addCapture("a", addRace());
-  await addFine("a", [[11204, 0.7]], "rtl");
+  await addFine("a", [[11204, 0.7]], { direction: "rtl" });
   await open();
   await press("Correct the setting");
   expect([app.settings.store.getState().direction, control("Correct the setting")]).toEqual(["rtl", null]);
 });
 
-test("it says what a capture lacks, the gravest first", async () => {
-  const isDropped = (ms) => ms > 11000 && ms < 11200;
-  await addCapture("a", addRace(), { isDropped, pending: [], isUnsaved: true, isDemo: true });
-  await addVideo("a", [{ fromMs: 0, toMs: 300 }]);
+test("it says what a race lacks, and which part, the gravest first", async () => {
+  const isDropped = (ms) => ms > 11000 && ms < 11400;
+  const holes = [{ fromMs: START_MS + 11000, toMs: START_MS + 11400, cause: "background" }];
+  const race = addRace();
+  await addCapture("a", race, { isDropped, holes, pending: [], isUnsaved: true, lacks: { fine: "disk" } });
+  await addCapture("b", race, { pressMs: 22000 });
+  await addFine("b", [], { moved: [{ fromMs: 21000, toMs: 21500 }] });
   await open();
-  expect(says("Demo")).toBe(true);
-  for (const words of [/^Not saved yet/, /has no fine scan/, /dropped 4 frames/, /video lacks 0.30 s/]) {
-    expect(says(words)).toBe(true);
+  for (const words of [
+    /^Not saved yet/,
+    /^Nothing was filmed from 0:11.00 to 0:11.40: the app was in the background/,
+    /^The camera moved from 0:21.00 to 0:21.50/,
+    /no fine scan here, since the phone was nearly full/,
+  ]) {
+    expect([words, says(words)]).toEqual([words, true]);
     await press("Dismiss");
   }
   expect(control("Dismiss")).toBeNull();
@@ -105,16 +151,16 @@ test("a damaged fine scan leaves the slit image, and Play video says why it cann
   await addFine("a", [[11204, 0.7]]);
   await app.captures.files.writeBytes(app.captures.captureById("a").finePath, new Uint8Array(99));
   await open();
-  expect([readout(), says(/fine scan's file is missing or damaged/)]).toEqual(["0:12.00", true]);
+  expect([readout(), says(/^The fine scan's picture is .* The slit image is shown/)]).toEqual(["0:11.20", true]);
   await press("Play video");
-  expect(says(/has no video/)).toBe(true);
+  expect(says(/^No video was kept/)).toBe(true);
 });
 
 test("a finish without its picture says so, and is deleted only after a question", async () => {
   await addCapture("a", addRace(), { pending: [] });
   await app.captures.files.remove(app.captures.captureById("a").imagePath);
   await open();
-  expect(says(/picture is missing or damaged/)).toBe(true);
+  expect(says("The slit image's picture is missing.")).toBe(true);
   await press("More");
   await press("Delete");
   await press("Cancel");

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { whyNoVideo } from "../../../capture/notices.js";
+import { useApp } from "../../common/appContext";
+import Button from "../../common/Button";
+import ExportActions from "../../export/ExportActions";
+import VideoPlayerDialog from "../../video/VideoPlayerDialog";
+
+const LOOK = { stacked: true, tone: "quiet", className: "flex-1 px-0" };
+
+/** The video's and the export's buttons. `capture` is the one under the cursor. */
+export default function ActionRow({ race, capture, videos, spanInView, showsFrames, onToggleFrames }) {
+  const { showToast } = useApp().toasts;
+  const [playing, setPlaying] = useState(null);
+  const times = videos.values[capture.id];
+  const refuse = () => showToast(whyNoVideo(capture, videos.errors[capture.id]));
+
+  return (
+    <View className="flex-row px-1">
+      <Button
+        {...LOOK}
+        label="Frame step"
+        text={showsFrames ? "Hide frame" : "Frame step"}
+        icon={showsFrames ? "close" : "film-outline"}
+        aria-expanded={showsFrames}
+        onPress={times || showsFrames ? onToggleFrames : refuse}
+      />
+      <Button
+        {...LOOK}
+        label="Play video"
+        icon="play-outline"
+        onPress={times ? () => setPlaying({ capture, times }) : refuse}
+      />
+      <ExportActions capture={capture} spanInView={spanInView} />
+      {playing && <VideoPlayerDialog {...playing} race={race} onClose={() => setPlaying(null)} />}
+    </View>
+  );
+}

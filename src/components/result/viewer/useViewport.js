@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { foldTime, unfoldTime } from "../../../media/timeline/folding.js";
+import {
+  fitView,
+  frameField,
+  leadWith,
+  project,
+  reveal,
+  spanNear,
+  stretchAbout,
+} from "../../../media/viewer/viewport.js";
+
+const GLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
+/** The view jumps rather than glide over more screens than this, whose scans are not open. */
+const MAX_GLIDE_SCREENS = 2;
+
+/**
+ * What shows, and where the cursor is. Gestures change the shared values in `live` on the UI thread, and call
+ * `live.settle` as they end; `cursor` is that settled point, for React, and `near` the time in and around the view.
+ * It frames `opening`, `{ field, first }`, and follows it until the user moves something; `reopen` starts that again.
+ */
+export function useViewport({ stage, opening, look }) {
+  const { rows, speedPxPerS, parts } = stage.timeline;
+  // Until the fine scan has measured them, athletes are taken to cover the picture's height in a second.
+  const naturalSpeed = speedPxPerS ?? rows;
+  const speed = () => naturalSpeed * 2 ** look.get().stretch;
+  const openingView = () => frameField(speed(), stage, opening.field, opening.first);
+
+  const [first] = useState(openingView);
+  const [cursor, setCursor] = useState({ epochMs: opening.first.epochMs, y: opening.first.y });
+  const [near, setNear] = useState(() => spanNear(first, stage));
+  const view = useSharedValue(first);
+  const liveCursor = useSharedValue(cursor);
+  const isDragging = useSharedValue(false);
+  const isTouched = useRef(false);
+  const lastStage = useRef(stage);
+  /** Where a glide under way will end. */
+  const heading = useRef(null);
+
+  const live = useMemo(() => {
+    function settle(point) {
+      isTouched.current = true;
+      heading.current = null;
+      setCursor(point);
+    }
+    return { view, cursor: liveCursor, isDragging, settle };
+  }, [view, liveCursor, isDragging]);
+
+  const restingView = () => heading.current ?? view.get();
+
+  function show({ epochMs, y }, toView, mayGlide = true) {
+    const screens =
+      Math.abs((toView.centreMs - view.get().centreMs) * project(toView, stage).axis.pxPerMs) / stage.width;
+    const isThere = Object.entries(view.get()).every(([key, value]) => value === toView[key]);
+    liveCursor.set({ epochMs, y });
+    setCursor({ epochMs, y });
+    heading.current = toView;
+    view.set(mayGlide && !isThere && screens <= MAX_GLIDE_SCREENS ? withTiming(toView, GLIDE) : toView);
+  }
+
+  function go(point, toView) {
+    isTouched.current = true;
+    show(point, toView);
+  }
+
+  const onStage = useEffectEvent(() => {
+    const before = lastStage.current;
+    lastStage.current = stage;
+    if (!isTouched.current) return show(opening.first, openingView(), false);
+    const resting = restingView();
+    const centreMs = foldTime(parts, unfoldTime(before.timeline.parts, resting.centreMs));
+    const isResized = before.width !== stage.width || before.height !== stage.height;
+    if (!isResized && Math.abs(centreMs - resting.centreMs) < 0.01) return;
+    const kept = fitView({ ...resting, centreMs }, stage);
+    show(liveCursor.get(), reveal(kept, stage, liveCursor.get()), isResized);
+  });
+  useEffect(() => onStage(), [stage]);
+
+  useAnimatedReaction(
+    () => look.get().stretch,
+    (stretch, before) => {
+      if (before === null || stretch === before) return;
+      view.set(stretchAbout(view.get(), stage, naturalSpeed * 2 ** stretch, liveCursor.get()));
+      scheduleOnRN(live.settle, liveCursor.get());
+    },
+  );
+  useAnimatedReaction(
+    () => spanNear(view.get(), stage),
+    (span, before) => {
+      if (span.fromMs !== before?.fromMs || span.toMs !== before.toMs) scheduleOnRN(setNear, span);
+    },
+  );
+
+  return {
+    live,
+    cursor,
+    near,
+    /** Moves the cursor, and scrolls only if it would otherwise be out of view. */
+    moveTo: (point) => go(point, reveal({ ...restingView(), speedPxPerS: speed() }, stage, point)),
+    /** Shows an athlete in the middle, in their own shape and at least at `zoom`. */
+    closeUp(point, zoom) {
+      const resting = restingView();
+      go(point, leadWith({ ...resting, speedPxPerS: speed(), zoom: Math.max(resting.zoom, zoom) }, stage, point, 0.5));
+    },
+    showField: (field, point) => go(point, frameField(speed(), stage, field, point)),
+    reopen() {
+      isTouched.current = false;
+      show(opening.first, openingView());
+    },
+  };
+}

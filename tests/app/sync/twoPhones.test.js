@@ -207,6 +207,6 @@ test("whatever is pressed, cut off or restarted, each finish is timed from the l
   }
   await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 16, size: "max" }), holds), {
     seed: 12,
-    numRuns: +(process.env.RUNS ?? 60),
+    numRuns: 60,
   });
 });

@@ -10,8 +10,17 @@ const fakes = Object.fromEntries(
 // These are published as ES modules only.
 const MODERN = "p-limit|yocto-queue|@borewit";
 
+/** One id gives all projects one cache of compiled files. */
+const compiledFor = (platform) => ({
+  id: "photo-finish",
+  transform: {
+    "\\.[jt]sx?$": ["<rootDir>/tests/support/transform.js", { caller: { name: "metro", bundler: "jest", platform } }],
+  },
+});
+
 const phone = (platform, folders) => ({
   displayName: platform,
+  ...compiledFor(platform),
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`),
   testEnvironment: "@shopify/react-native-skia/jestEnv.js",

@@ -1,0 +1,49 @@
+// Jest's transformer. Compiling React Native and its libraries takes longer than running the tests, so the result is
+// cached by a file's content alone, for all projects, and libraries that need none of Babel's plugins go through esbuild.
+const babelJest = require("babel-jest").default;
+const { transformSync } = require("esbuild");
+const { createHash } = require("node:crypto");
+const { readFileSync } = require("node:fs");
+const { extname, join, relative } = require("node:path");
+
+const ROOT = join(__dirname, "../..");
+const TOOLS = ["babel-preset-expo", "react-native-worklets", "esbuild"].map(
+  (name) => `node_modules/${name}/package.json`,
+);
+const SETTINGS = ["babel.config.js", "tests/support/transform.js", ...TOOLS]
+  .map((path) => readFileSync(join(ROOT, path)))
+  .join();
+
+/** Flow, worklets, native view specs, and what Expo or Jest rewrite. */
+const FOR_BABEL =
+  /@flow|@noflow|['"]worklet['"]|use(Animated|Derived|Frame)\w*\(|OnUI\w*\(|codegenNative|EXPO_|jest\.mock|import\.meta/;
+
+function needsBabel(source, path) {
+  const library = path.match(/.*node_modules[\\/]([^\\/]+)/)?.[1];
+  // Under Jest, Reanimated runs its own worklets as ordinary functions.
+  if (library === "react-native-reanimated") return false;
+  return !library || /^@?react-native$/.test(library) || FOR_BABEL.test(source);
+}
+
+exports.createTransformer = (options) => {
+  const babel = babelJest.createTransformer(options);
+  return {
+    getCacheKey(source, path) {
+      // Babel writes the platform into the files that ask Expo for it.
+      const platform = source.includes("EXPO_OS") && options.caller.platform;
+      return createHash("sha1")
+        .update([SETTINGS, relative(ROOT, path), platform, source].join("\0"))
+        .digest("hex");
+    },
+    process(source, path, config) {
+      if (needsBabel(source, path)) return babel.process(source, path, config);
+      return transformSync(source, {
+        loader: { ".ts": "ts", ".tsx": "tsx" }[extname(path)] ?? "jsx",
+        format: "cjs",
+        jsx: "automatic",
+        supported: { "dynamic-import": false },
+        tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+      });
+    },
+  };
+};

@@ -10,6 +10,9 @@ const fakes = Object.fromEntries(
 // These are published as ES modules only.
 const MODERN = "p-limit|yocto-queue|@borewit";
 
+// Jest's sandbox makes each read of a global a slow call. These are handed to each module instead.
+const sandboxInjectedGlobals = ["Math", "Object", "Array", "Number", "JSON", "Uint8Array", "Float32Array", "Float64Array"];
+
 /** One id gives all projects one cache of compiled files. */
 const compiledFor = (platform) => ({
   id: "photo-finish",
@@ -21,6 +24,7 @@ const compiledFor = (platform) => ({
 const phone = (platform, folders) => ({
   displayName: platform,
   ...compiledFor(platform),
+  sandboxInjectedGlobals,
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.js`),
   testEnvironment: "@shopify/react-native-skia/jestEnv.js",
@@ -38,6 +42,7 @@ module.exports = {
   projects: [
     {
       displayName: "engine",
+      sandboxInjectedGlobals,
       testMatch: ["<rootDir>/tests/engine/**/*.test.js"],
       transform: { "\\.m?js$": "babel-jest" },
       transformIgnorePatterns: [`node_modules/(?!(${MODERN}))`],

@@ -7,7 +7,8 @@ import { scheduleOnRN } from "react-native-worklets";
 const reanimated = jest.requireActual("react-native-reanimated");
 
 const runtime = createContext();
-const copies = new WeakMap([Skia, createPicture, reanimated.withTiming, reanimated.cancelAnimation].map((v) => [v, v]));
+const { withTiming, withDecay, withSpring, cancelAnimation } = reanimated;
+const copies = new WeakMap([Skia, createPicture, withTiming, withDecay, withSpring, cancelAnimation].map((v) => [v, v]));
 copies.set(scheduleOnRN, (remote, ...args) => scheduleOnRN(remote.original, ...args));
 
 function copyFunction(original) {

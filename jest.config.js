@@ -11,7 +11,16 @@ const fakes = Object.fromEntries(
 const MODERN = "p-limit|yocto-queue|@borewit";
 
 // Jest's sandbox makes each read of a global a slow call. These are handed to each module instead.
-const sandboxInjectedGlobals = ["Math", "Object", "Array", "Number", "JSON", "Uint8Array", "Float32Array", "Float64Array"];
+const sandboxInjectedGlobals = [
+  "Math",
+  "Object",
+  "Array",
+  "Number",
+  "JSON",
+  "Uint8Array",
+  "Float32Array",
+  "Float64Array",
+];
 
 /** One id gives all projects one cache of compiled files. */
 const compiledFor = (platform) => ({

@@ -20,8 +20,8 @@ const FOR_BABEL =
 
 function needsBabel(source, path) {
   const library = path.match(/.*node_modules[\\/]([^\\/]+)/)?.[1];
-  // Under Jest, Reanimated runs its own worklets as ordinary functions.
-  if (library === "react-native-reanimated") return false;
+  // Under Jest, Reanimated runs its own worklets as ordinary functions. Only its easings pass through ours.
+  if (library === "react-native-reanimated") return /(Easing|Bezier)\.[jt]s$/.test(path);
   return !library || /^@?react-native$/.test(library) || FOR_BABEL.test(source);
 }
 

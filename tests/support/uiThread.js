@@ -8,7 +8,9 @@ const reanimated = jest.requireActual("react-native-reanimated");
 
 const runtime = createContext();
 const { withTiming, withDecay, withSpring, cancelAnimation } = reanimated;
-const copies = new WeakMap([Skia, createPicture, withTiming, withDecay, withSpring, cancelAnimation].map((v) => [v, v]));
+const copies = new WeakMap(
+  [Skia, createPicture, withTiming, withDecay, withSpring, cancelAnimation].map((v) => [v, v]),
+);
 copies.set(scheduleOnRN, (remote, ...args) => scheduleOnRN(remote.original, ...args));
 
 function copyFunction(original) {

@@ -1,5 +1,7 @@
 import { Fill } from "@shopify/react-native-skia";
 import { act, render, screen } from "@testing-library/react-native";
+import ScenePreview from "../../src/components/demo/ScenePreview";
+import { FLASH_STRENGTH } from "../../src/media/demo/scene.js";
 import { createFramePainter } from "../../src/media/demo/paintFrame.js";
 import { FRAME_MS } from "../../src/media/demo/timeline.js";
 import { cutBand } from "../../src/scan/band.js";
@@ -58,16 +60,16 @@ test.each([0, 0.37, 1])("with the guide at %d its bands are those of the whole f
   expect(bands.filter(({ data }, index) => !Buffer.from(data).equals(wanted[index].data))).toHaveLength(0);
 });
 
-test("the preview flashes at time zero, and draws the runners", () => {
-  const { Preview } = source;
-  const drawn = () => screen.UNSAFE_getAllByType("skPicture").map(({ props }) => props.picture.serialize().length);
-  render(<Preview />);
-  const [track, bare] = drawn();
+test("the preview flashes at time zero, and draws the runners without a render", () => {
+  render(<ScenePreview sceneTime={source.sceneTime} />);
+  const { picture } = screen.UNSAFE_getAllByType("skPicture")[1].props;
+  const { props } = screen.UNSAFE_getByType(Fill);
+  const bareBytes = picture.get().serialize().length;
   startMs = now();
   pass(100);
-  expect(screen.UNSAFE_queryByType(Fill)).not.toBeNull();
+  expect(props.opacity.get()).toBe(FLASH_STRENGTH);
   pass(4700);
-  expect(screen.UNSAFE_queryByType(Fill)).toBeNull();
-  expect(drawn()[0]).toBe(track);
-  expect(drawn()[1]).toBeGreaterThan(10 * bare);
+  expect(props.opacity.get()).toBe(0);
+  expect(picture.get().serialize().length).toBeGreaterThan(10 * bareBytes);
+  expect(screen.UNSAFE_getByType(Fill).props).toBe(props);
 });

@@ -1,4 +1,5 @@
 // The camera session, and what Capture and Camera check show of it.
+import { Skia } from "@shopify/react-native-skia";
 import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, Linking, Platform, Share } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -12,6 +13,8 @@ import { camera } from "../support/fakeCamera";
 import { app, currentRace, launch, newPhone, now } from "../support/phone";
 import { passInSteps, setAppState } from "../support/phoneTime";
 import { Blank, navigation, renderScreens } from "../support/screens";
+
+jest.mock("react-native-reanimated", () => require("../support/uiThread").reanimatedWithUiThread);
 
 const isIos = Platform.OS === "ios";
 
@@ -209,6 +212,23 @@ describe("the frame rate", () => {
     expect(screen.getByText(/^Only 15 fps, accurate to 0.067 s. Record is off/)).toBeTruthy();
     expect(screen.getByLabelText("Record")).toBeDisabled();
   });
+});
+
+test("the live strip shows what is on the line, and its canvas is not rendered for that", async () => {
+  const shown = () => screen.UNSAFE_getByType("skPicture").props;
+  function brightnessOf({ picture }) {
+    const canvas = Skia.Surface.Make(8, 8).getCanvas();
+    canvas.drawPicture(picture.get());
+    return canvas.readPixels(0, 4, { width: 1, height: 1, colorType: 4, alphaType: 1 })[0];
+  }
+  camera.frameSize = { width: 36, height: 128 };
+  await go("Capture");
+  const props = shown();
+  expect(brightnessOf(props)).toBeCloseTo(120, -1);
+  camera.scene = () => 220;
+  await pass(500);
+  expect(brightnessOf(props)).toBeCloseTo(220, -1);
+  expect(shown()).toBe(props);
 });
 
 describe("aiming", () => {

@@ -3,6 +3,7 @@ import { placeFrame } from "../../scan/guide.js";
 import { selectIsWindowOpen } from "../../state/recorder/createRecorder";
 import { useApp, useAppStore } from "../common/appContext";
 import { useSize } from "../common/useSize";
+import ScenePreview from "../demo/ScenePreview";
 import FocusArea from "./FocusArea";
 import GuideLine from "./GuideLine";
 
@@ -26,7 +27,7 @@ export default function CameraStage({ race }) {
       {source && (
         <>
           <View testID="camera-picture" pointerEvents="none" className="absolute" style={box}>
-            <source.Preview />
+            {source.Preview ? <source.Preview /> : <ScenePreview sceneTime={source.sceneTime} />}
           </View>
           <FocusArea source={source} box={box}>
             <GuideLine

@@ -15,7 +15,7 @@ export default function CheckPreview() {
   if (isOverCapture) return null;
   return (
     <View className="self-center bg-black" style={{ height: HEIGHT_PX, width: (HEIGHT_PX * width) / height }}>
-      {source && <source.Preview />}
+      {source?.Preview && <source.Preview />}
     </View>
   );
 }

@@ -104,9 +104,8 @@ test("an iPhone's backup holds the records along with the pictures", () => {
   assert.match(read(find("ios", /^[^/]+\/Info\.plist$/)), /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
 });
 
-test("iOS builds the patched expo-audio from its source, not from Expo's ready-made framework", async () => {
-  const { stdout } = await run("npx expo-modules-autolinking resolve --platform apple --json");
-  assert.deepEqual(JSON.parse(stdout).configuration.buildFromSource, ["expo-audio"]);
+test("iOS builds Expo's modules from their patched source, not from ready-made frameworks", () => {
+  assert.equal(JSON.parse(read("ios/Podfile.properties.json")).EXPO_USE_PRECOMPILED_MODULES, "false");
 });
 
 for (const name of readdirSync("patches")) {

@@ -1,150 +1,19 @@
-// Builds the services, and holds all the wiring between them. A service is `{ store, ...actions }`.
+// The app without its screens: its services, what each hears of the others, and how it starts.
 import { createStore } from "zustand";
-import { createPressGuard } from "../timing/pressGuard.js";
 import { counted } from "../utils/counted.js";
 import { once } from "../utils/once.js";
-import { createCamera } from "./camera/createCamera";
-import { createCameraCheck } from "./camera/createCameraCheck";
-import { createKnockWatch } from "./camera/createKnockWatch";
-import { createVideo } from "./camera/createVideo";
-import { createCaptureMaker } from "./captures/createCaptureMaker";
-import { createCaptures } from "./captures/createCaptures";
+import { buildServices } from "./buildServices";
 import { CAPTURES } from "./captures/schema";
-import { createClockKeeper } from "./createClockKeeper";
-import { createExports } from "./exports/createExports";
-import { createGun } from "./gun/createGun";
-import { createMeet } from "./meet/createMeet";
-import { createResultSharing } from "./meet/createResultSharing";
-import { createFiling } from "./races/createFiling";
-import { createMarks } from "./races/createMarks";
-import { createRaceBook, onRaceClock, selectCurrentRace } from "./races/createRaceBook";
-import { createStarts } from "./races/createStarts";
+import { selectCurrentRace } from "./races/createRaceBook";
 import { RACES } from "./races/schema";
-import { createRecorder, selectIsRecording, selectIsWindowOpen } from "./recorder/createRecorder";
-import { createSettings } from "./settings/createSettings";
-import { createMarkStart } from "./startClips/createMarkStart";
-import { createStartClips } from "./startClips/createStartClips";
 import { START_CLIPS } from "./startClips/schema";
-import { createStorage } from "./storage/createStorage";
 import { recoverRecords } from "./storage/recovery";
-import { createSync } from "./sync/createSync";
-import { createLineMover } from "./video/createLineMover";
-import { createVideoImport } from "./video/createVideoImport";
-
-/** Stop only freezes the display, and the rest of the field may finish for this long after it. */
-const AFTER_STOP_MS = 60000;
-
-function createToasts() {
-  const store = createStore(() => ({ toast: null }));
-  return {
-    store,
-    /** `tone` is "info", "success", "warning" or "error", and `action` is `{ label, run }`. It replaces the last toast. */
-    showToast: (text, tone = "info", action) => store.setState({ toast: { text, tone, action } }),
-    hideToast: () => store.setState({ toast: null }),
-  };
-}
 
 /** "inactive" is a prompt, a call or a swipe from the edge on iOS. The app is still in front, and the camera runs on. */
 const presenceIn = (state) => ({
   isInFront: state !== "background",
   isActive: state !== "background" && state !== "inactive",
 });
-
-function buildServices(devices) {
-  const toasts = createToasts();
-  const { showToast } = toasts;
-  const presence = { store: createStore(() => presenceIn(devices.appState.currentState)) };
-  const storage = createStorage(devices, { showToast });
-  const settings = createSettings({ storage });
-  const clockKeeper = createClockKeeper(devices, { storage, presence });
-  const { clockSettled } = clockKeeper;
-
-  const readClockOffsetMs = () => sync.store.getState().offsetMs ?? devices.clock.wallLeadMs();
-  const raceBook = createRaceBook(devices, { storage, readClockOffsetMs });
-  const captures = createCaptures(devices, { storage, raceBook });
-  const readUnstored = () => [
-    ...recorder.store
-      .getState()
-      .presses.filter(({ raceId }) => raceBook.raceById(raceId))
-      .map(({ raceId, pressMs }) => ({ raceId, epochMs: onRaceClock(raceBook.raceById(raceId), pressMs) })),
-    ...Object.entries(sync.store.getState().finishesElsewhere).map(([raceId, epochMs]) => ({ raceId, epochMs })),
-  ];
-  const filing = {
-    ...raceBook,
-    ...createFiling({ storage, raceBook, captures, getStartClips: () => clips, readUnstored }),
-  };
-  const races = {
-    ...filing,
-    ...createMarks(devices, raceBook),
-    ...createStarts(filing, {
-      showToast,
-      listedAfter: (race) => meet.listedAfter(race),
-      onWithdrawn: (raceId, heirId) => sync.withdraw(raceId, heirId),
-    }),
-  };
-
-  const clips = createStartClips(devices, { storage, races });
-
-  const isRecordingFinish = () => selectIsRecording(recorder.store.getState());
-  const activity = {
-    isWindowOpen: () => selectIsWindowOpen(recorder.store.getState()),
-    isRecording: () =>
-      isRecordingFinish() || Object.values(captures.store.getState().captures).some(CAPTURES.isUnfinished),
-    isRaceUnderWay(race = races.currentRace()) {
-      if (race?.state === "stopped") return onRaceClock(race, devices.clock.now()) - race.stopEpochMs < AFTER_STOP_MS;
-      // A race whose start was recorded stays idle until its time zero is picked.
-      return race?.state === "running" || clips.clipsOfRace(race?.id).length > 0;
-    },
-  };
-  const camera = createCamera(devices, { presence, races, settings, clockSettled, activity });
-  const video = createVideo(devices, { camera, isRepeating: () => recorder.store.getState().keepRecording });
-  const { storeStretch, resumeScans } = createCaptureMaker(devices, {
-    captures,
-    storage,
-    ring: camera.ring,
-    showToast,
-  });
-  const recorder = createRecorder(devices, {
-    camera,
-    video,
-    videoImport: createVideoImport(devices, { races, captures, settings }),
-    lineMover: createLineMover(devices, { races, captures, storage }),
-    presence,
-    races,
-    captures,
-    settings,
-    storage,
-    storeStretch,
-    showToast,
-  });
-  const markStart = createMarkStart(devices, { startClips: clips, camera, video, races, isRecordingFinish, showToast });
-  const sync = createSync(devices, { storage, presence, clockSettled, races, captures, recorder, showToast });
-  const exports = createExports(devices, { captures, races, settings, showToast });
-  const meet = createMeet(devices, { storage, races, showToast });
-
-  return {
-    toasts,
-    presence,
-    pressGuard: createPressGuard(),
-    storage,
-    settings,
-    clockKeeper,
-    races,
-    captures: { ...captures, resumeScans, moveCapture: races.moveCapture },
-    camera,
-    knock: createKnockWatch({ camera }),
-    cameraCheck: createCameraCheck(devices, { camera, video, showToast }),
-    video,
-    videoImport: createVideoImport(devices, { races, captures, settings }),
-    lineMover: createLineMover(devices, { races, captures, storage }),
-    recorder,
-    startClips: { ...clips, ...markStart },
-    gun: createGun(devices, { races, settings, camera, showToast }),
-    sync,
-    exports,
-    meet: { ...meet, ...createResultSharing(devices, { captures, share: exports.share }) },
-  };
-}
 
 /** Calls `react(value)` whenever what `select` gives of a service's store changes. */
 const onChange = ({ store }, select, react) =>
@@ -204,8 +73,9 @@ async function recover({ files }, { storage, races, captures, startClips }) {
 }
 
 export function createApp(devices) {
-  const services = buildServices(devices);
-  const { storage, presence, clockKeeper, camera, sync, toasts } = services;
+  const presence = { store: createStore(() => presenceIn(devices.appState.currentState)) };
+  const services = buildServices(devices, presence);
+  const { storage, clockKeeper, camera, sync, toasts } = services;
 
   async function start() {
     const { damaged, newer } = await storage.open();

@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { createCodeGuard } from "../../../src/sync/codeGuard.js";
 import { isStale, nextEstimate, qualityOf, sampleOf } from "../../../src/sync/offset.js";
 import { DEFAULT_PORT } from "../../../src/sync/protocol.js";
 import { formatAddress, parseAddress, parseCode } from "../../../src/sync/typedAddress.js";
@@ -63,4 +64,15 @@ test("a code is four digits, with any spaces", () => {
     undefined,
     undefined,
   ]);
+});
+
+test("a fair round of 48 ms does not replace one of 4 ms", () => {
+  const sure = { offsetMs: 100, rttMs: 4, atMs: 0 };
+  expect(nextEstimate(sure, { offsetMs: 122, rttMs: 48, atMs: 30000 }).offsetMs).toBe(100);
+});
+
+test("ten phones with an old code keep none with the right one waiting", () => {
+  const refusalOf = createCodeGuard("0420", () => 0);
+  const refusals = Array.from({ length: 10 }, (_, phone) => refusalOf("1111", `phone ${phone}`));
+  expect([new Set(refusals), refusalOf("0420", "another")]).toEqual([new Set(["code mismatch"]), null]);
 });

@@ -1,3 +1,5 @@
+import { clamp } from "../utils/clamp.js";
+
 export const THUMBNAIL_SIZE = { width: 360, height: 360 };
 
 /** The part of a capture that stands for it in the gallery: the first finishers in natural proportions, if known. */
@@ -8,8 +10,9 @@ export function thumbnailCrop(capture, fine) {
   }
   const columns = fine.times.length;
   const width = Math.min(Math.round((height / fine.speedPxPerS) * 1000), columns);
-  const firstMs = Math.min(...fine.suggestions.map(({ epochMs }) => epochMs));
-  const from = Math.round(Math.min(Math.max(firstMs - fine.times[0] - width / 4, 0), columns - width));
+  const sure = fine.suggestions.filter(({ isSure }) => isSure);
+  const firstMs = Math.min(...(sure.length > 0 ? sure : fine.suggestions).map(({ epochMs }) => epochMs));
+  const from = Math.round(clamp(firstMs - fine.times[0] - width / 4, 0, columns - width));
   const originX = fine.direction === "ltr" ? columns - width - from : from;
   return { path: capture.finePath, crop: { originX, originY: 0, width, height } };
 }

@@ -21,7 +21,7 @@ export function subtitlesOf(races) {
     const patterns = WHEN_FORMATS.slice(tellsApart("yyyy-MM-dd") > 1 ? 1 : 0);
     const pattern = patterns.find((each) => tellsApart(each) === alike.length) ?? patterns.at(-1);
     for (const race of alike) {
-      const when = alike.length > 1 && format(timeOfRace(race), pattern);
+      const when = alike.length > 1 && `Race of ${format(timeOfRace(race), pattern)}`;
       subtitles[race.id] = [race.eventLabel, when].filter(Boolean).join(" · ");
     }
   }
@@ -44,7 +44,8 @@ export function marksIn(marks, captures) {
 
 /**
  * `{ cover, timeText, finisher, markCount }` for a tile: the capture that stands for it, and the time and the words of
- * its first finisher. With none marked `finisher` is empty, and the time is that of the press.
+ * its first finisher. With none marked `finisher` is empty, and the time is roughly that of the press, so as not to
+ * pass for a result.
  */
 export function describeTile({ captures }, race) {
   const { rows, marks } = rankRace(race);
@@ -56,7 +57,7 @@ export function describeTile({ captures }, race) {
     captures[0];
   return {
     cover,
-    timeText: formatInstant(first?.epochMs ?? cover.pressEpochMs, race.startEpochMs),
+    timeText: first?.timeText ?? formatInstant(cover.pressEpochMs, race.startEpochMs).replace(/(.*)\.\d+$/, "about $1"),
     finisher: first ? `${first.placeText} · ${first.label || "no name"}` : "",
     markCount: own.length,
   };

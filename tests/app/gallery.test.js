@@ -49,7 +49,7 @@ test("a tile gives race time and its first finisher, and one run of Keep recordi
   addCapture(second, 15000, { runId: "run" });
   show();
   expect(tileTexts()).toEqual([
-    "Heat 2, 0:15.00, 9 May 2026, 14:13, 0 marks",
+    "Heat 2, about 0:15, 9 May 2026, 14:13, 0 marks",
     "Heat 1, 2:10.31, 3 · Cy, 9 May 2026, 14:05, 2 marks",
     "Heat 1, 0:12.31, 1 · Ana, 9 May 2026, 14:03, 2 marks",
   ]);
@@ -64,10 +64,10 @@ test("races of one name are told apart by their event, or else by when they were
   show();
   for (const name of [
     "Heat 1 · Girls",
-    "Heat 1 · 14:03",
-    "Heat 1 · 14:13",
-    "Reps · 9 May, 14:03",
-    "Reps · 10 May, 14:03",
+    "Heat 1 · Race of 14:03",
+    "Heat 1 · Race of 14:13",
+    "Reps · Race of 9 May, 14:03",
+    "Reps · Race of 10 May, 14:03",
   ])
     expect(screen.getByRole("radio", { name })).toBeTruthy();
 });

@@ -46,7 +46,10 @@ jest.useFakeTimers();
 beforeEach(beginStart);
 
 describe("on screen", () => {
-  beforeEach(() => void renderScreens({ Capture, StartFinder: StartFinderScreen }));
+  beforeEach(() => {
+    renderScreens({ Capture, StartFinder: StartFinderScreen });
+    return pass(1);
+  });
 
   test("a gun heard from 100 m puts time zero 292 ms before its sound, which Undo takes back", async () => {
     const heardMs = shootIn(513);

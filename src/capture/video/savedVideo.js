@@ -1,4 +1,5 @@
 // Which video Save video makes of the stretch of a race that is in view.
+import { ABUT_MS } from "../../media/timeline/buildTimeline.js";
 import { cutTo, lengthOf, touching, union, widen, windowOf } from "../../media/timeline/spans.js";
 import { clamp } from "../../utils/clamp.js";
 
@@ -10,8 +11,6 @@ const LEAST_MS = 4000;
 const MOST_MS = 60000;
 /** A wait between two captures is cut to this, which leaves room for the frames that a video keeps before its own. */
 const PAUSE_MS = 2000;
-/** Videos this near are one film, and a stretch this near to a video's ends is all of it. */
-const NEAR_MS = 60;
 
 /** `span` with its run-up, as far as the `films` that it touches go. */
 function lengthened(span, films) {
@@ -46,7 +45,7 @@ export function planSavedVideo(captures, span) {
   if (within(span).some(({ pending }) => pending.includes("video"))) {
     return { refusal: "The video is being saved. Try again in a moment." };
   }
-  const films = touching(union(captures.filter(({ videoPath }) => videoPath).map(windowOf), NEAR_MS), span);
+  const films = touching(union(captures.filter(({ videoPath }) => videoPath).map(windowOf), ABUT_MS), span);
   if (films.length === 0)
     return { refusal: "This stretch has no video. The picture and its times do not depend on it." };
 
@@ -55,10 +54,10 @@ export function planSavedVideo(captures, span) {
     return { refusal: `More than ${MOST_MS / 1000} s of video is in view. Zoom in on the part that you want.` };
   }
   const skipsMs = skipsBefore(films);
-  const shown = within(widen(wanted, -NEAR_MS))
+  const shown = within(widen(wanted, -ABUT_MS))
     .filter(({ videoPath }) => videoPath)
     .sort((a, b) => a.windowStartMs - b.windowStartMs)
     .map((capture) => movedBy(capture, -skipsMs[films.findIndex(({ toMs }) => capture.windowEndMs <= toMs)]));
-  const isWhole = shown.length === 1 && lengthOf(windowOf(shown[0])) - lengthOf(wanted) <= NEAR_MS;
+  const isWhole = shown.length === 1 && lengthOf(windowOf(shown[0])) - lengthOf(wanted) <= ABUT_MS;
   return { captures: shown, fromMs: wanted.fromMs, toMs: wanted.toMs - skipsMs.at(-1), isWhole };
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { windowOf } from "../../media/timeline/spans.js";
 import { selectIsSaving } from "../../state/exports/createExports";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
@@ -9,7 +8,7 @@ import ShareDialog from "./ShareDialog";
 const LOOK = { stacked: true, tone: "quiet", className: "flex-1 px-0" };
 
 /** Result's buttons for saving and sharing. `capture` is under the cursor, and `spanInView()` gives the stretch that shows. */
-export default function ExportActions({ capture, spanInView = () => windowOf(capture) }) {
+export default function ExportActions({ capture, spanInView }) {
   const { saveVideo } = useApp().exports;
   const navigation = useNavigation();
   const race = useAppStore("races", ({ races }) => races[capture.raceId]);

@@ -18,7 +18,7 @@ const COMMANDS = {
 /** `share` is the size of the text, as a share of the disc's. "Go" never shows before the sound. */
 function lookOf({ stage, cue, walkLeftS }) {
   if (stage === "ready") return READY;
-  if (cue === "walk") return { ...WAITING, text: `Commands in ${walkLeftS} s`, share: 0.15 };
+  if (cue === "walk") return { ...WAITING, text: `Commands in ${walkLeftS} s`, share: 0.14 };
   return cue ? (COMMANDS[cue] ?? { ...WAITING, text: cue }) : READY;
 }
 

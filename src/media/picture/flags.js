@@ -1,6 +1,7 @@
 // The labels of the hairlines. Names fly as flags above the scan, where they hide no athlete; a chip beside each
 // torso repeats the place. A mark here is one of `rankRace`'s, with its `colour` and its `x` along the row.
-import { layOutLabels } from "../draw/labels.js";
+import { pillText } from "../draw/marks.js";
+import { layOutLabels } from "./labels.js";
 import { boxItem, labelledBox } from "./page.js";
 
 export const HAIRLINE_PX = 2;
@@ -15,11 +16,9 @@ const MAX_TIERS = 4;
 const MAX_CHIPS = 12;
 const CLEARANCE = 16;
 
-// Each begins with the place or a dash, so that a bib is never taken for a place.
 const placeOnly = ({ placeText }) => placeText;
-const withName = ({ placeText, label }) => (label ? `${placeText} · ${label}` : placeText);
 // The left-to-right mark keeps the time out of a name that runs right to left.
-const withTime = (mark) => (mark.status ? withName(mark) : `${withName(mark)}\u200e · ${mark.timeText}`);
+const withTime = (mark) => (mark.status ? pillText(mark) : `${pillText(mark)}\u200e · ${mark.timeText}`);
 
 /** Each mark's `{ mark, x, text, width, box }`; `box` is null where there is no room. */
 function* arrange(lettering, marks, textOf, yOf, area) {
@@ -43,7 +42,7 @@ const itemsOf = ({ mark, text, width }, box, radius) =>
 
 function* fullestFlags(lettering, marks, axis) {
   const fly = (textOf, tiers) => arrange(lettering, marks, textOf, () => Infinity, { axis, height: tiers * PITCH });
-  for (const textOf of [withTime, withName]) {
+  for (const textOf of [withTime, pillText]) {
     const flags = yield* fly(textOf, MAX_TIERS);
     if (flags.every(({ box }) => box)) return flags;
   }

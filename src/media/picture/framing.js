@@ -1,6 +1,7 @@
 // How large a picture shows a race, and where each stretch of it goes.
 import { clamp } from "../../utils/clamp.js";
 import { axisOver, naturalPxPerMs } from "../draw/axis.js";
+import { ABUT_MS } from "../timeline/buildTimeline.js";
 import { lengthOf, union } from "../timeline/spans.js";
 import { cutBunch, cutEvenly, fillRows, packRows, stretchesAround } from "./stretches.js";
 
@@ -14,8 +15,6 @@ const ROW_HEIGHT = { few: 560, many: 440 };
 /** Where the scan's top and foot must be cut, this share of what shows stays clear above and below the torsos. */
 const TORSO_MARGIN = 0.25;
 const MAX_ZOOM = 4;
-/** Pieces of film this near are one stretch: it is about a frame at the lowest rate. */
-const ABUT_MS = 60;
 /** How high a scan is drawn where the page has room. */
 export const FULL_HEIGHT = 1000;
 export const FOLD_PX = 44;

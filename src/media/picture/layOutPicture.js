@@ -1,3 +1,4 @@
+import { labelOf } from "../../meet/entries.js";
 import { rankRace } from "../../meet/rankRace.js";
 import { clamp } from "../../utils/clamp.js";
 import { colours, markColour } from "../../utils/theme.js";
@@ -19,6 +20,8 @@ const withColour = (mark) => ({
   ...mark,
   colour: mark.role === "uncounted" ? colours.mist : markColour(mark.colourIndex),
 });
+
+const withNoTime = (entry) => ({ ...entry, label: labelOf(entry), placeText: "–", splits: [], note: "no time" });
 
 /** Gives each of `marks` that no stretch was made for to the first stretch that happens to show it. */
 function withAllMarks(rows, marks) {
@@ -64,7 +67,8 @@ function* paginate(lettering, frame, results) {
  * the `{ blocks, bottom }` of the foot from the scans that were drawn.
  */
 export function* layOutPicture(lettering, { race, captures, timeline, isWhole = false, pageIndex = 0 }) {
-  const { marks: ranked, rows: results } = rankRace(race);
+  const { marks: ranked, rows, waiting } = rankRace(race);
+  const results = [...rows, ...waiting.map(withNoTime)];
   const marks = ranked.map(withColour);
   // Laps, and marks before the start, are drawn only where they happen to show.
   const finishers = marks.filter(({ role, raceTimeMs }) => role !== "split" && !(raceTimeMs < 0));

@@ -26,7 +26,7 @@ function placeFigures(lettering, rows, size, width) {
     .reverse()
     .map(({ title, field, bold }) => {
       const style = { size, bold };
-      const longest = rows.map((row) => row[field]).reduce((a, b) => (b.length > a.length ? b : a));
+      const longest = rows.map((row) => row[field] ?? "").reduce((a, b) => (b.length > a.length ? b : a));
       x -= Math.max(lettering.measure(longest, style), lettering.measure(title, HEAD)) + size * (size > 32 ? 1.2 : 0.7);
       return { title, field, style, x };
     })

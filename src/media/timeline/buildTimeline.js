@@ -7,7 +7,7 @@ const FOLDING = { marginMs: 600, leastFoldMs: 2500, foldMs: 300 };
 /** How far an athlete's limbs reach from the torso. */
 const BODY_MS = 200;
 /** Captures this near are one stretch of film: it is about a frame at the lowest rate. */
-const ABUT_MS = 60;
+export const ABUT_MS = 60;
 
 const totalMs = (spans) => spans.reduce((sum, span) => sum + lengthOf(span), 0);
 

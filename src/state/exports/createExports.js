@@ -3,7 +3,6 @@ import { createStore } from "zustand";
 import { joinVideos } from "../../capture/video/joinVideos.js";
 import { planSavedVideo } from "../../capture/video/savedVideo.js";
 import { fileStem } from "../../media/picture/fileName.js";
-import { windowOf } from "../../media/timeline/spans.js";
 import { createPictureMaker } from "./createPictureMaker";
 
 const REFUSED = "Allow this app to add photos in the phone's Settings.";
@@ -99,7 +98,7 @@ export function createExports(devices, { captures, races: { raceById }, settings
     for (const capture of Object.values(now.captures)) {
       const wasAwaited = before.captures[capture.id]?.pending.includes("video");
       if (!wasAwaited || !capture.videoPath) continue;
-      const item = videoOf(raceById(capture.raceId), planSavedVideo([capture], windowOf(capture)));
+      const item = videoOf(raceById(capture.raceId), { captures: [capture], isWhole: true });
       save(savingKey("video", capture), "video", [() => item], false);
     }
   }

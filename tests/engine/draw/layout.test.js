@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { axisOver, extentOf, spanOf, timeAtX, xOfTime } from "../../../src/media/draw/axis.js";
-import { layOutLabels } from "../../../src/media/draw/labels.js";
+import { layOutLabels } from "../../../src/media/picture/labels.js";
 import { rulerTicks } from "../../../src/media/draw/ticks.js";
 import { formatInstant } from "../../../src/timing/format.js";
 

@@ -92,6 +92,7 @@ test("statuses, laps and a gap too close to call read as they do on the screen",
     entry("Bo"),
     entry("Cy", { status: "DQ" }),
     entry("Di", { status: "DNS" }),
+    entry("Ed"),
   ];
   const marks = Object.entries({ 4000: "Ana", 64000: "Cy", 65000: "Ana", 65001: "Bo" }).map(([ms, entryId]) =>
     markAt(Number(ms), { entryId, y: 0.5, colourIndex: 0 }),
@@ -101,7 +102,7 @@ test("statuses, laps and a gap too close to call read as they do on the screen",
   expect(said).toMatch(
     /\|DQ · Cy\|.*\|1\?\|Ana\|Lap 1: 0:04\.00\|Lane 3\u200e · AC\u200e · too close to call\|1:05\.00/,
   );
-  expect(said).toMatch(/\|DQ\|Cy\|DNS\|Di\|.*question mark is too close to call/);
+  expect(said).toMatch(/\|DQ\|Cy\|DNS\|Di\|–\|Ed\|no time\|.*question mark is too close to call/);
 });
 
 test("an 800 m of twelve, in as many captures, is one page of rows with its empty stretches folded", () => {

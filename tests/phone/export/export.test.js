@@ -63,7 +63,9 @@ async function storeCapture() {
   ]);
 }
 
-const Result = () => <ExportActions capture={useAppStore("captures", ({ captures }) => captures[ID])} />;
+const Result = () => (
+  <ExportActions capture={useAppStore("captures", ({ captures }) => captures[ID])} spanInView={() => VIEW} />
+);
 
 const showResult = () => renderScreens({ Result, Picture: PictureScreen });
 

@@ -1,12 +1,10 @@
 import { clamp } from "../../utils/clamp.js";
 
 function overlaps(a, b, gap) {
-  "worklet";
   return a.x < b.x + b.width + gap && b.x < a.x + a.width + gap && Math.abs(a.y - b.y) < a.height + gap - 0.01;
 }
 
 function findRoom(label, taken, { axis, top, height, pillHeight }) {
-  "worklet";
   const gap = pillHeight / 8;
   const { width } = label;
   // Ahead of the athlete first, where the label hides no torso. Either way it touches its own hairline.
@@ -35,7 +33,6 @@ function findRoom(label, taken, { axis, top, height, pillHeight }) {
  * `{ axis, top, height, pillHeight }`. Earlier labels choose first. Null is for a mark off the axis, or with no room.
  */
 export function layOutLabels(labels, area) {
-  "worklet";
   const taken = [];
   return labels.map((label) => {
     const box = label.x >= 0 && label.x <= area.axis.width ? findRoom(label, taken, area) : null;

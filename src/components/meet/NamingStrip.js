@@ -24,7 +24,7 @@ function Question({ mark, children }) {
       </View>
       <View className="flex-1">
         <Label bold role="heading" numberOfLines={1}>
-          Who is this?
+          {mark.label || "Who is this?"}
         </Label>
         <Label soft size="caption" numberOfLines={1}>
           {mark.timeText}
@@ -69,8 +69,8 @@ export default function NamingStrip({ race, markId, onMove }) {
   return (
     <Surface dark className="gap-1.5 bg-ink px-3 pb-2 pt-1">
       <Question mark={mark}>
-        {athletes.length > 0 && <Button label="New name" className="px-3 py-2" onPress={() => setTyped("")} />}
-        <Button label={mark.label ? "No name" : "Skip"} className="px-3 py-2" onPress={() => answer(null)} />
+        {athletes.length > 0 && <Button stacked label="New name" className="px-2" onPress={() => setTyped("")} />}
+        <Button stacked label={mark.label ? "No name" : "Skip"} className="px-2" onPress={() => answer(null)} />
         <IconButton label="Stop naming" icon="close" onPress={() => onMove(null)} />
       </Question>
       {athletes.length > 0 ? (

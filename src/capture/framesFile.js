@@ -7,6 +7,8 @@ export const FRAMES_FILE = "frames.bin";
 
 const PARTS = ["before", "bands", "after"];
 const LENGTH_BYTES = 4;
+/** In a browser each write waits out a slice of the running scan, so a write for each band would fall behind the camera. */
+const BATCH_BYTES = 2e6;
 /** Less than a disk's block, so a lost block is noticed, at a thousandth of the cost of a full checksum. */
 const SAMPLE_EVERY_BYTES = 1021;
 
@@ -24,22 +26,33 @@ export const letGo = (stretch) => PARTS.forEach((part) => stretch[part]?.splice(
 
 export const bytesOf = (bands) => bands.reduce((sum, band) => sum + band.data.length, 0);
 
+/** Yields the bytes of `bands`, packed into a buffer that is used again for the next batch. */
+function* batchesOf(bands) {
+  const buffer = new Uint8Array(Math.min(bytesOf(bands), BATCH_BYTES + Math.max(...bands.map(({ data }) => data.length))));
+  let filled = 0;
+  for (const { data } of bands) {
+    buffer.set(data, filled);
+    filled += data.length;
+    if (filled < BATCH_BYTES) continue;
+    yield buffer.subarray(0, filled);
+    filled = 0;
+  }
+  if (filled > 0) yield buffer.subarray(0, filled);
+}
+
 /** `notes` are stored with the bands. A file that could not be finished is removed. */
 export async function writeFrames(files, path, stretch, notes) {
   const pace = createPacer();
   const describe = ({ data, ...band }) => ({ ...band, length: data.length, sum: sampleSum(data) });
-  const index = { notes };
+  const index = { notes, ...Object.fromEntries(PARTS.map((part) => [part, (stretch[part] ?? []).map(describe)])) };
+  const batches = batchesOf(bandsOf(stretch));
   const writer = await files.openWriter(path);
   try {
     let position = 0;
-    for (const part of PARTS) {
-      index[part] = [];
-      for (const band of stretch[part] ?? []) {
-        index[part].push(describe(band));
-        await writer.write(position, band.data);
-        position += band.data.length;
-        await pace();
-      }
+    for (const batch of batches) {
+      await writer.write(position, batch);
+      position += batch.length;
+      await pace();
     }
     const json = new TextEncoder().encode(JSON.stringify(index));
     await writer.write(position, json);

@@ -28,7 +28,9 @@ export const bytesOf = (bands) => bands.reduce((sum, band) => sum + band.data.le
 
 /** Yields the bytes of `bands`, packed into a buffer that is used again for the next batch. */
 function* batchesOf(bands) {
-  const buffer = new Uint8Array(Math.min(bytesOf(bands), BATCH_BYTES + Math.max(...bands.map(({ data }) => data.length))));
+  const buffer = new Uint8Array(
+    Math.min(bytesOf(bands), BATCH_BYTES + Math.max(...bands.map(({ data }) => data.length))),
+  );
   let filled = 0;
   for (const { data } of bands) {
     buffer.set(data, filled);

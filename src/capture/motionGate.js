@@ -22,6 +22,9 @@ const STIR_FALL = 4;
 /** Flicker and exposure scale a whole column, by no more than this between two readings. */
 const MOST_GAIN = 1.5;
 
+/** A flash or a jump of exposure leaves at least this much of the scene's contrast. */
+const LEAST_CONTRAST = 0.25;
+
 const VIEW = ["left", "guide", "width", "height", "frameWidth", "colour"];
 
 /** Whether two bands show the same line in the same way, so that they can share an image. */
@@ -92,6 +95,16 @@ function countChanges(band, column, seconds) {
   return count;
 }
 
+/** Whether the column shows its scene still, only in another light: each cell's brightness follows one straight line. */
+function isRelit({ scene, seen, stirs }) {
+  const meanOf = (values) => values.reduce((sum, value) => sum + value) / values.length;
+  const about = (levels, mean) => levels.map((level) => level - mean);
+  const [was, is] = [scene.y, seen.y].map((levels) => about(levels, meanOf(levels)));
+  const slope = meanOf(was.map((level, cell) => level * is[cell])) / meanOf(was.map((level) => level * level));
+  const strays = (cell) => Math.abs(is[cell] - slope * was[cell]) > LEAST_CHANGE + STIR_FACTOR * stirs[cell];
+  return slope > LEAST_CONTRAST && !was.some((_, cell) => cell > 0 && strays(cell) && strays(cell - 1));
+}
+
 /**
  * Returns `activityOf(band)`: 0 while the line is empty, and more the more there is on it. It must meet bands in the
  * order of time, and gives a band that it has met before the same answer again.
@@ -108,7 +121,12 @@ export function createMotionGate() {
     } else if (sinceMs < READ_EVERY_MS) {
       return activity;
     } else {
-      activity = columns.reduce((sum, column) => sum + countChanges(band, column, sinceMs / 1000), 0);
+      const counts = columns.map((column) => countChanges(band, column, sinceMs / 1000));
+      activity = counts.reduce((sum, count) => sum + count);
+      if (Math.min(...counts) > columns[0].stirs.length / 4 && columns.every(isRelit)) {
+        columns = columns.map(({ stirs }, index) => ({ ...learnColumn(band, COLUMNS[index]), stirs }));
+        activity = 0;
+      }
     }
     last = { ...band, data: null };
     return activity;

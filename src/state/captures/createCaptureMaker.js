@@ -1,4 +1,5 @@
 // Makes the camera's captures, and keeps their records in step with what has reached the disk.
+import pLimit from "p-limit";
 import { makeCapture } from "../../capture/makeCapture.js";
 import { readFindings } from "../../capture/readCapture.js";
 import { VIDEO_RESERVE_BYTES } from "../../capture/reserves.js";
@@ -19,6 +20,8 @@ export function createCaptureMaker(devices, { captures, storage, ring, showToast
   /** The room promised to clips that are not yet cut. */
   let promisedBytes = 0;
   let retryTimer;
+  // A capture must be there, and be scanned, before the one across its seam.
+  const inTurn = pLimit(1);
 
   const holdsAny = (capture, fields) => fields.some((field) => files.isHeld(capture[field]));
   const isWaiting = ({ isUnsaved, lacks, finePath }) => isUnsaved || (lacks?.fine && finePath);
@@ -103,30 +106,35 @@ export function createCaptureMaker(devices, { captures, storage, ring, showToast
    * Resolves to the capture's id as soon as its slit image can be shown; the rest follows by itself. `video` is a hold
    * on the recording. `findRace()` is asked again at the last moment, since a start may come while the image is made.
    */
-  function storeStretch({ stretch, settings, fields, video, findRace }) {
+  async function storeStretch({ stretch, settings, fields, video, findRace }) {
     const id = newId();
     const { id: raceId, clockOffsetMs: offsetMs } = findRace();
-    return new Promise((resolve, reject) => {
-      async function add(capture) {
-        const race = findRace();
-        const stored = put(shiftCapture(capture, race.id, race.clockOffsetMs - offsetMs));
-        if (holdsAny(capture, NEEDED_FILES))
-          showToast("The phone is full. Keep the app open and free some space to save this finish.", "error");
-        await stored;
-        resolve(id);
-      }
+
+    function add(capture) {
+      const race = findRace();
+      if (holdsAny(capture, NEEDED_FILES))
+        showToast("The phone is full. Keep the app open and free some space to save this finish.", "error");
+      return put(shiftCapture(capture, race.id, race.clockOffsetMs - offsetMs));
+    }
+
+    function make(onAdded, onFailure) {
       const job = {
         ...jobFor(id, offsetMs),
         settings,
-        save: (changes, part, cause) => (changes?.id ? add(changes) : update(id, changes, part, cause)),
+        save: (changes, ...rest) => (changes?.id ? onAdded([add(changes)]) : update(id, changes, ...rest)),
         cutVideo: (options) => cutVideo(id, video, options),
         scanLater: () => scanLater(job, stretch),
       };
       makeCapture(job, stretch, { id, raceId, ...fields }).catch((error) => {
         if (!captureById(id)) files.remove(job.folder).catch(() => {});
-        reject(error);
+        onFailure(error);
       });
-    });
+    }
+
+    // The turn ends when the record is there, and not when it is stored, so that the next slit image need not wait.
+    const [stored] = await inTurn(() => new Promise(make));
+    await stored;
+    return id;
   }
 
   return { storeStretch, resumeScans };

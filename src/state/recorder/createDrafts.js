@@ -1,5 +1,4 @@
 // A draft is a capture that is being filmed. It holds its video and counts as a finish of its race, until it is stored.
-import pLimit from "p-limit";
 import { guideColumn } from "../../scan/guide.js";
 
 const startOnDevice = ({ startEpochMs, clockOffsetMs }) =>
@@ -12,8 +11,6 @@ function guideOf({ left, guide, frameWidth }, { guideX }) {
 
 /** Returns `openDraft(atMs, { videoFromMs, isOpen })`, for a press or a first crossing. Drafts are listed in the `presses` of `store`. */
 export function createDrafts(store, { camera, video: { holdVideo }, races, settings, storeStretch, showToast }) {
-  // In turn, so that a capture is always stored, and scanned, before the one across its seam.
-  const inTurn = pLimit(1);
   const changePresses = (change) => store.setState(({ presses }) => ({ presses: change(presses) }));
 
   return function openDraft(atMs, { videoFromMs, isOpen = false }) {
@@ -49,7 +46,7 @@ export function createDrafts(store, { camera, video: { holdVideo }, races, setti
         press = { ...open, isOpen: false };
         changePresses((presses) => presses.map((other) => (other === open ? press : other)));
         try {
-          return await inTurn(save, stretch, fields);
+          return await save(stretch, fields);
         } catch (error) {
           video.release();
           showToast(`Nothing was recorded. ${error.message}`, "error");

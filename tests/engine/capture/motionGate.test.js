@@ -14,6 +14,7 @@ function withNoise(levels, lumaAt = emptyLine) {
 }
 
 const underSky = (gainAt) => (x, y, timeMs) => (y < 60 ? 255 : 1.5 * emptyLine(x, y) * gainAt(timeMs, x));
+const banded = (y) => 70 + ((y >> 4) % 4) * 25;
 const leaves = (x, y, timeMs) => emptyLine(x, y) + (y < 90 ? 22 * Math.sin(timeMs / 130 + (y >> 3) * 2.1 + x) : 0);
 
 describe.each([
@@ -22,6 +23,11 @@ describe.each([
   ["the noise of dusk", withNoise(10), 3000],
   ["floodlights that flicker", underSky((timeMs, x) => 1 + 0.15 * Math.sin(timeMs * 0.628 + x / 9)), 0],
   ["exposure that drifts", underSky((timeMs) => 1 + 0.3 * Math.sin(timeMs / 1500)), 0],
+  [
+    "a flash, and exposure that jumps",
+    (x, y, timeMs) => (timeMs % 3000 < 90 ? 140 + 0.45 * banded(y) : banded(y) * (timeMs > 5000 ? 0.5 : 1)),
+    0,
+  ],
   ["leaves in the wind", leaves, 4000],
 ])("on %s", (_, scene, learningMs) => {
   test("the line is empty, until a runner crosses it", () => {

@@ -38,7 +38,7 @@ export function* drawBackdrop(sheet, { grid, background, keys }, outlined) {
   }
 
   function show(key, line) {
-    const { band, gains } = key;
+    const { band, gains, columnGains } = key;
     const { data, guide, drop, top, bottom } = band;
     const lineColumn = lineColumnOf(grid, band);
     const lumaAt = band.yOffset + guide * yStepX;
@@ -54,8 +54,8 @@ export function* drawBackdrop(sheet, { grid, background, keys }, outlined) {
       let v = data[chroma + toV];
       const row = isBusy ? (y / rowPitch) | 0 : rows;
       if (isBusy && onLine[row] === 1 && y >= grid.top && y <= grid.bottom - 2) {
-        const { plate, plateGain, tolerance } = background[row];
-        const gain = gains[row] / plateGain;
+        const { plate, plateGain, plateColumnGains, tolerance } = background[row];
+        const gain = (gains[row] * columnGains[lineColumn]) / (plateGain * plateColumnGains[lineColumn]);
         const plateLuma = plate.yOffset + guide * yStepX + y * yStepY;
         const plateChroma = plate.uOffset + ((guide + plate.chromaLead) >> 1) * cStepX + (y >> 1) * cStepY;
         const emptyUpper = toByte(plate.data[plateLuma] * gain);

@@ -1,7 +1,7 @@
 import { pixelConverter, toByte } from "../colour.js";
 import { toShade } from "../torsos/shades.js";
 import { lineColumnOf } from "./grid.js";
-import { lightChange } from "./light.js";
+import { measureLight } from "./light.js";
 import { median } from "./median.js";
 
 const SAMPLES = 11;
@@ -21,7 +21,13 @@ const SHAKEN_EDGE_FACTOR = 0.5;
 
 const typicalOf = (values) => median(values.filter((_, column) => column % 4 === 0));
 
-/** Frames spread over the stretch, each far from the one before, with the `scale` that evens out their brightness. */
+/** For each sample's gains, the factors that bring them to those of the middle sample. */
+function scalesFor(gains) {
+  const usual = gains[0].map((_, at) => median(gains.map((own) => own[at])));
+  return gains.map((own) => own.map((gain, at) => usual[at] / gain));
+}
+
+/** Frames spread over the stretch, each far from the one before, with the scales that even out their light. */
 function pickSamples(grid, bands) {
   const count = Math.min(SAMPLES, bands.length);
   const stride = count === SAMPLES ? 4 : 1;
@@ -29,16 +35,19 @@ function pickSamples(grid, bands) {
     (slot) => bands[Math.floor(((slot + 0.5) * bands.length) / count)],
   );
   const { data, yOffset } = picked[count >> 1];
-  const lights = picked.map((band) =>
-    lightChange(grid, band, (row, column) => data[yOffset + grid.lumaRows[row] + grid.lumaColumns[column]]),
-  );
-  const usual = median([...lights]);
-  return picked.map((band, n) => ({
-    data: band.data,
-    luma: band.yOffset,
-    chroma: band.uOffset,
-    scale: usual / lights[n],
-  }));
+  const expected = (row, column) => data[yOffset + grid.lumaRows[row] + grid.lumaColumns[column]];
+  const lights = picked.map((band) => measureLight(grid, band, expected));
+  const rowScales = scalesFor(lights.map(({ change, rowGains }) => rowGains.map((gain) => change * gain)));
+  const columnScales = scalesFor(lights.map(({ columnGains }) => columnGains));
+  return picked.map((band, n) => {
+    return {
+      data: band.data,
+      luma: band.yOffset,
+      chroma: band.uOffset,
+      rowScales: rowScales[n],
+      columnScales: columnScales[n],
+    };
+  });
 }
 
 /** One grid row's median colours, and how far each cell usually strays from them. */
@@ -57,7 +66,8 @@ function studyRow(grid, row, samples) {
     let sumGap = 0;
     let agreeing = 0;
     for (let n = 0; n < count && agreeing < WITNESSES; n++) {
-      const { data, luma, chroma, scale } = samples[n];
+      const { data, luma, chroma, rowScales, columnScales } = samples[n];
+      const scale = rowScales[row] * columnScales[column];
       const seenY = (ys[n] = data[luma + lumaAt] * scale);
       const seenU = (us[n] = (data[chroma + chromaAt] - 128) * scale);
       const seenV = (vs[n] = (data[chroma + chromaAt + toV] - 128) * scale);

@@ -1,6 +1,6 @@
 // A cell that differs from the background is one integer: column << 24 | Y << 16 | U << 8 | V.
 import { lineColumnOf, STRIP_ROWS } from "./grid.js";
-import { lightChange } from "./light.js";
+import { measureLight } from "./light.js";
 
 /** Most of the picture is empty, so one row of each strip is tried at cells this far apart, and closer beside a body. */
 const PROBE_STEP = 6;
@@ -19,7 +19,7 @@ const NO_CELLS = [];
  * Lists a row's cells that stand out, and returns how much brighter than expected the others are. It reads every cell
  * near those of the row `beside` it and near any that it finds, and elsewhere only probes.
  */
-function readRow(grid, row, band, scene, gain, beside, cells) {
+function readRow(grid, row, band, scene, rowGain, columnGains, beside, cells) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
   const { y: ys, u: us, v: vs, tolerance } = scene;
   const { data } = band;
@@ -39,6 +39,7 @@ function readRow(grid, row, band, scene, gain, beside, cells) {
     const y = data[luma + lumaColumns[column]];
     const u = data[at];
     const v = data[at + toV];
+    const gain = rowGain * columnGains[column];
     const dy = y - ys[column] * gain;
     const du = u - 128 - us[column] * gain;
     const dv = v - 128 - vs[column] * gain;
@@ -94,8 +95,9 @@ function rowsOnLine(cells, lineColumn) {
 }
 
 /**
- * Returns a function to call with each key band in turn. It gives a key, `{ band, cells, gains, onLine }`: for each grid
+ * Returns a function to call with each key band in turn. It gives a key, `{ band, cells, gains, columnGains, onLine }`: for each grid
  * row, the cells that stand out from the background, its light as a factor of the background's, and `rowsOnLine`.
+ * For `columnGains`, see `measureLight`.
  */
 export function createForegroundReader(grid, background) {
   const { rows } = grid;
@@ -105,14 +107,18 @@ export function createForegroundReader(grid, background) {
     const follow = Math.min(1, elapsedMs / LIGHT_LAG_MS);
     const forget = Math.min(1, elapsedMs / FORGET_MS);
     const last = before.gains;
-    const change = lightChange(grid, band, (row, column) => background[row].y[column] * last[row]);
+    const { change, rowGains, columnGains } = measureLight(
+      grid,
+      band,
+      (row, column) => background[row].y[column] * last[row],
+    );
     const cells = new Array(rows).fill(NO_CELLS);
     const gains = new Array(rows);
 
     function read(row, beside) {
-      const gain = last[row] * change;
+      const gain = last[row] * change * rowGains[row];
       const found = [];
-      const excess = readRow(grid, row, band, background[row], gain, beside, found);
+      const excess = readRow(grid, row, band, background[row], gain, columnGains, beside, found);
       const kept = found.length > 0 ? withoutSpecks(found, beside) : found;
       if (kept.length > 0) cells[row] = kept;
       gains[row] = excess === undefined ? gain + (1 - gain) * forget : gain * (1 + excess * follow);
@@ -124,6 +130,6 @@ export function createForegroundReader(grid, background) {
       for (let top = row; top > 0 && cells[top] !== NO_CELLS && cells[top - 1] === NO_CELLS; top--)
         read(top - 1, cells[top]);
     }
-    return (before = { band, cells, gains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) });
+    return (before = { band, cells, gains, columnGains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) });
   };
 }

@@ -20,7 +20,7 @@ const WIDEST_GAP = 1 / 10;
 const PINHOLE = 1;
 
 /** Returns `{ cells, runs }`: a flat grid with 0 outside bodies, and each grid row's unbroken runs `{ from, to }`. */
-export function outlineOf(grid, background, { band, gains, cells: found }) {
+export function outlineOf(grid, background, { band, gains, columnGains, cells: found }) {
   const { rows, columns, lumaRows, lumaColumns, chromaRows, chromaColumns, toV } = grid;
   const { data, yOffset, uOffset } = band;
   const cells = new Int32Array(rows * columns);
@@ -41,7 +41,7 @@ export function outlineOf(grid, background, { band, gains, cells: found }) {
   /** How far a colour is from the background of a cell. */
   function changeAt(row, column, colour) {
     const { y, u, v } = background[row];
-    const gain = gains[row];
+    const gain = gains[row] * columnGains[column];
     const dy = (colour >> 16) - y[column] * gain;
     const du = ((colour >> 8) & 255) - 128 - u[column] * gain;
     const dv = (colour & 255) - 128 - v[column] * gain;

@@ -20,10 +20,10 @@ export function createPainter(sheet, { grid, background, keys }) {
     const { lines, origin, step, speeds } = sheet;
     const { words } = sheet.raster;
     const { data, drop, chromaLead, width, yStepX, yStepY, cStepX, cStepY } = band;
-    const { plate, plateGain, tolerance } = background[row];
+    const { plate, plateGain, plateColumnGains, tolerance } = background[row];
     const toWord = converter;
     const empty = plate.data;
-    const gain = key.gains[row] / plateGain;
+    const rowGain = key.gains[row] / plateGain;
     // The top of a head or the sole of a foot lies anywhere short of the next grid row.
     const beyond = (rowPitch >> 1) & ~1;
     const top = Math.max(row * rowPitch - (part.above ? 0 : beyond), grid.top, (1 - drop) & ~1);
@@ -50,10 +50,12 @@ export function createPainter(sheet, { grid, background, keys }) {
       const place = row * columns + (((x + toKey) / pitch) | 0);
       const own = cells[place];
       const isInside = own && cells[place - 1] && cells[place + 1] && cells[place - columns] && cells[place + columns];
-      let limit, nearest, ownChroma, plateChroma;
+      let limit, gain, nearest, ownChroma, plateChroma;
       if (!isInside) {
         const pixel = lumaShare < 0.5 ? column : column + 1;
-        limit = tolerance[(x / pitch) | 0] - (own === 0 ? 0 : own >= SURE ? EDGE_SHORTFALL : DOUBTFUL_SHORTFALL);
+        const cell = (x / pitch) | 0;
+        gain = (rowGain * key.columnGains[cell]) / plateColumnGains[cell];
+        limit = tolerance[cell] - (own === 0 ? 0 : own >= SURE ? EDGE_SHORTFALL : DOUBTFUL_SHORTFALL);
         nearest = (pixel - column) * yStepX;
         ownChroma = (((pixel + chromaLead) >> 1) - chromaColumn) * cStepX;
         plateChroma = (((pixel + plateLead) >> 1) - chromaColumn) * cStepX + toPlateChroma;

@@ -73,7 +73,7 @@ function emptiestKey(keys, row) {
 
 /**
  * Works out how to draw bands from `holdStill`: `{ grid, background, keys, pairs }`. Each background row gains a
- * `plate`, the band that shows it emptiest, and that band's `plateGain`. Pair n has the `bands` from key n to key n + 1,
+ * `plate`, the band that shows it emptiest, and that band's `plateGain` and `plateColumnGains`. Pair n has the `bands` from key n to key n + 1,
  * `isCoarse`, and `strips`: `{ layers }` for each strip that is not empty.
  */
 export function* planStretch(bands) {
@@ -95,8 +95,8 @@ export function* planStretch(bands) {
     yield;
   }
   background.forEach((scene, row) => {
-    const { band, gains } = emptiestKey(keys, row);
-    Object.assign(scene, { plate: band, plateGain: gains[row] });
+    const { band, gains, columnGains } = emptiestKey(keys, row);
+    Object.assign(scene, { plate: band, plateGain: gains[row], plateColumnGains: columnGains });
   });
   return { grid, background, keys, pairs };
 }

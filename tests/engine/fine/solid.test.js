@@ -1,5 +1,5 @@
 import { headOf, trunkOf } from "../../support/race/figure.js";
-import { colourDistance, scanRace, shownShare } from "../../support/race/judge.js";
+import { colourDistance, readingError, scanRace, shownShare } from "../../support/race/judge.js";
 
 const SMALL = { width: 360, height: 640, durationMs: 1000 };
 const BLACK = [30, 30, 38];
@@ -40,4 +40,16 @@ test("a vest of nearly the track's colour is whole on the painted line", () => {
     athletes: [athlete],
   } = scanRace({ ...SMALL, athletes: [entry] });
   expect(shownShare(scan, athlete, trunkOf(athlete), [athlete.vest, athlete.skin])).toBeGreaterThan(0.95);
+});
+
+test.each([
+  ["upright", (x) => 0.05 * x],
+  ["level", (x, y) => 0.04 * y],
+])("lamps that flicker at 100 Hz in %s stripes draw no track over the line", (_, readoutMs) => {
+  const lightAt = (timeMs) => (x, y) => 1 + 0.15 * Math.sin(0.2 * Math.PI * (timeMs + readoutMs(x, y)));
+  const { scan, athletes } = scanRace({ ...SMALL, lightAt, athletes: [{ size: 1.6, crossingMs: 510 }] });
+  const isTrack = (word) => (word & 255) - ((word >> 8) & 255) > 40;
+  const beforeArrival = Array.from({ length: 400 }, (_, line) => [300, 420, 560].map((y) => scan.wordAt(line, y)));
+  expect(beforeArrival.flat().filter(isTrack)).toEqual([]);
+  expect(readingError(scan, athletes[0])).toBeLessThanOrEqual(4);
 });

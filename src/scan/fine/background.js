@@ -8,6 +8,10 @@ const SAMPLES = 11;
 /** Most cells never change. One is settled early if this many samples agree this closely, with one exception. */
 const WITNESSES = 4;
 const AGREEMENT = 10;
+/** A cell is crowded if half of its samples are this far from their median. */
+const CROWDED = 30;
+/** In noise or among leaves, the nearest half of the samples spread at most this much wider than the nearest third. */
+const THIRD_TO_HALF = 2.5;
 
 /** Colours are compared by |ΔY| + |ΔU| + |ΔV|. A smaller difference than this is never taken for an athlete. */
 const LEAST_TOLERANCE = 18;
@@ -50,11 +54,35 @@ function pickSamples(grid, bands) {
   });
 }
 
-/** One grid row's median colours, and how far each cell usually strays from them. */
+/** A colour with its `stray`: how far the samples usually are from it, judged by the nearest third of them. */
+function withStray(y, u, v, ys, us, vs) {
+  const gaps = new Array(ys.length);
+  for (let n = 0; n < gaps.length; n++) {
+    const dy = ys[n] - y;
+    const du = us[n] - u;
+    const dv = vs[n] - v;
+    gaps[n] = (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
+  }
+  const middle = median(gaps);
+  return { y, u, v, stray: Math.min(middle, THIRD_TO_HALF * gaps[(gaps.length / 3) | 0]), middle };
+}
+
+/** The samples' median. In a pack the ground shows in under half of them, and is then the one that recurs most exactly. */
+function usualOf(ys, us, vs) {
+  let usual = withStray(median(ys.slice()), median(us.slice()), median(vs.slice()), ys, us, vs);
+  if (usual.middle < CROWDED) return usual;
+  for (let n = 0; n < ys.length; n++) {
+    const other = withStray(ys[n], us[n], vs[n], ys, us, vs);
+    if (other.stray < usual.stray) usual = other;
+  }
+  return usual;
+}
+
+/** One grid row's usual colours, and how far each cell usually strays from them. */
 function studyRow(grid, row, samples) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
   const count = samples.length;
-  const [ys, us, vs, gaps] = [0, 0, 0, 0].map((zero) => new Array(count).fill(zero));
+  const [ys, us, vs] = [0, 0, 0].map((zero) => new Array(count).fill(zero));
   const [y, u, v, strays] = [0, 0, 0, 0].map(() => new Array(columns));
   for (let column = 0; column < columns; column++) {
     const lumaAt = grid.lumaRows[row] + lumaColumns[column];
@@ -94,16 +122,11 @@ function studyRow(grid, row, samples) {
       strays[column] = sumGap / WITNESSES;
       continue;
     }
-    const usualY = (y[column] = median(ys.slice()));
-    const usualU = (u[column] = median(us.slice()));
-    const usualV = (v[column] = median(vs.slice()));
-    for (let n = 0; n < count; n++) {
-      const dy = ys[n] - usualY;
-      const du = us[n] - usualU;
-      const dv = vs[n] - usualV;
-      gaps[n] = (dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv);
-    }
-    strays[column] = median(gaps);
+    const usual = usualOf(ys, us, vs);
+    y[column] = usual.y;
+    u[column] = usual.u;
+    v[column] = usual.v;
+    strays[column] = usual.stray;
   }
   return { y, u, v, strays };
 }

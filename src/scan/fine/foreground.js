@@ -101,12 +101,13 @@ function rowsOnLine(cells, lineColumn) {
  */
 export function createForegroundReader(grid, background) {
   const { rows } = grid;
-  let before = { gains: new Array(rows).fill(1) };
+  // The light on each row in the key before, without its flicker.
+  let last = new Array(rows).fill(1);
+  let lastMs = -Infinity;
   return (band) => {
-    const elapsedMs = band.timestampMs - (before.band?.timestampMs ?? -Infinity);
+    const elapsedMs = band.timestampMs - lastMs;
     const follow = Math.min(1, elapsedMs / LIGHT_LAG_MS);
     const forget = Math.min(1, elapsedMs / FORGET_MS);
-    const last = before.gains;
     const { change, rowGains, columnGains } = measureLight(
       grid,
       band,
@@ -130,6 +131,8 @@ export function createForegroundReader(grid, background) {
       for (let top = row; top > 0 && cells[top] !== NO_CELLS && cells[top - 1] === NO_CELLS; top--)
         read(top - 1, cells[top]);
     }
-    return (before = { band, cells, gains, columnGains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) });
+    last = gains.map((gain, row) => gain / rowGains[row]);
+    lastMs = band.timestampMs;
+    return { band, cells, gains, columnGains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) };
   };
 }

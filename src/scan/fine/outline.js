@@ -8,9 +8,14 @@ const DOUBTFUL = 1 << 24;
 export const SURE = 2 << 24;
 const COLOUR = DOUBTFUL - 1;
 
-/** A cell differs at all this far short of its tolerance, plus this part of its brightness, which light alone changes. */
+/** A cell differs at all this far short of its tolerance. */
 const FAINT_SHORTFALL = 14;
-const FAINT_LIGHT = 0.06;
+/**
+ * Light and shade keep the hue and change the brightness, so this part of that is not counted, and more for each unit of
+ * chroma: a body is unlikely to have just the hue of a track or of grass.
+ */
+const SHADE = 0.06;
+const SHADE_BY_CHROMA = 0.005;
 /** Sharpening and compression leave an echo beside a body, of this part of its contrast. */
 const ECHO = 0.1;
 /** The most of a body that may be hidden, downwards and across, as parts of the picture's height. */
@@ -54,9 +59,16 @@ export function outlineOf(grid, background, { band, gains, columnGains, cells: f
   function growInto(row, column, besideLevel, sideways) {
     if (column < 0 || column >= columns) return;
     isTried[row * columns + column] = 1;
-    const { y, tolerance } = background[row];
+    const { y, u, v, tolerance } = background[row];
     const colour = colourAt(row, column);
-    const excess = changeAt(row, column, colour) - tolerance[column] + FAINT_SHORTFALL - FAINT_LIGHT * y[column];
+    const level = y[column] + 1;
+    const light = ((colour >> 16) + 1) / level;
+    const du = ((colour >> 8) & 255) - 128 - u[column] * light;
+    const dv = (colour & 255) - 128 - v[column] * light;
+    const shade = SHADE + SHADE_BY_CHROMA * (Math.abs(u[column]) + Math.abs(v[column]));
+    const unlit = level * (Math.abs(light - gains[row] * columnGains[column]) - shade);
+    const excess =
+      (unlit > 0 ? unlit : 0) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv) - tolerance[column] + FAINT_SHORTFALL - 1;
     if (excess <= 0) {
       // Beside a post the tolerance is too wide to tell, so the cell beyond decides.
       const isBlind = tolerance[column] > tolerance[column + sideways] + FAINT_SHORTFALL;

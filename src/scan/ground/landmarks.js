@@ -17,6 +17,7 @@ const STEP_GAIN = 0.02;
 const JUMP_GAIN = 0.2;
 /** Light, leaves and a turning camera wear landmarks out, until they match less than this. */
 const WORN = 0.6;
+const STEPS_PX = [1, -1, 3, -3];
 const NEAR_PX = 8;
 const MARGIN_PX = 3;
 
@@ -132,11 +133,11 @@ export function renewed(landmarks, sighting, earlier) {
 /** How well the landmarks match at one place. */
 export const lookAt = (landmarks, band, { dx, dy }) => tryPlace(landmarks, band, dx, dy, false);
 
-/** Goes from a place to the best one nearby, a pixel at a time. */
+/** Goes from a place to the best one nearby, in small steps. */
 export function climb(landmarks, band, from) {
   const steps = [];
-  if (landmarks.upright) steps.push([1, 0], [-1, 0]);
-  if (landmarks.level) steps.push([0, 1], [0, -1]);
+  if (landmarks.upright) steps.push(...STEPS_PX.map((px) => [px, 0]));
+  if (landmarks.level) steps.push(...STEPS_PX.map((px) => [0, px]));
   for (let place = from; ;) {
     const { dx, dy, score } = place;
     for (const [x, y] of steps) {

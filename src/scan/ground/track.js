@@ -5,7 +5,7 @@ import { climb, findLandmarks, lookAt, renewed, search } from "./landmarks.js";
 const CANDIDATES = 5;
 /** A match that falls below this part of the last one may mean a jump. */
 const SUDDEN_FALL = 0.6;
-/** A match this close to that of the last look around needs no other. */
+/** A match that has fallen by less than this since the last look around needs no other. */
 const UNCHANGED = 0.015;
 /** Worn landmarks are renewed at most this often. */
 const RENEWAL_MS = 300;
@@ -32,7 +32,7 @@ function* trackOneWay(bands, start, step, places) {
   for (let index = anchor + step; index >= 0 && index < bands.length; index += step) {
     const band = bands[index];
     let place = lookAt(landmarks, band, last);
-    if (Math.abs(place.score - settledScore) > UNCHANGED || !place.isFound) {
+    if (place.score < settledScore - UNCHANGED || !place.isFound) {
       place = climb(landmarks, band, place);
       // Scenery that is lost is sought ever less often: after 1, 2, 4 frames and so on.
       const isDue = (lost & (lost - 1)) === 0;
@@ -41,6 +41,7 @@ function* trackOneWay(bands, start, step, places) {
       settledScore = place.score;
       yield;
     }
+    settledScore = Math.max(settledScore, place.score);
     lost = place.isFound ? 0 : lost + 1;
     if (!place.isFound) continue;
     last = places[index] = place;

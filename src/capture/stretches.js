@@ -8,8 +8,10 @@ import { maxSlitSteps } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
 import { createMotionGate, isSameView } from "./motionGate.js";
 
-/** Of empty line kept on both sides of a crossing. The fine scan learns the background from it. */
+/** Of empty line kept on both sides of a crossing. */
 export const MARGIN_MS = 600;
+/** The fine scan takes what it mostly sees for the background, so after a walker a stretch runs on to this share. */
+const MOST_BUSY_SHARE = 1 / 3;
 export const LONGEST_STRETCH_MS = 4000;
 const LARGEST_STRETCH_BYTES = 90e6;
 /** The longest that an athlete takes from the first toe on the line to the last heel. */
@@ -57,7 +59,7 @@ export function createStretchCutter({
   const bands = [];
   let wanted = [];
   let doneMs = fromMs;
-  /** `{ startMs, count, keptMs, untilMs }`: its bands so far, the last that asked to be kept, and how far that reaches. */
+  /** It has `count` bands so far, of which `busy` show something. The last claim was at `keptMs`, and reaches `untilMs`. */
   let open = null;
 
   /** The span that a band asks to have kept, if any. */
@@ -79,7 +81,13 @@ export function createStretchCutter({
     if (!(own[0]?.timestampMs < untilMs)) return void (open = null);
     const startMs = own[0].timestampMs;
     if (startMs !== open?.startMs) onOpen?.(startMs, Math.max(startMs, claims[0].atMs));
-    open = { startMs, count: own.length, keptMs: claims[claims.length - 1].atMs, untilMs };
+    open = {
+      startMs,
+      count: own.length,
+      busy: own.filter(activityOf).length,
+      keptMs: claims[claims.length - 1].atMs,
+      untilMs,
+    };
   }
 
   /** The margin of what crossed before `atMs` goes on into the next stretch, unless this is a clean cut. */
@@ -133,6 +141,8 @@ export function createStretchCutter({
   }
 
   function closeIfDue(nowMs) {
+    if (open.busy > MOST_BUSY_SHARE * open.count && nowMs < Math.min(latestSeamMs(), toMs))
+      open.untilMs = Math.max(open.untilMs, nowMs);
     const { untilMs } = open;
     const dueMs = latestSeamMs() + CONTEXT_MS;
     if (!canEndAt(untilMs)) return void (nowMs >= dueMs && close(findSeam()));
@@ -147,7 +157,7 @@ export function createStretchCutter({
       if (last && (nowMs - last.timestampMs > LONGEST_GAP_MS || !isSameView(band, last))) end();
       bands.push(band);
       const claim = claimOf(band);
-      if (open) open.count++;
+      if (open) Object.assign(open, { count: open.count + 1, busy: open.busy + Math.sign(activityOf(band)) });
       if (claim && open) Object.assign(open, { keptMs: nowMs, untilMs: Math.max(open.untilMs, claim.toMs) });
       else if (claim) reopen(nowMs);
       if (open) closeIfDue(nowMs);

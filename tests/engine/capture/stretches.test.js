@@ -46,6 +46,10 @@ test("an empty line makes no stretch, and a runner one with a margin", () => {
   expect(spansOf(cut(bandsFor([[9000, 320]], 20000)))).toEqual([[84, 99]]);
 });
 
+test("after a walker, enough empty line is kept to tell the background", () => {
+  expect(spansOf(cut(bandsFor([[9000, 1200]], 20000)))).toEqual([[84, 119]]);
+});
+
 test("every busy band and its margins are in exactly one stretch, which fits a slit image", () => {
   const spells = fc.array(fc.tuple(fc.nat(20000), fc.oneof(fc.nat(400), fc.nat(9000))), { maxLength: 8 });
   const rates = fc.constantFrom(24, 30, 60, 240);
@@ -63,7 +67,9 @@ test("every busy band and its margins are in exactly one stretch, which fits a s
       const sample = timesOf(bands).filter((_, index) => index % 7 === 0);
       expect(busyMs.filter((ms) => !keptSet.has(ms))).toEqual([]);
       expect(sample.filter((ms) => isNear(ms, MARGIN_MS - 1) && !keptSet.has(ms))).toEqual([]);
-      expect(sample.filter((ms) => keptSet.has(ms) && !busyMs.some((at) => Math.abs(at - ms) < 700))).toEqual([]);
+      expect(sample.filter((ms) => keptSet.has(ms) && !busyMs.some((at) => ms > at - 700 && ms < at + 3000))).toEqual(
+        [],
+      );
       for (const stretch of stretches) {
         expect(stretch.bands.length * slitWidthPx).toBeLessThanOrEqual(8000);
         expect(stretch.endMs - stretch.startMs).toBeLessThanOrEqual(4000 + MARGIN_MS);

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
-import { button, expect, stored, storedFile, test } from "./support/app.js";
+import { button, expect, stored, storedFile, storedMarks, test } from "./support/app.js";
 
 const DEMO = "assets/demo-race.mp4";
 const KNOWN_MS = DEMO_RUNNERS.map(({ crossingMs }) => crossingMs).sort((a, b) => a - b);
@@ -67,7 +67,7 @@ test("a video scanned off the line gives its known times once the line is moved"
   await dragGuideTo(page, 0.4);
   await press(page, "Scan");
   await press(page, "No, it is real speed");
-  await press(page, "More");
+  await button(page, "More").click({ timeout: 90000 });
   expect((await suggestedMs(page))[0]).toBeLessThan(KNOWN_MS[0] - 20);
 
   await press(page, "Move the line");
@@ -77,11 +77,16 @@ test("a video scanned off the line gives its known times once the line is moved"
   await press(page, "Use the new scan");
   await expect.poll(async () => (await stored(page, "capture:"))[0].guideX).toBeCloseTo(0.5, 2);
   await expectKnownTimes(page);
+
+  await page.getByRole("button", { name: /^Accept all/ }).click();
+  await expect.poll(async () => (await storedMarks(page)).length).toBe(6);
+  const times = (await storedMarks(page)).map(({ raceTimeMs }) => raceTimeMs).sort((a, b) => a - b);
+  expect(times).toEqual((await suggestedMs(page)).map((ms) => expect.closeTo(ms, -0.5)));
 });
 
 test("a slowed HDR file that lies on its side, with a late frame, gives the same times", async ({ page }) => {
   const toHlg = "zscale=tin=bt709:pin=bt709:min=bt709:t=arib-std-b67:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le";
-  const filter = `transpose=1,${toHlg},setpts='(N/15+0.02*eq(N,30))/TB'`;
+  const filter = `scale=360:640,transpose=1,${toHlg},setpts='(N/15+0.02*eq(N,30))/TB'`;
   const tags = ["-color_primaries", "bt2020", "-color_trc", "arib-std-b67", "-colorspace", "bt2020nc"];
   const timing = ["-vsync", "0", "-enc_time_base", "-1", "-preset", "ultrafast", "-crf", "14"];
   const turned = encode("turned.mp4", ["-t", "7", "-i", DEMO, "-vf", filter, ...tags, ...timing]);

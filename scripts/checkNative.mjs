@@ -66,6 +66,16 @@ test("Android stays out of cloud backup, runs no service, and has room to store 
   assert.match(read("android/gradle.properties"), /^AsyncStorage_db_size_in_MB=200$/m);
 });
 
+// Its config plugin would add a service and a background mode. The tests of both manifests show that it is not applied.
+test("the sound decoder declares nothing, and sets the iOS audio session only where it is allowed to manage it", () => {
+  const library = "node_modules/react-native-audio-api";
+  assert.doesNotMatch(read(library, "android/src/main/AndroidManifest.xml"), /<(service|receiver|uses-permission)/);
+  const methods = read(library, "ios/audioapi/ios/system/AudioSessionManager.mm").split(/^- /m);
+  const setters = methods.filter((method) => /audioSession\s+set(Category|Active):/.test(method));
+  assert.ok(setters.length > 0);
+  for (const method of setters) assert.match(method, /if \(!self\.shouldManageSession/);
+});
+
 test("Android's MainActivity hands keys to the app", () => {
   const activity = read(find("android/app/src/main", /MainActivity\.kt$/));
   assert.match(activity, /override fun dispatchKeyEvent\(/);

@@ -28,6 +28,7 @@ import { readSleptMs } from "./uptime";
 import { decodeSound } from "./video/decodeSound";
 import { decodeStrips } from "./video/decodeStrips";
 import { pickVideo } from "./video/pickVideo";
+import { pictureUri } from "./video/pictureUri";
 import { clearLeftoverRecordings, createRecorder } from "./video/recorders";
 
 export function createDevices() {
@@ -54,6 +55,7 @@ export function createDevices() {
     pickVideo,
     decodeStrips,
     decodeSound,
+    pictureUri,
     createVideoRecorder: (source, onChange) => createRecorder(clock, source, onChange),
 
     audioSession,

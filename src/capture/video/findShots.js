@@ -1,6 +1,7 @@
 // Finds a starting gun in a video's own sound.
 import { AdtsOutputFormat, BufferTarget, EncodedAudioPacketSource, EncodedPacketSink, Output } from "mediabunny";
 import { runInSlices } from "../../utils/slices.js";
+import { within } from "../../utils/within.js";
 import { findSounds } from "../start/onsets.js";
 import { createPeakMeter } from "../start/peaks.js";
 import { withoutEchoes } from "../start/starts.js";
@@ -9,6 +10,7 @@ import { withoutEchoes } from "../start/starts.js";
 export const SHOT_REACH_MS = 15000;
 /** A camera lays its sound against its pictures only to about this, as does a file that leaves its encoder's delay in. */
 export const SHOT_ERROR_MS = 50;
+const PATIENCE_MS = 10000;
 const SAMPLES_PER_TURN = 8192;
 
 /** Copies a stretch of the track into a bare AAC stream. Having no index, it decodes from its first packet's time on. */
@@ -48,7 +50,7 @@ export async function findShots({ track }, aroundMs, decodeSound) {
   if ((await sound.getCodec()) !== "aac") throw new Error("This video's sound is not AAC, and cannot be read.");
   try {
     const { stream, startMs, sampleRate } = await cutSound(sound, aroundMs - SHOT_REACH_MS, aroundMs + SHOT_REACH_MS);
-    const decoded = await decodeSound(stream, sampleRate);
+    const decoded = await within(PATIENCE_MS, decodeSound(stream, sampleRate));
     return await runInSlices(shotsIn(decoded.getChannelData(0), decoded.sampleRate, startMs));
   } catch (cause) {
     throw new Error("This video's sound is damaged, and cannot be read.", { cause });

@@ -10,10 +10,9 @@ import { createPacer } from "../../utils/slices.js";
 const SHORT_SIDE_PX = 720;
 const CODEC_NAMES = { avc: "H.264", hevc: "HEVC", vp8: "VP8", vp9: "VP9", av1: "AV1", prores: "ProRes" };
 
-function viewOf({ width, height }, { guideX, fps, shortSidePx = SHORT_SIDE_PX }) {
+function scaledSize({ width, height }, shortSidePx = SHORT_SIDE_PX) {
   const scale = Math.min(1, shortSidePx / Math.min(width, height));
-  const even = (side) => Math.round(side * scale) & ~1;
-  return { ...placeBand(guideX, fps, even(width)), height: even(height) };
+  return { width: Math.round(width * scale) & ~1, height: Math.round(height * scale) & ~1 };
 }
 
 /**
@@ -21,7 +20,8 @@ function viewOf({ width, height }, { guideX, fps, shortSidePx = SHORT_SIDE_PX })
  * real rate and `timeOf(fileMs, index)` a frame's real time, and perhaps `shortSidePx`.
  */
 export async function* readBands(decodeStrips, track, times, options) {
-  const view = viewOf(track.uprightSize, options);
+  const { width, height } = scaledSize(track.uprightSize, options.shortSidePx);
+  const view = { ...placeBand(options.guideX, options.fps, width), height };
   const pace = createPacer();
   let index = 0;
   try {
@@ -31,24 +31,33 @@ export async function* readBands(decodeStrips, track, times, options) {
       await pace();
     }
   } catch (cause) {
-    throw new Error(`The video cannot be decoded at ${(times[index] / 1000).toFixed(1)} s. ${cause.message}`, {
-      cause,
-    });
+    throw new Error(
+      `Decoding failed soon after ${(times[index] / 1000).toFixed(1)} s, where the file may be damaged. ${cause.message}`,
+      {
+        cause,
+      },
+    );
+  }
+}
+
+/** Resolves to the whole frame at `fileMs`, as `{ pixels, width, height }`. */
+export async function readFrame(decodeStrips, track, fileMs, shortSidePx) {
+  const size = scaledSize(track.uprightSize, shortSidePx);
+  for await (const pixels of decodeStrips(track, Float64Array.of(fileMs), {
+    ...size,
+    left: 0,
+    frameWidth: size.width,
+  })) {
+    return { ...size, pixels: new Uint8Array(pixels.buffer, pixels.byteOffset, pixels.length) };
   }
 }
 
 /** Decodes the first frame, small, so that a video which this device cannot read is refused before any work on it. */
-export async function checkDecoding(decodeStrips, { track, times }) {
-  const options = { guideX: 0.5, fps: 30, timeOf: Number, shortSidePx: 180 };
-  const bands = readBands(decodeStrips, track, times.subarray(0, 1), options);
-  try {
-    await bands.next();
-  } catch (cause) {
+export function checkDecoding(decodeStrips, { track, times }) {
+  return readFrame(decodeStrips, track, times[0], 90).catch((cause) => {
     const codec = CODEC_NAMES[track.format.codec];
     const advice =
       codec === "H.264" ? "It may be damaged." : "Open it on the phone that filmed it, or export it as H.264.";
     throw new Error(`This device cannot decode the file's ${codec} video. ${advice}`, { cause });
-  } finally {
-    await bands.return();
-  }
+  });
 }

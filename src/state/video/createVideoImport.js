@@ -1,10 +1,11 @@
 // Open a video: from a picked file to a race like any other. Nothing is stored until its scan is whole.
 import { startOfToday } from "date-fns";
+import pLimit from "p-limit";
 import { createStore } from "zustand";
 import { findShots, SHOT_ERROR_MS } from "../../capture/video/findShots.js";
 import { openFootage } from "../../capture/video/footage.js";
 import { realTimeOf, scanFootage } from "../../capture/video/scanFootage.js";
-import { checkDecoding } from "../../capture/video/videoSource.js";
+import { checkDecoding, readFrame } from "../../capture/video/videoSource.js";
 import { zeroWhenHearing } from "../../timing/sound.js";
 import { RACE_NAME, tidyText } from "../../utils/typed.js";
 import { folderOf } from "../captures/schema";
@@ -30,7 +31,8 @@ function startFields(footage, choice) {
 }
 
 export function createVideoImport(devices, { races, captures, settings }) {
-  const { decodeStrips, decodeSound, newId } = devices;
+  const { decodeStrips, decodeSound, pictureUri, newId } = devices;
+  const inTurn = pLimit(1);
   /** `opened` is null, or the `{ name, uri, footage, close }` of the video that is being set up. */
   const store = createStore(() => ({ opened: null }));
 
@@ -55,6 +57,12 @@ export function createVideoImport(devices, { races, captures, settings }) {
     closeVideo();
     store.setState({ opened: { name: raceNameOf(picked.name), uri: picked.uri, footage, close } });
     return true;
+  }
+
+  /** Resolves to a URI of the frame at `fileMs`, or to null if it cannot be decoded or is no longer wanted. */
+  function readPicture(fileMs, signal) {
+    const read = async () => pictureUri(await readFrame(decodeStrips, store.getState().opened.footage.track, fileMs));
+    return inTurn(() => (signal.aborted ? null : read().catch(() => null)));
   }
 
   /**
@@ -84,6 +92,7 @@ export function createVideoImport(devices, { races, captures, settings }) {
     store,
     pickVideo,
     closeVideo,
+    readPicture,
     scanVideo,
     findShotsNear: (fileMs) => findShots(store.getState().opened.footage, fileMs, decodeSound),
   };

@@ -90,6 +90,7 @@ describe("Open a video", () => {
     showScreens();
     await press("Open a video");
     await until(() => screen.queryByText("Heat 1"));
+    await until(() => screen.queryByTestId("exact-frame"));
     await press("Set the start");
     await press(/The shot at 0:00.6/);
     type("Distance in metres", "34,3");

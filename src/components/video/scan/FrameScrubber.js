@@ -34,9 +34,10 @@ export default function FrameScrubber({ count, index, readout, onChange }) {
       />
       <View className="flex-row items-center gap-2">
         <IconButton tone="violet" icon="caret-back" label="Previous frame" {...step(-1)} />
-        <Label size="heading" testID="scrubber-time" className="flex-1 text-center">
-          {readout}
-        </Label>
+        <View className="flex-1 items-center">
+          <Label size="heading">{readout}</Label>
+          <Label soft size="caption">{`Frame ${index + 1} of ${count}`}</Label>
+        </View>
         <IconButton tone="violet" icon="caret-forward" label="Next frame" {...step(1)} />
       </View>
     </View>

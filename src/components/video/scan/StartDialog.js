@@ -51,11 +51,20 @@ export default function StartDialog({ fileMs, format, onChoose, onClose }) {
       message="Take the first frame of the gun's flash or smoke, or the shot. Without a start you get the order and the gaps."
       onClose={onClose}
     >
-      <Button icon="flash" label={`This frame, ${format(fileMs)}`} onPress={() => choose({ kind: "frame", fileMs })} />
-      <Button label="No start" onPress={() => choose(null)} />
-      {offered.map((ms) => (
-        <Button key={ms} icon="volume-high" label={`The shot at ${format(ms)}`} onPress={() => setShotMs(ms)} />
-      ))}
+      {/* They come all at once, so that none moves from under a finger. */}
+      {heard && (
+        <>
+          <Button
+            icon="flash"
+            label={`This frame, ${format(fileMs)}`}
+            onPress={() => choose({ kind: "frame", fileMs })}
+          />
+          {offered.map((ms) => (
+            <Button key={ms} icon="volume-high" label={`The shot at ${format(ms)}`} onPress={() => setShotMs(ms)} />
+          ))}
+          <Button label="No start" onPress={() => choose(null)} />
+        </>
+      )}
       <Hint text={heard ? heard.note : "Listening for a shot…"} />
       <Button label="Cancel" onPress={onClose} />
     </Dialog>

@@ -4,6 +4,7 @@ import { formatRaceTime } from "../../../timing/format.js";
 import { useApp } from "../../common/appContext";
 import Button from "../../common/Button";
 import Label from "../../common/Label";
+import ExactFrame from "./ExactFrame";
 import FrameScrubber from "./FrameScrubber";
 import GuidedFrame from "./GuidedFrame";
 import ScanProgress from "./ScanProgress";
@@ -36,7 +37,9 @@ export default function VideoSetup({ opened: { uri, footage }, onScanned }) {
         fileMs={times[index]}
         guideX={choice.guideX}
         onMove={(guideX) => change({ guideX })}
-      />
+      >
+        <ExactFrame fileMs={times[index]} />
+      </GuidedFrame>
       <FrameScrubber count={times.length} index={index} readout={format(times[index])} onChange={setIndex} />
       <View className="flex-row gap-2">
         <Button

@@ -19,6 +19,8 @@ import { writeInFolder } from "./writeInFolder.js";
 
 /** The video is trimmed so that a capture takes at most 30 MB. The rest of that is for its small files. */
 const LARGE_FILES_BYTES = 29.5e6;
+/** Athletes fill no more of a fine scan than this. The rest is streaks of background, which take next to no room. */
+const FULLEST_SCAN_SHARE = 1 / 3;
 
 function saveInFolder(job) {
   let capture = {};
@@ -84,9 +86,10 @@ export async function makeCapture(given, stretch, fields) {
     ...fields,
   });
 
-  // The video cannot wait for a scan that may be minutes away. A fine scan packs at least as tightly as its slit image.
+  // The video cannot wait for a scan that may be minutes away. So the scan's size is judged from the slit image's.
   const leftBytes = LARGE_FILES_BYTES - slit.imageBytes;
-  const fineBytes = Math.min((slit.imageBytes * (endMs - startMs)) / slit.imageWidthPx, leftBytes * 0.9);
+  const columnBytes = (FULLEST_SCAN_SHARE * slit.imageBytes) / slit.imageWidthPx;
+  const fineBytes = Math.min(columnBytes * (endMs - startMs), leftBytes * 0.9);
   await Promise.all([
     addVideo(job, { startMs, endMs }, leftBytes - fineBytes),
     job.scanLater ? job.scanLater(stretch) : addFineScan(job, stretch),

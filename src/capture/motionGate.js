@@ -1,5 +1,6 @@
 // Whether something is on the line. A wrong yes costs some disk and a wrong no costs a finisher, so it leans to yes.
 // A few columns about the guide are read in cells, and each cell is compared with what it has shown of late.
+import { isSameView } from "../scan/ground/holdStill.js";
 import { clamp } from "../utils/clamp.js";
 
 /** In band widths from the guide. No athlete passes all three between two readings. */
@@ -24,11 +25,6 @@ const MOST_GAIN = 1.5;
 
 /** A flash or a jump of exposure leaves at least this much of the scene's contrast. */
 const LEAST_CONTRAST = 0.25;
-
-const VIEW = ["left", "guide", "width", "height", "frameWidth", "colour"];
-
-/** Whether two bands show the same line in the same way, so that they can share an image. */
-export const isSameView = (a, b) => VIEW.every((field) => a[field] === b[field]);
 
 /** Fills `y`, `u` and `v` with the cells of band column `x`, and returns the sum of `y`. */
 function readColumn(band, x, { y, u, v }) {

@@ -4,9 +4,10 @@
 // A stretch is `{ bands, startMs, endMs, before, after, hasCrossing, pressMs }`, where its first crossing stands for a
 // press. `before` and `after` are the bands across a
 // seam. The fine scan reads them, so that an athlete on the seam is seen whole, but they are stored with their own stretch.
+import { isSameView } from "../scan/ground/holdStill.js";
 import { maxSlitSteps } from "../scan/slit.js";
 import { frameIntervalMs } from "../timing/frameRate.js";
-import { createMotionGate, isSameView } from "./motionGate.js";
+import { createMotionGate } from "./motionGate.js";
 
 /** Of empty line kept on both sides of a crossing. */
 export const MARGIN_MS = 600;

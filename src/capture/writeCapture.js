@@ -46,17 +46,17 @@ export async function writeFine(job, fine) {
   };
 }
 
-/** `cut(path)` writes the clip and resolves to `{ times, gaps, isAligned }`, or to null where nothing was recorded. */
+/** `cut(path)` writes the video and resolves to `{ times, gaps, isAligned }`, or to null where nothing was recorded. */
 export async function writeVideo(job, cut) {
   const videoPath = `${job.folder}/clip.mp4`;
-  const clip = await cut(videoPath);
-  if (!clip) return {};
+  const video = await cut(videoPath);
+  if (!video) return {};
   return {
     videoPath,
-    videoTimestampsPath: await writeInFolder(job, "clip.f64", encodeTimes(clip.times, job.offsetMs)),
-    videoFrameCount: clip.times.length,
-    isVideoAligned: clip.isAligned ?? null,
-    videoMissingMs: clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0),
+    videoTimestampsPath: await writeInFolder(job, "clip.f64", encodeTimes(video.times, job.offsetMs)),
+    videoFrameCount: video.times.length,
+    isVideoAligned: video.isAligned ?? null,
+    videoMissingMs: video.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0),
   };
 }
 

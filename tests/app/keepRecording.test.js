@@ -254,6 +254,8 @@ describe("Record", () => {
     await pass(1600);
     await recordFinish();
     expect(inOrder().map(({ hasCrossing }) => hasCrossing)).toEqual([true, false]);
+    expect(allCaptures()[0].clockErrorMs).toBe(app.camera.store.getState().clockErrorMs);
+    expect(allCaptures()[0].clockErrorMs).toBeGreaterThan(0);
   });
 
   test("keeps a finish that the camera filmed just before it failed", async () => {

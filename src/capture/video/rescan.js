@@ -1,9 +1,10 @@
 // Scans captures again from their own videos, at another guide. Each keeps its window, and each frame its sensor time.
 import { openTrack } from "../../media/video/openTrack.js";
 import { timesOf } from "../../media/video/planCut.js";
+import { isSameView } from "../../scan/ground/holdStill.js";
 import { shiftFindings } from "../findings.js";
 import { makeCapture } from "../makeCapture.js";
-import { createMotionGate, isSameView } from "../motionGate.js";
+import { createMotionGate } from "../motionGate.js";
 import { readFindings, readVideoTimes } from "../readCapture.js";
 import { CONTEXT_MS, stretchOf } from "../stretches.js";
 import { readBands } from "./videoSource.js";

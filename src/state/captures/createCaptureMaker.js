@@ -17,7 +17,7 @@ const FINE_FILES = ["finePath", "fineTimestampsPath", "fineFindingsPath"];
 export function createCaptureMaker(devices, { captures, storage, ring, showToast }) {
   const { newId, encodePng, makeThumbnail } = devices;
   const { files, captureById, putCaptures } = captures;
-  /** The room promised to clips that are not yet cut. */
+  /** The room promised to videos that are not yet cut. */
   let promisedBytes = 0;
   let retryTimer;
   // A capture must be there, and be scanned, before the one across its seam.
@@ -97,9 +97,9 @@ export function createCaptureMaker(devices, { captures, storage, ring, showToast
       return null;
     }
     promisedBytes += options.limitBytes;
-    const clip = await video.cut(options).finally(() => (promisedBytes -= options.limitBytes));
-    if (!clip) await files.remove(options.path);
-    return clip;
+    const cut = await video.cut(options).finally(() => (promisedBytes -= options.limitBytes));
+    if (!cut) await files.remove(options.path);
+    return cut;
   }
 
   /**

@@ -16,7 +16,9 @@ export function createDrafts(store, { camera, video: { holdVideo }, races, setti
   return function openDraft(atMs, { videoFromMs, isOpen = false }) {
     const video = holdVideo(videoFromMs);
     const { slitWidthPx, direction } = settings.store.getState();
-    const { clockErrorMs = null } = camera.store.getState();
+    const readClockError = () => camera.store.getState().clockErrorMs ?? null;
+    // It is unknown while the camera starts, and again once it has stopped.
+    const firstClockErrorMs = readClockError();
     const raceId = races.raceAt(atMs)?.id;
     let press = { raceId, pressMs: atMs, isOpen };
     changePresses((presses) => [...presses, press]);
@@ -35,6 +37,7 @@ export function createDrafts(store, { camera, video: { holdVideo }, races, setti
     async function save(stretch, more) {
       if (stretch.bands.length < 2) throw new Error("The camera delivered no frames.");
       const race = findRace();
+      const clockErrorMs = firstClockErrorMs ?? readClockError();
       const fields = { guideX: guideOf(stretch.bands[0], race), isDemo: race.isDemo, clockErrorMs, ...more };
       return storeStretch({ stretch, settings: { slitWidthPx, direction }, fields, video, findRace });
     }

@@ -53,6 +53,7 @@ export function createKeepRecording({ clock, newId }, store, services) {
   function switchOn() {
     ending?.cancel();
     ending = null;
+    warnOfLowSpace();
     if (!run) {
       begin(newId(), clock.now());
       // What the strip shows is kept too.

@@ -10,12 +10,12 @@ const DOUBTFUL_SHORTFALL = 11;
 
 /**
  * Returns the pixel loop. It draws lines `first` up to `end` of one grid row from a band at or near a key, with the `part`
- * of that key that passes the line at `speed`. Inside the outline `cells` every pixel is the camera's; at its edge and beyond, only those that stand out.
+ * of that key that passes the line at `speed`, sinking at `fallSpeed`. Inside the outline `cells` every pixel is the camera's; at its edge and beyond, only those that stand out.
  */
 export function createPainter(sheet, { grid, background, keys }) {
   const converter = pixelConverter(keys[0].band.colour);
 
-  return function paint(band, { key, cells }, row, part, speed, first, end) {
+  return function paint(band, { key, cells }, row, part, speed, fallSpeed, first, end) {
     const { rowPitch, pitch, toV, columns } = grid;
     const { lines, origin, step, speeds } = sheet;
     const { words } = sheet.raster;
@@ -26,8 +26,12 @@ export function createPainter(sheet, { grid, background, keys }) {
     const rowGain = key.gains[row] / plateGain;
     // The top of a head or the sole of a foot lies anywhere short of the next grid row.
     const beyond = (rowPitch >> 1) & ~1;
-    const top = Math.max(row * rowPitch - (part.above ? 0 : beyond), grid.top, (1 - drop) & ~1);
-    const bottom = Math.min((row + 1) * rowPitch + (part.below ? 0 : beyond), grid.bottom, (band.height - drop) & ~1);
+    const top = Math.max(row * rowPitch - (part.above?.fall === part.fall ? 0 : beyond), grid.top, (1 - drop) & ~1);
+    const bottom = Math.min(
+      (row + 1) * rowPitch + (part.below?.fall === part.fall ? 0 : beyond),
+      grid.bottom,
+      (band.height - drop) & ~1,
+    );
     const lumaTop = band.yOffset + top * yStepY;
     const chromaTop = band.uOffset + (top >> 1) * cStepY;
     const toPlateLuma = plate.yOffset - band.yOffset;
@@ -62,7 +66,8 @@ export function createPainter(sheet, { grid, background, keys }) {
       }
       let luma = lumaTop + column * yStepX;
       let chroma = chromaTop + chromaColumn * cStepX;
-      let at = (top + drop) * lines + origin + line * step;
+      let at =
+        (top + drop + Math.round(fallSpeed * (sheet.startMs + line - band.timestampMs))) * lines + origin + line * step;
       for (let y = top; y < bottom; y += 2, chroma += cStepY, luma += 2 * yStepY, at += 2 * lines) {
         const lowerLuma = luma + yStepY;
         let hasUpper = true;

@@ -12,21 +12,26 @@ const MISS_WORTH = -0.4;
 const LAYER_BONUS = 0.15;
 /** A run that one shift fits this well for each cell looks for no other. */
 const GOOD_FIT = 0.85;
+/** A run that fits worse than this in its own row is sought these many rows lower, at this price for each row and cell. */
+const POOR_FIT = 0.5;
+const FALLS = [1, -1, 2, -2, 3, -3, 5, -5];
+const FALL_PRICE = 0.04;
 /** A run is cut in two if that fits better by this much. */
 const CUT_PRICE = 3;
 /** For each cell that joins two rows, the price of each cell by which their shifts differ, and the most it comes to. */
 const STEP_PRICE = 0.15;
 const JUMP_PRICE = 1.2;
 
-/** How well the cells `from` up to `to` of the row at `offset` find their like `shift` further on. */
-function fitOf({ own, other, columns }, offset, from, to, shift) {
+/** How well the cells `from` up to `to` of the row at `offset` find their like `shift` further on and `fall` rows down. */
+function fitOf({ own, other, columns }, offset, from, to, shift, fall = 0) {
   const whole = Math.round(shift);
+  const otherOffset = offset + fall * columns + whole;
   const slope = (1 - OUTLINE_WORTH) / UNLIKE;
   let fit = 0;
   for (let column = from; column < to; column++) {
     const cell = own[offset + column];
     if (cell === 0) continue;
-    const target = column + whole < 0 || column + whole >= columns ? -1 : other[offset + column + whole];
+    const target = column + whole < 0 || column + whole >= columns ? -1 : (other[otherOffset + column] ?? -1);
     if (target <= 0) {
       fit += target < 0 ? UNSEEN_WORTH : MISS_WORTH;
       continue;
@@ -77,10 +82,10 @@ function touchedBy(part, others) {
 }
 
 /** Adds a shift for a part to choose, with a `total` of its fit and the best that goes with it in the limb above. */
-function offer(frames, offset, part, shift, bonus) {
+function offer(frames, offset, part, shift, fall, bonus = 0) {
   const { choices, above } = part;
   for (let index = 0; bonus === 0 && index < choices.length; index++) {
-    if (Math.abs(choices[index].shift - shift) < SAME_SHIFT) return;
+    if (choices[index].fall === fall && Math.abs(choices[index].shift - shift) < SAME_SHIFT) return;
   }
   let fromAbove = 0;
   if (above) {
@@ -88,51 +93,63 @@ function offer(frames, offset, part, shift, bonus) {
     const theirs = above.choices;
     fromAbove = -JUMP_PRICE * joint;
     for (let index = 0; index < theirs.length; index++) {
-      const step = theirs[index].shift - shift;
-      const total = theirs[index].total - above.best.total - STEP_PRICE * joint * (step < 0 ? -step : step);
+      const step = Math.abs(theirs[index].shift - shift) + Math.abs(theirs[index].fall - fall);
+      const total = theirs[index].total - above.best.total - STEP_PRICE * joint * step;
       if (total > fromAbove) fromAbove = total;
     }
   }
-  const fit = fitOf(frames, offset, part.from, part.to, shift) + bonus;
-  const choice = { shift, fit, total: fit + fromAbove };
+  const fit =
+    fitOf(frames, offset, part.from, part.to, shift, fall) +
+    bonus -
+    FALL_PRICE * Math.abs(fall) * (part.to - part.from);
+  const choice = { shift, fall, fit, total: fit + fromAbove };
   choices.push(choice);
   if (!part.best || choice.total > part.best.total) part.best = choice;
 }
 
-function listChoices(frames, row, part, layers, { least, most }) {
-  const { from, to, above } = part;
-  const offset = row * frames.columns;
-  for (let index = 0; index < layers.length; index++)
-    offer(frames, offset, part, layers[index], LAYER_BONUS * (to - from));
-  if (above) offer(frames, offset, part, above.best.shift, 0);
-  if (part.best && part.best.fit >= GOOD_FIT * (to - from)) return;
-  offer(frames, offset, part, 0, 0);
-  const runs = frames.otherRuns[row];
+/** Offers the shifts that lay either end of a part on the same end of a run of the other frame. */
+function offerRuns(frames, row, part, fall, { least, most }) {
+  const runs = frames.otherRuns[row + fall];
   for (let index = 0; runs && index < 2 * runs.length; index++) {
-    const shift = index % 2 === 0 ? runs[index >> 1].from - from : runs[index >> 1].to - to;
-    if (shift >= least && shift <= most) offer(frames, offset, part, shift, 0);
+    const shift = index % 2 === 0 ? runs[index >> 1].from - part.from : runs[index >> 1].to - part.to;
+    if (shift >= least && shift <= most) offer(frames, row * frames.columns, part, shift, fall);
   }
 }
 
-/** Settles a part's shift, once that of the part below it is settled. */
+function listChoices(frames, row, part, layers, reach) {
+  const { from, to, above } = part;
+  const offset = row * frames.columns;
+  for (let index = 0; index < layers.length; index++)
+    offer(frames, offset, part, layers[index], 0, LAYER_BONUS * (to - from));
+  if (above) offer(frames, offset, part, above.best.shift, above.best.fall);
+  if (part.best && part.best.fit >= GOOD_FIT * (to - from)) return;
+  offer(frames, offset, part, 0, 0);
+  offerRuns(frames, row, part, 0, reach);
+  for (let index = 0; index < FALLS.length && part.best.fit < POOR_FIT * (to - from); index++) {
+    if (Math.abs(FALLS[index]) <= reach.fall) offerRuns(frames, row, part, FALLS[index], reach);
+  }
+}
+
+/** Makes a part's choice, once that of the part below it is settled. */
 function choose(part) {
   const { choices, below } = part;
-  if (!below || choices.length === 1) return part.best.shift;
+  if (!below || choices.length === 1) return part.best;
   const joint = jointOf(part, below);
   let chosen;
   for (let index = 0, highest = -Infinity; index < choices.length; index++) {
-    const { shift, total } = choices[index];
-    const worth = total - joint * Math.min(STEP_PRICE * Math.abs(shift - below.shift), JUMP_PRICE);
+    const { shift, fall, total } = choices[index];
+    const worth =
+      total - joint * Math.min(STEP_PRICE * (Math.abs(shift - below.shift) + Math.abs(fall - below.fall)), JUMP_PRICE);
     if (worth <= highest) continue;
     highest = worth;
-    chosen = shift;
+    chosen = choices[index];
   }
   return chosen;
 }
 
 /**
- * For each grid row of the outline `own`, its parts `{ from, to, shift, above, below }` within the columns `reach.from` to
- * `reach.to`. `shift` takes a part to the outline `other`, and is from `reach.least` to `reach.most` cells;
+ * For each grid row of the outline `own`, its parts `{ from, to, shift, fall, above, below }` within the columns `reach.from` to
+ * `reach.to`. `shift` cells and `fall` rows take a part to the outline `other`, within `reach.least`, `.most` and `.fall`;
  * `shifts[strip]` lists those of the layers. `above` and `below` are the parts that it touches most.
  */
 export function* findParts({ rows, columns }, own, other, shifts, reach) {
@@ -149,7 +166,7 @@ export function* findParts({ rows, columns }, own, other, shifts, reach) {
       for (let at = 0; at < pieces.length; at++) {
         const { from, to } = pieces[at];
         const above = touchedBy(pieces[at], parts[row - 1]);
-        const part = { from, to, shift: 0, above, below: null, choices: [], best: null };
+        const part = { from, to, shift: 0, fall: 0, above, below: null, choices: [], best: null };
         listChoices(frames, row, part, layers, reach);
         (parts[row] ??= []).push(part);
       }
@@ -159,7 +176,9 @@ export function* findParts({ rows, columns }, own, other, shifts, reach) {
   for (let row = rows - 1; row >= 0; row--) {
     for (let index = 0, list = parts[row]; list && index < list.length; index++) {
       list[index].below = touchedBy(list[index], parts[row + 1]);
-      list[index].shift = choose(list[index]);
+      const { shift, fall } = choose(list[index]);
+      list[index].shift = shift;
+      list[index].fall = fall;
     }
   }
   return parts;

@@ -7,6 +7,8 @@ import { findParts } from "./parts.js";
 /** No limb goes faster than this many times its body, nor backwards faster than this many, give or take a few cells. */
 const FASTEST_LIMB = 2.5;
 const FASTEST_BACKWARDS = 0.5;
+/** Nor does it rise or fall by more grid rows than this for each cell that its body goes. */
+const FASTEST_FALL = 0.4;
 const SPARE_CELLS = 3;
 /** An edge lies somewhere between the last cell inside it and the first outside, and its blur a little further. */
 const MARGIN_CELLS = 0.75;
@@ -18,11 +20,17 @@ function reachOf(shifts, line) {
   const spare = all.length > 0 ? SPARE_CELLS : 0;
   const least = Math.min(FASTEST_LIMB * left, -FASTEST_BACKWARDS * right) - spare;
   const most = Math.max(FASTEST_LIMB * right, -FASTEST_BACKWARDS * left) + spare;
-  return { least, most, from: line - most / 2 - SPARE_CELLS, to: line - least / 2 + SPARE_CELLS };
+  return {
+    least,
+    most,
+    fall: FASTEST_FALL * Math.max(right, -left),
+    from: line - most / 2 - SPARE_CELLS,
+    to: line - least / 2 + SPARE_CELLS,
+  };
 }
 
 /** Draws one row's parts for as long as they are on the line and their own key is the nearer, or the only one to show them. */
-function drawRow(sheet, { pitch }, paint, half, parts, row) {
+function drawRow(sheet, { pitch, rowPitch }, paint, half, parts, row) {
   const { key, bands, towardsMs, drift } = half;
   const { timestampMs, guide, width } = key.band;
   // The line runs along the left edge of the guide's column, where the slit is centred too.
@@ -47,7 +55,7 @@ function drawRow(sheet, { pitch }, paint, half, parts, row) {
       const next = bands[at + 1];
       const until = next ? Math.min(sheet.lineAt((bands[at].timestampMs + next.timestampMs) / 2), end) : end;
       if (until <= first) continue;
-      paint(bands[at], half, row, part, travel / towardsMs, first, until);
+      paint(bands[at], half, row, part, travel / towardsMs, (part.fall * rowPitch) / towardsMs, first, until);
       first = until;
     }
   }

@@ -1,9 +1,10 @@
 // A cell that differs from the background is one integer: column << 24 | Y << 16 | U << 8 | V.
-import { lineColumnOf, STRIP_ROWS } from "./grid.js";
+import { lineColumnOf } from "./grid.js";
 import { measureLight } from "./light.js";
 
-/** Most of the picture is empty, so one row of each strip is tried at cells this far apart, and closer beside a body. */
-const PROBE_STEP = 6;
+/** Most of the picture is empty, so it is tried at rows and cells this far apart, and closer beside a body. */
+const PROBE_ROWS = 3;
+const PROBE_STEP = 7;
 const NEAR_PROBE_STEP = 5;
 /** How quickly a row's gain follows the light. A cloud takes longer than this, and an athlete's edge much less. */
 const LIGHT_LAG_MS = 60;
@@ -102,7 +103,8 @@ function rowsOnLine(cells, lineColumn) {
 export function createForegroundReader(grid, background) {
   const { rows } = grid;
   // The light on each row in the key before, without its flicker.
-  let last = new Array(rows).fill(1);
+  const last = new Float32Array(rows).fill(1);
+  const emptyRows = new Array(rows).fill(NO_CELLS);
   let lastMs = -Infinity;
   return (band) => {
     const elapsedMs = band.timestampMs - lastMs;
@@ -113,8 +115,8 @@ export function createForegroundReader(grid, background) {
       band,
       (row, column) => background[row].y[column] * last[row],
     );
-    const cells = new Array(rows).fill(NO_CELLS);
-    const gains = new Array(rows);
+    const cells = emptyRows.slice();
+    const gains = new Float32Array(rows);
 
     function read(row, beside) {
       const gain = last[row] * change * rowGains[row];
@@ -126,12 +128,12 @@ export function createForegroundReader(grid, background) {
     }
 
     for (let row = 0, above = NO_CELLS; row < rows; above = cells[row++]) {
-      if (above !== NO_CELLS || row % STRIP_ROWS === 0) read(row, above);
+      if (above !== NO_CELLS || row % PROBE_ROWS === 0) read(row, above);
       else gains[row] = gains[row - 1];
       for (let top = row; top > 0 && cells[top] !== NO_CELLS && cells[top - 1] === NO_CELLS; top--)
         read(top - 1, cells[top]);
     }
-    last = gains.map((gain, row) => gain / rowGains[row]);
+    for (let row = 0; row < rows; row++) last[row] = gains[row] / rowGains[row];
     lastMs = band.timestampMs;
     return { band, cells, gains, columnGains, onLine: rowsOnLine(cells, lineColumnOf(grid, band)) };
   };

@@ -36,7 +36,7 @@ function changeByLine(count, length, ratioAt) {
   if (2 * known.length <= steps + 1) return null;
   const changes = known.map(({ change }) => change);
   const change = median(changes);
-  const gains = new Array(count).fill(1);
+  const gains = new Float32Array(count).fill(1);
   if (changes[changes.length - 1] - changes[0] < EVEN * change) return { change, gains };
   for (let line = 0, next = 0; line < count; line++) {
     if (line > known[next].line && next + 1 < known.length) next++;
@@ -56,7 +56,7 @@ export function measureLight({ rows, columns, lumaRows, lumaColumns }, { data, y
   const level = upright ? null : changeByLine(rows, columns, (row, column) => ratioAt(column, row));
   return {
     change: (upright ?? level)?.change ?? 1,
-    rowGains: level?.gains ?? new Array(rows).fill(1),
-    columnGains: upright?.gains ?? new Array(columns).fill(1),
+    rowGains: level?.gains ?? new Float32Array(rows).fill(1),
+    columnGains: upright?.gains ?? new Float32Array(columns).fill(1),
   };
 }

@@ -1,4 +1,4 @@
-import { lineColumnOf, STRIP_ROWS } from "./grid.js";
+import { STRIP_ROWS } from "./grid.js";
 import { tally, unmatched } from "./match.js";
 import { chooseShifts } from "./shifts.js";
 
@@ -16,7 +16,7 @@ const LEAST_SECOND_SHARE = 0.5;
 const LEAST_WIDTH = 3;
 
 /** A row that changes from edge to edge in one frame is a flash or a sign: nothing moves that fast. */
-const isFlicker = (changed, columns) => changed.length > 0.9 * columns;
+const isFull = (cells, columns) => cells.length > 0.9 * columns;
 
 /** Whether cells hold an unbroken run of that width with `column` in or beside it. */
 function coversColumn(cells, column) {
@@ -28,23 +28,28 @@ function coversColumn(cells, column) {
   return false;
 }
 
-/** What differs between two keys in one strip, or null if nothing does. */
-function changesIn(grid, strip, earlier, later, lineColumn) {
-  let change = null;
-  const rows = [];
-  for (let row = strip * STRIP_ROWS, end = row + STRIP_ROWS; row < end && row < grid.rows; row++) {
+/** The cells of a row `{ from, to }` that the other frame does not have in the same place, for each frame. */
+const changedIn = ({ from, to }) => [unmatched(from, to, 0, 0), unmatched(to, from, 0, 0)];
+
+/** Whether something comes onto the line or leaves it in every one of a strip's `rows`. */
+export const changesAtLine = (rows, lineColumn) =>
+  rows.length === STRIP_ROWS && rows.every((row) => changedIn(row).some((cells) => coversColumn(cells, lineColumn)));
+
+/** A strip's rows `{ from, to }` that hold something in either key, or null if nothing in them differs. */
+function changedRows({ rows: count, columns }, strip, earlier, later) {
+  let rows = null;
+  let isChanged = false;
+  for (let row = strip * STRIP_ROWS, end = row + STRIP_ROWS; row < end && row < count; row++) {
     const from = earlier.cells[row];
     const to = later.cells[row];
     if (from.length + to.length === 0) continue;
-    const gone = unmatched(from, to, 0, 0);
-    const come = unmatched(to, from, 0, 0);
-    if (isFlicker(gone, grid.columns) || isFlicker(come, grid.columns)) continue;
-    rows.push({ from, to });
-    if (gone.length + come.length === 0) continue;
-    change ??= { rows, rowsAtLine: 0 };
-    if (coversColumn(gone, lineColumn) || coversColumn(come, lineColumn)) change.rowsAtLine++;
+    const both = { from, to };
+    if ((isFull(from, columns) || isFull(to, columns)) && changedIn(both).some((cells) => isFull(cells, columns)))
+      continue;
+    (rows ??= []).push(both);
+    isChanged ||= from.length !== to.length || unmatched(from, to, 0, 0).length > 0;
   }
-  return change;
+  return isChanged ? rows : null;
 }
 
 /** The best shift of each strip that has rows to match, where it is good enough. */
@@ -72,29 +77,25 @@ function leftOver(rows, { shift }) {
 
 /**
  * Measures what moves between two keys. A strip in which nothing changes gets null, and any other
- * `{ rows, rowsAtLine, layers }`: up to two layers, since athletes overlap, or none where no match is good.
+ * `{ rows, layers }`: up to two layers, since athletes overlap, or none where no match is good.
  * A layer is `{ speed, shift, matched }`, with `speed` in px per ms, positive to the right.
  */
 export function* measurePair(grid, earlier, later) {
   const { columns, pitch } = grid;
   const elapsedMs = later.band.timestampMs - earlier.band.timestampMs;
-  const lineColumn = lineColumnOf(grid, later.band);
-  const changes = [];
-  for (let strip = 0; strip < grid.strips; strip++) {
-    changes.push(changesIn(grid, strip, earlier, later, lineColumn));
-  }
+  const changes = new Array(grid.strips);
+  for (let strip = 0; strip < grid.strips; strip++) changes[strip] = changedRows(grid, strip, earlier, later);
   if (!changes.some(Boolean)) return changes;
-  yield;
 
   const fastest = (FASTEST_WIDTHS_PER_S * later.band.frameWidth * elapsedMs) / 1000 / pitch;
   const reach = Math.floor(Math.min(fastest + 1, 0.85 * columns));
-  const rows = changes.map((change) => (elapsedMs <= LONGEST_PAIR_MS ? change?.rows : null));
+  const rows = elapsedMs <= LONGEST_PAIR_MS ? changes : [];
   const first = yield* matchStrips(rows, columns, reach, LEAST_SHARE);
-  const rests = rows.map((stripRows, strip) => first[strip] && leftOver(stripRows, first[strip]));
+  const rests = first.map((match, strip) => match && leftOver(rows[strip], match));
   const second = yield* matchStrips(rests, columns, reach, LEAST_SECOND_SHARE);
 
   const toLayer = ({ shift, matched }) => ({ speed: (shift * pitch) / elapsedMs, shift, matched });
   return changes.map(
-    (change, strip) => change && { ...change, layers: [first[strip], second[strip]].filter(Boolean).map(toLayer) },
+    (own, strip) => own && { rows: own, layers: [first[strip], second[strip]].filter(Boolean).map(toLayer) },
   );
 }

@@ -29,8 +29,8 @@ export function outlineOf(grid, background, { band, gains, columnGains, cells: f
   const { rows, columns, lumaRows, lumaColumns, chromaRows, chromaColumns, toV } = grid;
   const { data, yOffset, uOffset } = band;
   const cells = new Int32Array(rows * columns);
-  const firsts = new Array(rows).fill(columns);
-  const lasts = new Array(rows).fill(-1);
+  const firsts = new Int16Array(rows).fill(columns);
+  const lasts = new Int16Array(rows).fill(-1);
 
   function colourAt(row, column) {
     const chroma = uOffset + chromaRows[row] + chromaColumns[column];
@@ -127,7 +127,7 @@ export function outlineOf(grid, background, { band, gains, columnGains, cells: f
   }
 
   const longestGap = LONGEST_GAP * rows;
-  const lowest = new Array(columns).fill(-Infinity);
+  const lowest = new Int16Array(columns).fill(-rows);
   for (let row = 0; row < rows; row++) {
     for (let column = firsts[row], last = lasts[row], offset = row * columns; column <= last; column++) {
       if (cells[offset + column] === 0) continue;

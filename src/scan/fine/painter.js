@@ -66,8 +66,8 @@ export function createPainter(sheet, { grid, background, keys }) {
       }
       let luma = lumaTop + column * yStepX;
       let chroma = chromaTop + chromaColumn * cStepX;
-      let at =
-        (top + drop + Math.round(fallSpeed * (sheet.startMs + line - band.timestampMs))) * lines + origin + line * step;
+      const fallen = fallSpeed === 0 ? 0 : Math.round(fallSpeed * (sheet.startMs + line - band.timestampMs));
+      let at = (top + drop + fallen) * lines + origin + line * step;
       for (let y = top; y < bottom; y += 2, chroma += cStepY, luma += 2 * yStepY, at += 2 * lines) {
         const lowerLuma = luma + yStepY;
         let hasUpper = true;

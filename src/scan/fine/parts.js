@@ -14,7 +14,7 @@ const LAYER_BONUS = 0.15;
 const GOOD_FIT = 0.85;
 /** A run that fits worse than this in its own row is sought these many rows lower, at this price for each row and cell. */
 const POOR_FIT = 0.5;
-const FALLS = [1, -1, 2, -2, 3, -3, 5, -5];
+const FALLS = [1, -1, 2, -2, 4, -4];
 const FALL_PRICE = 0.04;
 /** A run is cut in two if that fits better by this much. */
 const CUT_PRICE = 3;
@@ -24,7 +24,7 @@ const JUMP_PRICE = 1.2;
 
 /** How well the cells `from` up to `to` of the row at `offset` find their like `shift` further on and `fall` rows down. */
 function fitOf({ own, other, columns }, offset, from, to, shift, fall = 0) {
-  const whole = Math.round(shift);
+  const whole = ((shift + columns + 0.5) | 0) - columns;
   const otherOffset = offset + fall * columns + whole;
   const slope = (1 - OUTLINE_WORTH) / UNLIKE;
   let fit = 0;
@@ -85,7 +85,8 @@ function touchedBy(part, others) {
 function offer(frames, offset, part, shift, fall, bonus = 0) {
   const { choices, above } = part;
   for (let index = 0; bonus === 0 && index < choices.length; index++) {
-    if (choices[index].fall === fall && Math.abs(choices[index].shift - shift) < SAME_SHIFT) return;
+    const step = choices[index].shift - shift;
+    if (step < SAME_SHIFT && -step < SAME_SHIFT && choices[index].fall === fall) return;
   }
   let fromAbove = 0;
   if (above) {
@@ -93,15 +94,19 @@ function offer(frames, offset, part, shift, fall, bonus = 0) {
     const theirs = above.choices;
     fromAbove = -JUMP_PRICE * joint;
     for (let index = 0; index < theirs.length; index++) {
-      const step = Math.abs(theirs[index].shift - shift) + Math.abs(theirs[index].fall - fall);
-      const total = theirs[index].total - above.best.total - STEP_PRICE * joint * step;
+      const step = theirs[index].shift - shift;
+      const drop = theirs[index].fall - fall;
+      const total =
+        theirs[index].total -
+        above.best.total -
+        STEP_PRICE * joint * ((step < 0 ? -step : step) + (drop < 0 ? -drop : drop));
       if (total > fromAbove) fromAbove = total;
     }
   }
   const fit =
     fitOf(frames, offset, part.from, part.to, shift, fall) +
     bonus -
-    FALL_PRICE * Math.abs(fall) * (part.to - part.from);
+    FALL_PRICE * (fall < 0 ? -fall : fall) * (part.to - part.from);
   const choice = { shift, fall, fit, total: fit + fromAbove };
   choices.push(choice);
   if (!part.best || choice.total > part.best.total) part.best = choice;

@@ -1,7 +1,7 @@
 import { learnBackground } from "./background.js";
 import { createForegroundReader } from "./foreground.js";
-import { createGrid, STRIP_ROWS } from "./grid.js";
-import { LONGEST_PAIR_MS, measurePair } from "./motion.js";
+import { createGrid, lineColumnOf, STRIP_ROWS } from "./grid.js";
+import { changesAtLine, LONGEST_PAIR_MS, measurePair } from "./motion.js";
 
 /** Frames closer than this show too little movement to measure, so only some are keys. All of them are drawn. */
 const KEY_SPACING_MS = 7;
@@ -17,6 +17,7 @@ const NEIGHBOURS = [
 ];
 /** Fewer strips than this, one below another, are a hand or a foot, which no one times. */
 const LEAST_COARSE_STRIPS = 3;
+const PLATE_CANDIDATES = 24;
 
 /** The bands between which motion is measured, always with the first and the last. */
 export function keyBands(bands) {
@@ -42,12 +43,13 @@ function planPair(grid, bands, earlier, later, measured, pair) {
   const unmeasured = [];
   for (let row = 0; row < grid.rows; row++) {
     if (earlier.cells[row].length + later.cells[row].length === 0) continue;
-    const strip = Math.floor(row / STRIP_ROWS);
+    const strip = (row / STRIP_ROWS) | 0;
     if (strips[strip]) continue;
     const change = measured[pair][strip];
     let layers = change?.layers ?? [];
     if (layers.length === 0 && !isGap) layers = borrowedLayers(measured, pair, strip);
-    if (layers.length === 0 && change?.rowsAtLine === STRIP_ROWS) unmeasured.push(strip);
+    if (layers.length === 0 && change && changesAtLine(change.rows, lineColumnOf(grid, later.band)))
+      unmeasured.push(strip);
     strips[strip] = { layers };
   }
   const isUnclear = unmeasured.some(
@@ -58,9 +60,10 @@ function planPair(grid, bands, earlier, later, measured, pair) {
 
 /** The key that shows a grid row emptiest and most evenly lit, and so stands for its background at full resolution. */
 function emptiestKey(keys, row) {
+  const step = Math.ceil(keys.length / PLATE_CANDIDATES);
   let emptiest;
   let least = Infinity;
-  for (let index = 0; index < keys.length; index += Math.ceil(keys.length / 40)) {
+  for (let index = 0; index < keys.length; index += step) {
     const { cells, gains, onLine } = keys[index];
     const around = cells[row].length + (cells[row - 1]?.length ?? 0) + (cells[row + 1]?.length ?? 0);
     const misfit = around + 100 * onLine[row] + 50 * Math.abs(gains[row] - 1) + Math.abs(index / keys.length - 0.5);

@@ -39,12 +39,11 @@ const areNear = (a, b) => Math.abs(a.strip - b.strip) <= NEARBY_STRIPS;
 function bestOf({ scores, fromAbove, fromBelow }, reach) {
   let best = reach;
   let highest = -Infinity;
-  for (let at = 0; at < scores.length; at++) {
+  for (let at = 0, count = scores.length; at < count; at++) {
     const total = scores[at] + (fromAbove ? fromAbove[at] : 0) + (fromBelow ? fromBelow[at] : 0);
-    if (total > highest || (total === highest && at <= reach)) {
-      highest = total;
-      best = at;
-    }
+    if (total < highest || (total === highest && at > reach)) continue;
+    highest = total;
+    best = at;
   }
   return best;
 }

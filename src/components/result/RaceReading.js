@@ -89,19 +89,18 @@ export default function RaceReading({ race, captures, target, timeline, findings
         {showsLegend && <HeatQuestion race={race} />}
         {showsLegend && <ShotOffer race={race} />}
         {panel === "more" ? (
-          <View style={{ height: room.moreHeight }}>
+          <View style={{ height: room.height }}>
             <MorePanel race={race} reader={reader} notices={notices} isAlone={captures.length === 1} />
           </View>
         ) : (
-          <>
-            <Legend {...{ race, captures, judge, cursor, notice, finish, room, panel }} onToggle={toggle("expanded")} />
+          <Legend {...{ race, captures, judge, cursor, notice, finish, room, panel }} onToggle={toggle("expanded")}>
             <ActionRow
               {...{ race, capture, videos }}
               spanInView={() => spanShown(timeline.parts, project(reader.live.view.get(), reader.stage).axis)}
               showsFrames={panel === "frames"}
               onToggleFrames={toggle("frames")}
             />
-          </>
+          </Legend>
         )}
       </View>
     </>

@@ -121,9 +121,9 @@ export function spanNear(view, stage) {
   };
 }
 
-/** The view that has `point` at `share` of the width from the leading edge. */
-export function leadWith(view, stage, point, share = LEAD) {
-  const x = stage.width * (timeSign(stage.timeline.direction) > 0 ? share : 1 - share);
+/** The view that shows an athlete at `point` with the field behind. */
+function leadWith(view, stage, point) {
+  const x = stage.width * (timeSign(stage.timeline.direction) > 0 ? LEAD : 1 - LEAD);
   return placeAt(view, stage, point, { x, y: stage.top + stage.height / 2 });
 }
 
@@ -150,5 +150,14 @@ export function frameField(speedPxPerS, stage, field, first) {
   const heights = field.map(({ y }) => y);
   const [highest, lowest] = field.length > 0 ? [Math.min(...heights), Math.max(...heights)] : [0, 1];
   const zoom = Math.min(zoomFor(from, to), Math.max(1 / (lowest - highest + 2 * ROW_MARGIN), 1));
+  return fitView({ centreMs, centreY: (highest + lowest) / 2, zoom, speedPxPerS }, stage);
+}
+
+/** The view of `points` that are close in time, enlarged up to `most` times while all their bodies show. */
+export function frameClosely(speedPxPerS, stage, points, most) {
+  const heights = points.map(({ y }) => y);
+  const [highest, lowest] = [Math.min(...heights), Math.max(...heights)];
+  const zoom = clamp(1 / (lowest - highest + 1 / most / 2), 1, most);
+  const centreMs = foldTime(stage.timeline.parts, points[0].epochMs);
   return fitView({ centreMs, centreY: (highest + lowest) / 2, zoom, speedPxPerS }, stage);
 }

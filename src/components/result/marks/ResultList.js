@@ -1,11 +1,13 @@
 import { useEffect, useRef } from "react";
 import { FlatList, View } from "react-native";
 import { formatInstant } from "../../../timing/format.js";
+import { clamp } from "../../../utils/clamp.js";
 import { classNames } from "../../../utils/classNames.js";
 import { colours, markColour, sizes } from "../../../utils/theme.js";
 import Label from "../../common/Label";
 import Touch from "../../common/Touch";
 import { useScale } from "../../common/useScale";
+import { useSize } from "../../common/useSize";
 
 export const COLUMNS = 2;
 const TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
@@ -82,10 +84,15 @@ export default function ResultList({ items, startEpochMs, cursor, onChoose }) {
   const list = useRef(null);
   const rowHeight = sizes.touch * useScale();
   const chosen = items.findIndex(({ epochMs, y }) => epochMs === cursor.epochMs && y === cursor.y);
+  const [{ height }, onLayout] = useSize({ width: 0, height: Infinity });
+  const offset = useRef(0);
   useEffect(() => {
-    if (chosen >= 0)
-      list.current.scrollToIndex({ index: Math.floor(chosen / COLUMNS), viewPosition: 0.5, animated: false });
-  }, [chosen]);
+    if (chosen < 0) return;
+    const top = Math.floor(chosen / COLUMNS) * rowHeight;
+    const wholeRows = Math.max(Math.floor(height / rowHeight + 0.1), 1);
+    const nearest = clamp(offset.current, top - (wholeRows - 1) * rowHeight, top);
+    if (nearest !== offset.current) list.current.scrollToOffset({ offset: nearest, animated: false });
+  }, [chosen, height, rowHeight]);
 
   return (
     <FlatList
@@ -97,6 +104,8 @@ export default function ResultList({ items, startEpochMs, cursor, onChoose }) {
       extraData={chosen}
       numColumns={COLUMNS}
       windowSize={5}
+      onLayout={onLayout}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       getItemLayout={(_, index) => ({ length: rowHeight, offset: rowHeight * index, index })}
       keyExtractor={(item) => item.id ?? `${item.epochMs} ${item.y}`}
       renderItem={({ item, index }) => (

@@ -6,7 +6,7 @@ import { useApp, useAppStore } from "../../common/appContext";
 import { useMarkEdits } from "./useMarkEdits";
 
 /** Close enough to tell who an athlete is, and to see the front of a chest. */
-const ZOOMS = { name: 2.25, check: 2.25, call: 4 };
+const ZOOMS = { name: 2.5, check: 2.5, call: 4 };
 
 /**
  * The judge's work on a race, whose `survey` is from `surveyRace`. `step` is the one thing to do now: the next from
@@ -27,15 +27,15 @@ export function useJudge({ race, survey, reader, isScanning }) {
   const step = isHeld ? { ...task, mark: held } : nextStep(survey, { isScanning, isNamingDone });
   const asked = step.kind === "check" ? doubtAt(step.doubts, cursor) : undefined;
 
-  function show(point, purpose) {
+  function show(point, purpose, ...others) {
     if (point.readFrom !== "slit") reader.setKind("fine");
-    if (purpose) reader.closeUp(point, ZOOMS[purpose]);
+    if (purpose) reader.closeUp([point, ...others], ZOOMS[purpose]);
     else reader.moveTo(point);
   }
 
   // The line is moved on another screen, and its new scan is read later still.
   const toReread = review.doubts.find(({ mark }) => mark);
-  const onReread = useEffectEvent(() => toReread && reader.closeUp(toReread, ZOOMS.check));
+  const onReread = useEffectEvent(() => toReread && reader.closeUp([toReread], ZOOMS.check));
   useEffect(() => void onReread(), [toReread?.epochMs]);
 
   /** A round goes on from each finisher to the next. */
@@ -50,9 +50,9 @@ export function useJudge({ race, survey, reader, isScanning }) {
     const next = nextStep(now, { isScanning, isNamingDone, ...progress });
     setTask(null);
     if (next.kind === "check") show(asked ? athleteAfter(next.doubts, asked) : next.doubts[0], "check");
-    else if (next.kind === "call") show(next.ahead, "call");
+    else if (next.kind === "call") show(next.ahead, "call", next.behind);
     else if (next.kind === "unnamed" && hasNames) name(next.mark, true);
-    else if (step.kind !== "accept" && now.athletes.length > 0) reader.showField(now.athletes, now.athletes[0]);
+    else if (step.kind !== "accept" && now.athletes.length > 0) reader.showField(now.athletes);
   }
   const answer =
     (edit) =>

@@ -6,6 +6,7 @@ import { sizes } from "../../../utils/theme.js";
 import TimeZeroButton from "../../capture/TimeZeroButton";
 import IconButton from "../../common/IconButton";
 import Label from "../../common/Label";
+import Pill from "../../common/Pill";
 import { useScale } from "../../common/useScale";
 import NamingStrip from "../../meet/NamingStrip";
 import ResultList, { COLUMNS } from "../marks/ResultList";
@@ -14,8 +15,8 @@ import Notice from "./Notice";
 
 /** A heat of six always fits, so that adding its marks never moves the picture. */
 const LEAST_ROWS = 3;
-/** The head above the list and the step under it. */
-const FRAME_HEIGHT = 96;
+/** The head above the list, and the step and the actions under it. */
+const FRAME_HEIGHT = 148;
 /** The height of all but the list, with a picture that is good to read, and with one that is only a reminder. */
 const REST_HEIGHT = { usual: 560, expanded: 400 };
 
@@ -29,7 +30,7 @@ export function useLegendRoom(count, isExpanded) {
   const wanted = Math.ceil(count / COLUMNS);
   const rows = clamp(wanted, LEAST_ROWS, rowsBeside(isExpanded ? REST_HEIGHT.expanded : REST_HEIGHT.usual));
   const height = (rows * sizes.touch + FRAME_HEIGHT) * scale;
-  return { height, moreHeight: height + sizes.touch * scale, overflows: wanted > rowsBeside(REST_HEIGHT.usual) };
+  return { height, overflows: wanted > rowsBeside(REST_HEIGHT.usual) };
 }
 
 /** Where time zero came from, and how far the times can be trusted. */
@@ -37,6 +38,11 @@ function Head({ race, captures, children }) {
   return (
     <View className="flex-row items-center gap-2 pl-2 pr-1">
       <TimeZeroButton race={race} />
+      {race.isDemo && (
+        <Pill tone="violet" className="shrink-0">
+          Demo
+        </Pill>
+      )}
       <Label soft size="caption" maxFontSizeMultiplier={1.15} numberOfLines={3} className="flex-1 pr-2 text-right">
         {describePrecision(race, captures).replace(", ", ",\n")}
       </Label>
@@ -45,13 +51,20 @@ function Head({ race, captures, children }) {
   );
 }
 
-/** The results and the step under them. Whatever else must be shown takes the list's room, not the picture's. */
-export default function Legend({ race, captures, judge, cursor, notice, finish, room, panel, onToggle }) {
+/** The results, the step, and the actions in `children`, which make way for naming. Whatever else must be shown takes the list's room, not the picture's. */
+export default function Legend({ race, captures, judge, cursor, notice, finish, room, panel, onToggle, children }) {
   const { step, items } = judge;
   const isExpanded = panel === "expanded";
-  if (panel === "frames") return <Head race={race} captures={captures} />;
+  if (panel === "frames") {
+    return (
+      <>
+        <Head race={race} captures={captures} />
+        {children}
+      </>
+    );
+  }
   return (
-    <View className="pb-1" style={{ minHeight: room.height }}>
+    <View style={{ minHeight: room.height }}>
       {step.kind !== "name" && (
         <Head race={race} captures={captures}>
           {room.overflows && (
@@ -72,7 +85,10 @@ export default function Legend({ race, captures, judge, cursor, notice, finish, 
       {step.kind === "name" ? (
         <NamingStrip race={race} markId={step.markId} onMove={judge.named} />
       ) : (
-        <Step judge={judge} cursor={cursor} finish={finish} />
+        <View className="gap-1">
+          <Step judge={judge} cursor={cursor} finish={finish} />
+          {children}
+        </View>
       )}
     </View>
   );

@@ -5,6 +5,8 @@ import { disposeTiles } from "../../../media/draw/tiles.js";
 import { useApp } from "../../common/appContext";
 import { afterDrawing } from "./afterDrawing";
 
+const FRAMES_TO_SHOW = 4;
+
 /** The scan of `kind`, or else the other, as `{ scan, errors }`. `errors` says by kind why one could not be opened. */
 async function openEither(shelf, capture, kind, direction) {
   const errors = {};
@@ -45,6 +47,8 @@ export function useScans(wanted, kind, direction) {
   });
   const openNext = useEffectEvent((signal) =>
     inTurn(async () => {
+      // A browser decodes on the thread that draws, so what is open gets to the screen before its neighbours are begun.
+      if (next !== wanted[0]) for (let n = 0; n < FRAMES_TO_SHOW; n++) await new Promise(requestAnimationFrame);
       if (signal.aborted) return;
       const shelf = { files: captures.files, decodeScan: devices.decodeScan };
       const { scan, errors } = await openEither(shelf, next, kind, direction);

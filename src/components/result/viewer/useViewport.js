@@ -4,8 +4,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { foldTime, unfoldTime } from "../../../media/timeline/folding.js";
 import {
   fitView,
+  frameClosely,
   frameField,
-  leadWith,
   project,
   reveal,
   spanNear,
@@ -15,6 +15,7 @@ import {
 const GLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
 /** The view jumps rather than glide over more screens than this, whose scans are not open. */
 const MAX_GLIDE_SCREENS = 2;
+const OPENING = {};
 
 /**
  * What shows, and where the cursor is. Gestures change the shared values in `live` on the UI thread, and call
@@ -34,14 +35,15 @@ export function useViewport({ stage, opening, look }) {
   const view = useSharedValue(first);
   const liveCursor = useSharedValue(cursor);
   const isDragging = useSharedValue(false);
-  const isTouched = useRef(false);
+  /** How the view was last framed, to do so again when the stage changes; null once the user has moved it. */
+  const framing = useRef(OPENING);
   const lastStage = useRef(stage);
   /** Where a glide under way will end. */
   const heading = useRef(null);
 
   const live = useMemo(() => {
     function settle(point) {
-      isTouched.current = true;
+      framing.current = null;
       heading.current = null;
       setCursor(point);
     }
@@ -60,15 +62,17 @@ export function useViewport({ stage, opening, look }) {
     view.set(mayGlide && !isThere && screens <= MAX_GLIDE_SCREENS ? withTiming(toView, GLIDE) : toView);
   }
 
-  function go(point, toView) {
-    isTouched.current = true;
-    show(point, toView);
+  /** `viewOn(speedPxPerS, stage)` gives the view. */
+  function frame(point, viewOn) {
+    framing.current = { point, viewOn };
+    show(point, viewOn(speed(), stage));
   }
 
   const onStage = useEffectEvent(() => {
     const before = lastStage.current;
     lastStage.current = stage;
-    if (!isTouched.current) return show(opening.first, openingView(), false);
+    if (framing.current === OPENING) return show(opening.first, openingView(), false);
+    if (framing.current) return frame(framing.current.point, framing.current.viewOn);
     const resting = restingView();
     const centreMs = foldTime(parts, unfoldTime(before.timeline.parts, resting.centreMs));
     const isResized = before.width !== stage.width || before.height !== stage.height;
@@ -98,15 +102,15 @@ export function useViewport({ stage, opening, look }) {
     cursor,
     near,
     /** Moves the cursor, and scrolls only if it would otherwise be out of view. */
-    moveTo: (point) => go(point, reveal({ ...restingView(), speedPxPerS: speed() }, stage, point)),
-    /** Shows an athlete in the middle, in their own shape and at least at `zoom`. */
-    closeUp(point, zoom) {
-      const resting = restingView();
-      go(point, leadWith({ ...resting, speedPxPerS: speed(), zoom: Math.max(resting.zoom, zoom) }, stage, point, 0.5));
+    moveTo(point) {
+      framing.current = null;
+      show(point, reveal({ ...restingView(), speedPxPerS: speed() }, stage, point));
     },
-    showField: (field, point) => go(point, frameField(speed(), stage, field, point)),
+    /** Puts the cursor on the first of `points`, and shows them all in the middle, as close as `zoom`. */
+    closeUp: (points, zoom) => frame(points[0], (...given) => frameClosely(...given, points, zoom)),
+    showField: (field) => frame(field[0], (...given) => frameField(...given, field, field[0])),
     reopen() {
-      isTouched.current = false;
+      framing.current = OPENING;
       show(opening.first, openingView());
     },
   };

@@ -45,7 +45,7 @@ export default function RaceReading({ race, captures, target, timeline, findings
   const opening = openingOf(survey, timeline, asked, target.markId);
   const reader = useReader({ timeline, captures, findings, opening, fonts });
   const isScanning = captures.some(({ pending }) => pending.includes("fine"));
-  const judge = useJudge({ race, survey, reader, isScanning });
+  const judge = useJudge({ race, survey, reader, waits: { isLoading: !findings.isComplete, isScanning } });
   const { capture, cursor } = reader;
   const { step } = judge;
 

@@ -23,7 +23,8 @@ export function surveyRace(timeline, race) {
 }
 
 /** The one thing to do now, as `{ kind }` and its subject. Marks to be read again go first, so that none counts twice. */
-export function nextStep({ ranked: { marks }, review: { sure, doubts } }, { isScanning, isNamingDone }) {
+export function nextStep({ ranked: { marks }, review: { sure, doubts } }, { isLoading, isScanning, isNamingDone }) {
+  if (isLoading) return { kind: "scanning" };
   const toReread = doubts.filter(({ mark }) => mark);
   if (toReread.length > 0) return { kind: "check", doubts: toReread };
   if (sure.length > 0) return { kind: "accept", count: sure.length, doubtCount: doubts.length };

@@ -11,8 +11,9 @@ const ZOOMS = { name: 2.5, check: 2.5, call: 4 };
 /**
  * The judge's work on a race, whose `survey` is from `surveyRace`. `step` is the one thing to do now: the next from
  * `nextStep`, unless the judge has taken up a mark to "edit", "move" or "name". Each answer leads on to the next question.
+ * `waits` says whether findings are still being read, `isLoading`, or made, `isScanning`.
  */
-export function useJudge({ race, survey, reader, isScanning }) {
+export function useJudge({ race, survey, reader, waits }) {
   const { races, toasts } = useApp();
   const { ranked, review, athletes, unmarked } = survey;
   const { cursor, asMark } = reader;
@@ -24,7 +25,7 @@ export function useJudge({ race, survey, reader, isScanning }) {
   const markById = (id) => ranked.marks.find((mark) => mark.id === id);
   const held = markById(task?.markId);
   const isHeld = held && (task.kind !== "edit" || held.epochMs === cursor.epochMs);
-  const step = isHeld ? { ...task, mark: held } : nextStep(survey, { isScanning, isNamingDone });
+  const step = isHeld ? { ...task, mark: held } : nextStep(survey, { ...waits, isNamingDone });
   const asked = step.kind === "check" ? doubtAt(step.doubts, cursor) : undefined;
 
   function show(point, purpose, ...others) {
@@ -47,7 +48,7 @@ export function useJudge({ race, survey, reader, isScanning }) {
   /** Goes to what is open once the race has changed. Naming begins by itself where there are names to choose from. */
   function leadOn(progress) {
     const now = surveyRace(reader.stage.timeline, races.raceById(race.id));
-    const next = nextStep(now, { isScanning, isNamingDone, ...progress });
+    const next = nextStep(now, { ...waits, isNamingDone, ...progress });
     setTask(null);
     if (next.kind === "check") show(asked ? athleteAfter(next.doubts, asked) : next.doubts[0], "check");
     else if (next.kind === "call") show(next.ahead, "call", next.behind);

@@ -59,16 +59,15 @@ function* planView(view) {
 /** Shows the slit's own pixels wherever no plan draws, each band's up to halfway to the next. Returns those spans. */
 function* drawUnplanned(sheet, bands, plans) {
   const planned = plans.map(({ keys }) => spanOf(keys.map((key) => key.band)));
+  const isPlanned = (span) => planned.some(({ fromMs, toMs }) => fromMs <= span.fromMs && span.toMs <= toMs);
   const spans = [];
-  for (let index = 1; index < bands.length; index++) {
-    const [earlier, later] = [bands[index - 1], bands[index]];
-    const span = spanOf([earlier, later]);
-    if (planned.some(({ fromMs, toMs }) => fromMs <= span.fromMs && span.toMs <= toMs)) continue;
-    const halfway = sheet.lineAt((span.fromMs + span.toMs) / 2);
-    holdSlit(sheet, earlier, sheet.lineAt(span.fromMs), halfway);
-    holdSlit(sheet, later, halfway, sheet.lineAt(span.toMs));
-    spans.push(span);
-    yield;
+  for (let index = 0, from = 0; index < bands.length; index++) {
+    const span = index + 1 < bands.length && spanOf([bands[index], bands[index + 1]]);
+    const isHeld = span && !isPlanned(span);
+    const to = !span ? sheet.lines : sheet.lineAt(isHeld ? (span.fromMs + span.toMs) / 2 : span.fromMs);
+    if (from < to) yield holdSlit(sheet, bands[index], from, to);
+    from = !span || isHeld ? to : sheet.lineAt(span.toMs);
+    if (isHeld) spans.push(span);
   }
   return spans;
 }
@@ -91,8 +90,6 @@ export function* buildFineScan(bands, settings) {
   const sheet = createSheet(bands, direction);
   for (const plan of plans) yield* renderStretch(sheet, plan);
   const unplanned = yield* drawUnplanned(sheet, bands, plans);
-  const last = bands[bands.length - 1];
-  holdSlit(sheet, last, sheet.lineAt(last.timestampMs), sheet.lines);
   const unmatched = plans.flatMap(({ pairs }) =>
     pairs.filter((pair) => pair.isCoarse).map((pair) => spanOf(pair.bands)),
   );

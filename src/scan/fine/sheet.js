@@ -41,7 +41,6 @@ export function createSheet(bands, direction) {
 
 /** Holds the pixels under the guide from line `from` up to line `to`. */
 export function holdSlit({ streak }, band, from, to) {
-  if (to <= from) return;
   const words = new Int32Array(band.height);
   convertColumn(band, band.guide, 0, band.height, words, 0, 1);
   for (let y = 0; y < band.height; y++) streak(words[y], y, from, to);

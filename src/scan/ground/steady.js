@@ -12,6 +12,7 @@ const PAUSE_MS = 200;
 const SAME_PLACE_PX = 3;
 
 const distance = (a, b) => Math.max(Math.abs(a.dx - b.dx), Math.abs(a.dy - b.dy));
+const errorOf = ({ dx, aimX }) => dx - aimX;
 const lengthMs = (frames) => (frames.length > 0 ? frames[frames.length - 1].timeMs - frames[0].timeMs : 0);
 
 /** Drops the turn that took the scenery out of sight. `frames` are in order from the one next to that loss. */
@@ -92,10 +93,11 @@ export function* findSteadyStretches(bands, cuts = {}) {
   ];
 }
 
-/** The stretches `{ fromMs, toMs }` in which the camera changed its place unseen, as through the blur of a bump. */
+/** The stretches `{ fromMs, toMs }` in which the camera left its aim unseen, as through the blur of a bump. */
 export const unseenMoves = (frames) =>
   frames.flatMap((frame, at) => {
     const before = frames[at - 1];
-    const isUnseen = before && frame.index > before.index + 1 && distance(before, frame) > SAME_PLACE_PX;
+    const isUnseen =
+      before && frame.index > before.index + 1 && Math.abs(errorOf(frame) - errorOf(before)) > SAME_PLACE_PX;
     return isUnseen ? { fromMs: before.timeMs, toMs: frame.timeMs } : [];
   });

@@ -5,8 +5,7 @@ import { withPaint } from "./paint.js";
 const SHADOW = "rgba(0, 0, 0, 0.6)";
 
 /** What a ranked mark's flag says. Its place comes first even where it has none, so that a bib never reads as one. */
-export const pillText = ({ place, placeText = place ?? "–", label }) =>
-  label ? `${placeText} · ${label}` : `${placeText}`;
+export const pillText = ({ placeText, label }) => (label ? `${placeText} · ${label}` : `${placeText}`);
 
 /** A line across all lanes, with a dark edge so that it shows on any ground. */
 export function drawHairline(Skia, canvas, x, { top, height, colour, scale }) {

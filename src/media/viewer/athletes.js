@@ -1,5 +1,5 @@
 // What is left for the judge to decide. Suggested torsos and marks are both points, `{ epochMs, y }`.
-import { pointsWithin, spanAt, widen } from "../timeline/spans.js";
+import { lengthOf, pointsWithin, spanAt, union, widen, without } from "../timeline/spans.js";
 
 /** A finger is wide, and a torso is high. */
 const SAME_HEIGHT = 0.1;
@@ -14,10 +14,16 @@ const RIVAL_COST = 0.6;
 const CROSSING_SLACK_MS = 80;
 /** A torso follows the first foot or hand by about this. */
 const TORSO_AFTER_MS = 100;
+/** An athlete, with limbs and shadow, is on the line for up to this long each side of the torso, or more if slow. */
+const BODY_REACH = { leastMs: 400, rows: 0.35 };
 /** A question is asked while the cursor is this near to its subject. */
 const ASKED_WITHIN_MS = 350;
 
 export const inFinishOrder = (a, b) => a.epochMs - b.epochMs || a.y - b.y;
+
+/** Whether two points may be on one body, as a knee and its chest are. */
+export const isSameBody = (a, b) =>
+  Math.abs(a.epochMs - b.epochMs) <= 2 * SAME_BODY_MS && Math.abs(a.y - b.y) <= 2.5 * SAME_HEIGHT;
 
 const around = (point, ms) => widen(spanAt(point), ms);
 
@@ -51,6 +57,18 @@ function pair(marks, suggestions) {
   return { fitOf, taken, doubted };
 }
 
+/** The crossings without any `known` point, and the stretches of the others that are long enough to hold one more athlete. */
+function unexplainedOf({ crossings, rows, speedPxPerS }, known) {
+  const reachMs = Math.max(BODY_REACH.leastMs, (1000 * BODY_REACH.rows * rows) / speedPxPerS || 0);
+  return crossings.flatMap((span) => {
+    const within = pointsWithin(known, widen(span, CROSSING_SLACK_MS));
+    if (within.length === 0) return span;
+    return without(span, union(within.map((point) => around(point, reachMs)))).filter(
+      (left) => lengthOf(left) >= reachMs,
+    );
+  });
+}
+
 /**
  * Sorts out a timeline's findings, given the race's `marks` and the points that the judge has `ruledOut`:
  * - `sure`: the suggestions that Accept all takes
@@ -58,7 +76,8 @@ function pair(marks, suggestions) {
  *   has a mark), "crossing" (something crossed, and no torso was found) or "reread" (of its `mark`)
  * - `suggestionOf(mark)`: the suggestion that is plainly of that mark's athlete, if there is one
  */
-export function reviewAthletes({ suggestions, crossings }, { marks, ruledOut }) {
+export function reviewAthletes(timeline, { marks, ruledOut }) {
+  const { suggestions } = timeline;
   const { fitOf, taken, doubted } = pair(marks, suggestions);
   const suggestionOf = ({ id }) => (fitOf.get(id)?.isPlain ? fitOf.get(id).suggestion : undefined);
   const dismissed = [...ruledOut].sort(inFinishOrder);
@@ -76,7 +95,7 @@ export function reviewAthletes({ suggestions, crossings }, { marks, ruledOut }) 
     span,
   });
   const known = [...marks, ...suggestions, ...dismissed].sort(inFinishOrder);
-  const unexplained = crossings.filter((span) => pointsWithin(known, widen(span, CROSSING_SLACK_MS)).length === 0);
+  const unexplained = unexplainedOf(timeline, known);
   const torsoIn = ({ fromMs, toMs }) => ({ epochMs: Math.min(fromMs + TORSO_AFTER_MS, (fromMs + toMs) / 2), y: 0.5 });
   const doubts = [
     ...open.filter((point) => !isSure(point)).map((point) => doubt(isBeside(point) ? "beside" : "unsure", point)),

@@ -14,7 +14,7 @@ import { keepInView, project, spotOf } from "./viewport.js";
 const HIGHLIGHT = `${colours.violet}66`;
 
 /** The colour matrix for `brightness` and `contrast`, each in stops from 0. Null where they change nothing. */
-export function toneMatrix({ brightness, contrast }) {
+function toneMatrix({ brightness, contrast }) {
   "worklet";
   if (brightness === 0 && contrast === 0) return null;
   const slope = 2 ** contrast;

@@ -22,19 +22,33 @@ export function surveyRace(timeline, race) {
   return { ranked, review, unmarked, items, athletes: [...ranked.marks, ...unmarked].sort(inFinishOrder) };
 }
 
-/** The one thing to do now, as `{ kind }` and its subject. Marks to be read again go first, so that none counts twice. */
-export function nextStep({ ranked: { marks }, review: { sure, doubts } }, { isLoading, isScanning, isNamingDone }) {
-  if (isLoading) return { kind: "scanning" };
+/** The step of calling the gap that `mark` is on either side of; undefined where it has none. */
+export function callStep(marks, mark) {
+  const behind = mark?.tooClose ? mark : marks.find(({ tooClose }) => tooClose && tooClose.aheadId === mark?.id);
+  return behind && { kind: "call", ahead: marks.find(({ id }) => id === behind.tooClose.aheadId), behind };
+}
+
+/**
+ * The one thing to do now, as `{ kind }` and its subject, passing over the kinds that the judge has `putOff`. Marks to
+ * be read again go first, so that none counts twice. Findings may still be read, `isLoading`, or made, `isScanning`.
+ */
+export function nextStep({ ranked: { marks }, review: { sure, doubts } }, { isLoading, isScanning, putOff }) {
   const toReread = doubts.filter(({ mark }) => mark);
-  if (toReread.length > 0) return { kind: "check", doubts: toReread };
-  if (sure.length > 0) return { kind: "accept", count: sure.length, doubtCount: doubts.length };
-  if (doubts.length > 0) return { kind: "check", doubts };
-  const behind = marks.find(({ tooClose }) => tooClose);
-  if (behind) return { kind: "call", ahead: marks.find(({ id }) => id === behind.tooClose.aheadId), behind };
-  if (isScanning) return { kind: "scanning" };
-  if (marks.length === 0) return { kind: "read" };
-  const unnamed = isNamingDone ? [] : marks.filter(({ role, label }) => role === "finish" && !label);
-  return unnamed.length > 0 ? { kind: "unnamed", mark: unnamed[0], count: unnamed.length } : { kind: "done" };
+  const unnamed = marks.filter(({ role, label }) => role === "finish" && !label);
+  return [
+    isLoading && { kind: "scanning" },
+    toReread.length > 0 && { kind: "check", doubts: toReread },
+    sure.length > 0 && { kind: "accept", count: sure.length, hasDoubts: doubts.length > 0, isScanning },
+    doubts.length > 0 && { kind: "check", doubts },
+    callStep(
+      marks,
+      marks.find(({ tooClose }) => tooClose),
+    ),
+    isScanning && { kind: "scanning" },
+    marks.length === 0 && { kind: "read" },
+    unnamed.length > 0 && { kind: "unnamed", mark: unnamed[0], count: unnamed.length },
+    { kind: "done" },
+  ].find((step) => step && !putOff.includes(step.kind));
 }
 
 /** The doubt that the cursor is on, if any. */

@@ -8,7 +8,7 @@ import { naturalPxPerMs, spanOf, timeAtX, timeSign } from "../draw/axis.js";
 import { foldTime, unfoldTime, xOnTimeline } from "../timeline/folding.js";
 import { nearestSpan } from "../timeline/spans.js";
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 const MIN_ZOOM = 0.25;
 /** No more than this shows at once, which bounds the scans in memory. */
 const MAX_SHOWN_MS = 12000;

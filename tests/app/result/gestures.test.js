@@ -114,6 +114,11 @@ test("a tap moves the cursor, and a tap at the cursor marks its column at that h
   expect(marksOfCapture("a")).toMatchObject([{ epochMs: START_MS + 11600, y: 0.75, readFrom: "fine" }]);
 });
 
+test("a double tap on the picture moves the cursor, and adds no mark", async () => {
+  for (let n = 0; n < 2; n++) await send("scan-tap", "onEnd", { x: 56, y: 100, absoluteX: 56, absoluteY: 160 }, true);
+  expect([readout(), marksOfCapture("a")]).toEqual(["0:11.60", []]);
+});
+
 test("a touch on the overview goes to that time, and a tap opens a fold", async () => {
   screen.unmount();
   jest.useRealTimers();

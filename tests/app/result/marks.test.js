@@ -148,6 +148,20 @@ test("Accept all takes the sure, and leads through the unsure and whatever else 
   expect([control(/^To check/), control("Accept all")]).toEqual([null, null]);
 });
 
+test("a question that is put off stays in the list, and comes back with its row", async () => {
+  await open([THREE[0], [11207, 0.3], [12400, 0.6, false]]);
+  await press("Accept all");
+  await press("Decide later");
+  expect(says(/are too close to call/)).toBe(true);
+  await press("Decide later");
+  expect([control("Tie"), says("Name 2 finishers")]).toEqual([null, true]);
+  await press(/^Place 1/);
+  await press("Tie");
+  await press(/^To check/);
+  await press("Mark it");
+  expect(marks().map(({ place }) => place)).toEqual([1, 1, 3]);
+});
+
 describe("a gap too close to call", () => {
   const CLOSE = [
     [11204, 0.7],

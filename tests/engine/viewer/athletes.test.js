@@ -42,6 +42,14 @@ describe("suggestions", () => {
     expect(review([], [], { crossings, ruledOut: [at(2100, 0.5)] })).toEqual([[], []]);
   });
 
+  test("so is the long rest of a crossing in which one athlete was found", () => {
+    expect(review([at(2200, 0.5)], [], { crossings: [{ fromMs: 2000, toMs: 2800 }] })).toEqual([[2200], []]);
+    expect(review([at(2200, 0.5)], [], { crossings: [{ fromMs: 2000, toMs: 3100 }] })).toEqual([
+      [2200],
+      ["crossing 2700"],
+    ]);
+  });
+
   test("whatever is marked first, accepting the sure ones leaves each runner marked once or asked about", () => {
     const runners = fc.uniqueArray(fc.record({ slot: fc.nat(30), lane: fc.nat(7) }), {
       selector: ({ slot }) => slot,

@@ -12,7 +12,7 @@ import { useSize } from "../../common/useSize";
 export const COLUMNS = 2;
 const TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
-function Cell({ label, disc, discStyle, discInk, time, isSoft, name, note, isWarning, isChosen, onPress }) {
+function Cell({ label, disc, discStyle, discInk, time, gap, isSoft, name, note, isWarning, isChosen, onPress }) {
   const [, hundredths, thousandths] = time.match(/^(.*?)( \(.*)?$/);
   return (
     <Touch
@@ -30,7 +30,7 @@ function Cell({ label, disc, discStyle, discInk, time, isSoft, name, note, isWar
         <Label bold soft={isSoft} {...TEXT}>
           {hundredths || name}
           <Label soft size="caption" {...TEXT}>
-            {thousandths}
+            {thousandths ?? (gap && `  ${gap}`)}
           </Label>
         </Label>
         <View className="flex-row gap-1">
@@ -57,6 +57,7 @@ function describeResult({ place, placeText, label, timeText, gapText, note, colo
     discStyle: { backgroundColor: role === "absent" ? colours.mist : markColour(colourIndex) },
     discInk: colours.ink,
     time: timeText,
+    gap: label && gapText,
     name: label,
     note: note || (label ? "" : gapText),
     isWarning: Boolean(note),

@@ -28,6 +28,8 @@ const Answer = ({ isMain, ...props }) => (
   <Button tone={isMain ? "blue" : undefined} className="flex-auto gap-1.5 px-1.5 py-1" {...props} />
 );
 
+const Later = ({ judge }) => <IconButton label="Decide later" icon="close" onPress={judge.putOff} />;
+
 function Check({ judge, cursor }) {
   const { step, asked } = judge;
   if (!asked) {
@@ -36,9 +38,10 @@ function Check({ judge, cursor }) {
         <Answer
           isMain
           icon="help-circle"
-          label={`Check ${step.doubts.length} more`}
+          label={`${step.doubts.length} to check`}
           onPress={() => judge.show(step.doubts[0], "check")}
         />
+        <Later judge={judge} />
       </Ask>
     );
   }
@@ -55,6 +58,7 @@ function Check({ judge, cursor }) {
         disabled={!judge.canMark}
         onPress={() => judge.markAt(cursor)}
       />
+      <Later judge={judge} />
     </Ask>
   );
 }
@@ -70,7 +74,10 @@ function Call({ judge }) {
     <Ask text={`${pair} are too close to call.`}>
       <Answer isMain={isRough} label="Read again" onPress={() => judge.readAgain(step)} />
       <Answer isMain={!isRough && isLevel} label="Tie" onPress={() => judge.call(step, "tie")} />
-      {!isLevel && <Answer isMain={!isRough} label="Confirm order" onPress={() => judge.call(step, "behind")} />}
+      {!isLevel && (
+        <Answer isMain={!isRough} label="Confirm order" text="Confirm" onPress={() => judge.call(step, "behind")} />
+      )}
+      <Later judge={judge} />
     </Ask>
   );
 }
@@ -105,7 +112,7 @@ export default function Step({ judge, cursor, finish }) {
             isMain
             icon="checkmark-done"
             label="Accept all"
-            text={step.doubtCount > 0 ? `Accept all ${step.count} sure` : `Accept all ${step.count}`}
+            text={`Accept all ${step.count}${step.isScanning ? " so far" : step.hasDoubts ? " sure" : ""}`}
             onPress={judge.acceptAll}
           />
         </Ask>

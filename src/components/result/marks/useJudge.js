@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { athleteAfter } from "../../../media/viewer/athletes.js";
-import { doubtAt, nextStep, surveyRace } from "../../../media/viewer/steps.js";
+import { callStep, doubtAt, nextStep, surveyRace } from "../../../media/viewer/steps.js";
 import { athletesToOffer } from "../../../meet/naming.js";
 import { useApp, useAppStore } from "../../common/appContext";
 import { useMarkEdits } from "./useMarkEdits";
@@ -10,8 +10,7 @@ const ZOOMS = { name: 2.5, check: 2.5, call: 4 };
 
 /**
  * The judge's work on a race, whose `survey` is from `surveyRace`. `step` is the one thing to do now: the next from
- * `nextStep`, unless the judge has taken up a mark to "edit", "move" or "name". Each answer leads on to the next question.
- * `waits` says whether findings are still being read, `isLoading`, or made, `isScanning`.
+ * `nextStep`, unless the judge has taken up a mark to "edit", "move", "name" or "call". Each answer leads on to the next question.
  */
 export function useJudge({ race, survey, reader, waits }) {
   const { races, toasts } = useApp();
@@ -19,13 +18,14 @@ export function useJudge({ race, survey, reader, waits }) {
   const { cursor, asMark } = reader;
   const edits = useMarkEdits(race, review);
   const [task, setTask] = useState(null);
-  const [isNamingDone, setIsNamingDone] = useState(false);
+  const [putOff, setPutOff] = useState([]);
   const hasNames = useAppStore("meet", ({ names }) => names.length > 0) || athletesToOffer(race, []).length > 0;
 
   const markById = (id) => ranked.marks.find((mark) => mark.id === id);
   const held = markById(task?.markId);
   const isHeld = held && (task.kind !== "edit" || held.epochMs === cursor.epochMs);
-  const step = isHeld ? { ...task, mark: held } : nextStep(survey, { ...waits, isNamingDone });
+  const heldStep = task?.kind === "call" ? callStep(ranked.marks, held) : { ...task, mark: held };
+  const step = (isHeld && heldStep) || nextStep(survey, { ...waits, putOff });
   const asked = step.kind === "check" ? doubtAt(step.doubts, cursor) : undefined;
 
   function show(point, purpose, ...others) {
@@ -46,10 +46,11 @@ export function useJudge({ race, survey, reader, waits }) {
   }
 
   /** Goes to what is open once the race has changed. Naming begins by itself where there are names to choose from. */
-  function leadOn(progress) {
+  function leadOn(passed = putOff) {
     const now = surveyRace(reader.stage.timeline, races.raceById(race.id));
-    const next = nextStep(now, { ...waits, isNamingDone, ...progress });
+    const next = nextStep(now, { ...waits, putOff: passed });
     setTask(null);
+    setPutOff(passed);
     if (next.kind === "check") show(asked ? athleteAfter(next.doubts, asked) : next.doubts[0], "check");
     else if (next.kind === "call") show(next.ahead, "call", next.behind);
     else if (next.kind === "unnamed" && hasNames) name(next.mark, true);
@@ -88,6 +89,7 @@ export function useJudge({ race, survey, reader, waits }) {
     step,
     asked,
     canMark: Boolean(reader.scans[reader.capture.id]),
+    isMoving: step.kind === "move" || Boolean(asked?.mark),
     show,
     name,
     markAt,
@@ -99,20 +101,24 @@ export function useJudge({ race, survey, reader, waits }) {
     remove: edits.remove,
     startMove: (mark) => setTask({ kind: "move", markId: mark.id }),
     drop: () => setTask(null),
+    putOff: () => leadOn([...putOff, step.kind]),
     nextAthlete: unvisited.length > 0 ? () => show(athleteAfter(unvisited, cursor)) : undefined,
-    /** Shows an athlete, and takes up their mark: to name it while naming, and otherwise to edit it. */
+    /** Shows an athlete, with the question about them if there is one. A mark without one, or chosen again, is edited. */
     choose(athlete) {
       const mark = markById(athlete.id);
-      setTask(mark && { ...(step.kind === "name" ? task : { kind: "edit" }), markId: mark.id });
-      show(mark ?? athlete, !mark && !athlete.isSure ? "check" : undefined);
+      const call = step.kind !== "name" && task?.markId !== athlete.id && callStep(ranked.marks, mark);
+      const isDoubt = mark ? false : !athlete.isSure;
+      if (isDoubt) setPutOff(putOff.filter((kind) => kind !== "check"));
+      setTask(mark && { ...(step.kind === "name" ? task : { kind: call ? "call" : "edit" }), markId: mark.id });
+      if (call) show(mark, "call", call.ahead, call.behind);
+      else show(mark ?? athlete, isDoubt ? "check" : undefined);
     },
     /** The naming strip has written a name, skipped or stopped. `nextId` is the next mark that has no name. */
     named(nextId) {
       edits.noteName(held);
       if (!step.isRound) return setTask(null);
       if (nextId) return name(markById(nextId), true);
-      setIsNamingDone(true);
-      leadOn({ isNamingDone: true });
+      leadOn([...putOff, "unnamed"]);
     },
     undoName: edits.undoName,
     undo() {

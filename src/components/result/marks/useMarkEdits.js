@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { isSameBody } from "../../../media/viewer/athletes.js";
 import { undoOf } from "../../../state/races/createMarks";
 import { counted } from "../../../utils/counted.js";
 import { useApp } from "../../common/appContext";
@@ -29,14 +30,17 @@ export function useMarkEdits(race, review) {
   }
 
   const change = (name, mark, said, fields) => edit(name, mark, said, { change: { [mark.id]: fields } });
-  /** A suggestion that the judge overrules, by moving or removing its mark, is not offered again. */
+  /** A suggestion that the judge overrules, by correcting or removing its mark, is not offered again. */
   const overruled = (mark) => [review.suggestionOf(mark) ?? mark];
   const last = history.at(-1);
 
   return {
     /** Returns the new mark's id. It may be the answer to a `doubt`. */
     add: (reading, doubt) =>
-      edit("add", reading, "Took the new mark away.", { add: [reading], ruleOut: doubt ? [doubt] : [] })[0],
+      edit("add", reading, "Took the new mark away.", {
+        add: [reading],
+        ruleOut: doubt && isSameBody(doubt, reading) ? [doubt] : [],
+      })[0],
     accept: (readings) =>
       edit("accept", readings[0], `Took ${counted(readings.length, "accepted mark")} away.`, { add: readings }),
     /** Each of `moves` is `[mark, reading]`. The judge's calls were on the old readings, and go with them. */
@@ -48,7 +52,7 @@ export function useMarkEdits(race, review) {
           ...called.map(({ id }) => [id, { call: null }]),
           ...moves.map(([{ id }, reading]) => [id, { ...reading, call: null }]),
         ]),
-        ruleOut: marks.flatMap(overruled),
+        ruleOut: moves.filter(([mark, reading]) => isSameBody(mark, reading)).flatMap(([mark]) => overruled(mark)),
       });
     },
     remove: (mark) =>

@@ -20,6 +20,9 @@ const FRAME_HEIGHT = 148;
 /** The height of all but the list, with a picture that is good to read, and with one that is only a reminder. */
 const REST_HEIGHT = { usual: 560, expanded: 400 };
 
+/** The video helps to answer these, so they stay while the list makes way for it. */
+const ASKED_WITH_FRAMES = ["check", "call", "move"];
+
 /** The legend's `height`, and whether `count` results overflow the usual height. */
 export function useLegendRoom(count, isExpanded) {
   const window = useWindowDimensions();
@@ -57,10 +60,14 @@ export default function Legend({ race, captures, judge, cursor, notice, finish, 
   const isExpanded = panel === "expanded";
   if (panel === "frames") {
     return (
-      <>
-        <Head race={race} captures={captures} />
+      <View className="gap-1">
+        {ASKED_WITH_FRAMES.includes(step.kind) ? (
+          <Step judge={judge} cursor={cursor} />
+        ) : (
+          <Head race={race} captures={captures} />
+        )}
         {children}
-      </>
+      </View>
     );
   }
   return (

@@ -29,7 +29,7 @@ export default function CursorBar({ reader, judge }) {
         tone={judge.step.kind === "read" ? "blue" : "quiet"}
         label="Add mark"
         icon="add"
-        disabled={!judge.canMark || judge.step.kind === "move"}
+        disabled={!judge.canMark || judge.isMoving}
         className={wide}
         onPress={() => judge.markAt(reader.cursor)}
       />

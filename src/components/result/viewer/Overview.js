@@ -13,7 +13,7 @@ import { colours } from "../../../utils/theme.js";
 import { useSize } from "../../common/useSize";
 import LiveCanvas from "../../common/LiveCanvas";
 
-export const OVERVIEW_HEIGHT = 26;
+const OVERVIEW_HEIGHT = 26;
 const LEAST_FRAME_PX = 10;
 const FRAME = {
   position: "absolute",

@@ -34,14 +34,18 @@ export default function ScanStage({ content, reader, onAdd, onChoose, onOpen }) 
   const { stage, scans, marks, rings, startEpochMs } = content;
   const { live, look, nudge } = reader;
   const { view, cursor, isDragging } = live;
-  const { haptics } = useApp().devices;
+  const { devices, pressGuard } = useApp();
   const ref = useRef(null);
   const standing = cursorAt({ timeline: stage.timeline, scans, marks }, reader.cursor);
 
-  const onTap = useStableCallback((spot) => {
+  const onTap = useStableCallback((spot, onScreen) => {
+    // The first tap brings the cursor under the finger, where a second would add a mark.
+    const press = { ...onScreen, atMs: devices.clock.now() };
+    if (pressGuard.isEcho(press)) return;
+    pressGuard.note(press);
     const scene = { stage, placed: project(view.get(), stage), cursor: standing, marks, rings };
     const { choose, add, open, moveTo } = tapTarget(spot, scene);
-    haptics.tap();
+    devices.haptics.tap();
     if (choose) onChoose(choose);
     if (add) onAdd(add);
     if (open) onOpen(open);

@@ -20,7 +20,7 @@ export function showView({ view, cursor }, stage, next) {
   cursor.set(keepInView(cursor.get(), next, stage));
 }
 
-/** A drag that starts on the cursor or its time moves it, and any other scrolls. A pinch zooms. A tap is `onTap(spot)`. */
+/** A drag that starts on the cursor or its time moves it, and any other scrolls. A pinch zooms. A tap is `onTap(spot, onScreen)`. */
 export function useStageGesture(live, stage, onTap) {
   /** While a finger holds the cursor: the point that it was taken from. */
   const grabbed = useSharedValue(null);
@@ -81,8 +81,8 @@ export function useStageGesture(live, stage, onTap) {
     const tap = Gesture.Tap()
       .withTestId("scan-tap")
       .maxDistance(TAP_SLOP_PX)
-      .onEnd(({ x, y }, isTap) => {
-        if (isTap) scheduleOnRN(onTap, { x, y });
+      .onEnd(({ x, y, absoluteX, absoluteY }, isTap) => {
+        if (isTap) scheduleOnRN(onTap, { x, y }, { x: absoluteX, y: absoluteY });
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);

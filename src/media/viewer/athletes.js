@@ -94,8 +94,10 @@ export function reviewAthletes(timeline, { marks, ruledOut }) {
     y,
     span,
   });
-  const known = [...marks, ...suggestions, ...dismissed].sort(inFinishOrder);
-  const unexplained = unexplainedOf(timeline, known);
+  const known = [...marks, ...suggestions].sort(inFinishOrder);
+  const unexplained = unexplainedOf(timeline, known).filter(
+    (span) => pointsWithin(dismissed, widen(span, CROSSING_SLACK_MS)).length === 0,
+  );
   const torsoIn = ({ fromMs, toMs }) => ({ epochMs: Math.min(fromMs + TORSO_AFTER_MS, (fromMs + toMs) / 2), y: 0.5 });
   const doubts = [
     ...open.filter((point) => !isSure(point)).map((point) => doubt(isBeside(point) ? "beside" : "unsure", point)),

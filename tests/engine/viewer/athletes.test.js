@@ -50,6 +50,10 @@ describe("suggestions", () => {
     ]);
   });
 
+  test("one no is enough for someone who stood on the line", () => {
+    expect(review([], [], { crossings: [{ fromMs: 0, toMs: 30000 }], ruledOut: [at(100, 0.5)] })).toEqual([[], []]);
+  });
+
   test("whatever is marked first, accepting the sure ones leaves each runner marked once or asked about", () => {
     const runners = fc.uniqueArray(fc.record({ slot: fc.nat(30), lane: fc.nat(7) }), {
       selector: ({ slot }) => slot,

@@ -1,6 +1,6 @@
 // What a start, a stop and an Undo make of a book of races. An instant is `{ kind, epochMs, startSource, errorMs }`.
 import { mergeRace, moveByTime, moveCaptures, withInstant, withRaces } from "./moving.js";
-import { beginsNextHeat, onClockOf } from "./whichHeat.js";
+import { beginsNextHeat, capturesIn, onClockOf } from "./whichHeat.js";
 
 /** A heat that already has a start this near to a new one is the same heat. */
 const SAME_START_MS = 30000;
@@ -33,8 +33,11 @@ function heatOpenedAfter(book, race, epochMs) {
   const [next] = Object.values(book.races)
     .filter(({ createdAt, isDemo }) => createdAt > race.createdAt && isDemo === race.isDemo)
     .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
-  const fits = (start) => start === null || Math.abs(start - onClockOf(next, race, epochMs)) < SAME_START_MS;
-  return next && fits(next.startEpochMs) ? next : null;
+  if (!next) return null;
+  const startMs = onClockOf(next, race, epochMs);
+  const isFilmedAfter = capturesIn(book, next.id).every(({ windowEndMs }) => windowEndMs > startMs);
+  const fits = next.startEpochMs === null ? isFilmedAfter : Math.abs(next.startEpochMs - startMs) < SAME_START_MS;
+  return fits ? next : null;
 }
 
 /**

@@ -89,7 +89,10 @@ async function runRace(number, captureCount, mishap) {
     const raceTimeMs = trueNow() - trueStartMs;
     const known = app.captures.store.getState().captures;
     await recordFinish();
-    const capture = allCaptures().find(({ id }) => !known[id]);
+    // The turning dial may also leave a capture of the strip before the window.
+    const [capture] = allCaptures()
+      .filter(({ id }) => !known[id])
+      .sort((a, b) => b.windowStartMs - a.windowStartMs);
     markAt(capture, `${number}.${n}`);
     expected.push({ id: capture.id, label: `${number}.${n}`, raceTimeMs, trueStartMs, showsDial: Boolean(mishap) });
   }
@@ -161,10 +164,12 @@ test("60 races and 520 captures lose nothing, shift no time, and leave memory an
   // One full-size window that is never let go would be 60 MB or more.
   expect(buffers[1] - buffers[0]).toBeLessThan(30e6);
 
+  const storedCount = allCaptures().length;
   kill();
   await launch();
   expect(Object.keys(app.races.store.getState().races)).toHaveLength(RACES);
-  expect(allCaptures()).toHaveLength(SMALL_CAPTURES + FULL_SIZE_CAPTURES);
+  expect([allCaptures().length, expected.length]).toEqual([storedCount, SMALL_CAPTURES + FULL_SIZE_CAPTURES]);
+  expect(allCaptures().filter(({ finePath }) => !finePath)).toEqual([]);
   expect(strayFiles()).toEqual([]);
   for (const { id, label, raceTimeMs, trueStartMs, showsDial } of expected) {
     const capture = app.captures.captureById(id);

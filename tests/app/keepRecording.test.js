@@ -91,7 +91,7 @@ describe("Keep recording", () => {
     expect([allCaptures(), recorder().finished, toast().text]).toEqual([
       [],
       null,
-      expect.stringMatching(/^Nothing crossed/),
+      expect.stringMatching(/^Nothing was seen to cross/),
     ]);
   });
 
@@ -194,6 +194,17 @@ describe("Keep recording", () => {
     expect([allHoles(), allCaptures()[0].runId]).toEqual([[["closed", expect.closeTo(2000, -3)]], runId]);
     await restart({ rebootMs: 3600e3 });
     expect(recorder().keepRecording).toBe(false);
+  });
+
+  test("counts a stretch that a kill took with it as part of the hole", async () => {
+    runIn(1000, ...every(150, 12, 9000));
+    await keepFor(10500);
+    await restart();
+    app.camera.holdCamera();
+    runIn(3000);
+    await pass(6000);
+    const [{ holes }] = allCaptures();
+    expect(holes[0].fromMs - currentRace().clockOffsetMs).toBeLessThan(crossings[1]);
   });
 
   test("loses nothing when the guide is nudged", async () => {

@@ -1,9 +1,9 @@
 // The Keep recording switch. It stays on through whatever stops the frames, a restart of the app included.
 import { describeHole } from "../../capture/holes.js";
-import { CONTEXT_MS } from "../../capture/stretches.js";
+import { CONTEXT_MS, MARGIN_MS } from "../../capture/stretches.js";
 import { startRun } from "./startRun";
 
-/** How often the run's progress is stored. After a crash, the hole begins at most this early. */
+/** How often the run's progress is stored. After a crash, the hole may begin this much too early. */
 const NOTE_EVERY_MS = 10000;
 /** An app that was closed for longer was closed on purpose. */
 const LONGEST_ABSENCE_MS = 30 * 60e3;
@@ -19,9 +19,14 @@ export function createKeepRecording({ clock, newId }, store, services) {
   let run = null;
   /** From the switch going off to the last frame that the run takes: `{ cancel }`. */
   let ending = null;
-  let [warnedMs, wantedUntilMs, knownStartMs] = [-Infinity, -Infinity, null];
+  let [warnedMs, notedMs, wantedUntilMs, knownStartMs] = [-Infinity, -Infinity, -Infinity, null];
 
-  const noteProgress = (seenMs) => store.setState({ run: { id: run.id, seenMs } });
+  function noteProgress(frameMs) {
+    notedMs = frameMs;
+    // What is not yet stored would be lost in a kill, and so belongs to the hole.
+    const seenMs = Math.min(frameMs, ...store.getState().presses.map(({ pressMs }) => pressMs - MARGIN_MS));
+    store.setState({ run: { id: run.id, seenMs } });
+  }
 
   function onHole(hole) {
     const lengthMs = hole.toMs - hole.fromMs;
@@ -47,7 +52,7 @@ export function createKeepRecording({ clock, newId }, store, services) {
     const finishes = stored.some(({ hasCrossing }) => hasCrossing) ? stored.filter((each) => each.hasCrossing) : stored;
     const first = finishes.find(({ raceId }) => raceId === finishes[finishes.length - 1].raceId);
     if (first) store.setState({ finished: { captureId: first.id } });
-    else if (ids.length === 0) showToast("Nothing crossed the line, so nothing was kept.");
+    else if (ids.length === 0) showToast("Nothing was seen to cross the line, so nothing was kept.");
   }
 
   function switchOn() {
@@ -59,7 +64,8 @@ export function createKeepRecording({ clock, newId }, store, services) {
       // What the strip shows is kept too.
       camera.ring.since(-Infinity).forEach(run.addBand);
     }
-    store.setState({ keepRecording: true, run: { id: run.id, seenMs: clock.now() } });
+    store.setState({ keepRecording: true });
+    noteProgress(clock.now());
   }
 
   function switchOff() {
@@ -88,7 +94,7 @@ export function createKeepRecording({ clock, newId }, store, services) {
     isRunning: () => run !== null,
     addBand(band) {
       run?.addBand(band);
-      if (band.timestampMs - store.getState().run?.seenMs >= NOTE_EVERY_MS) noteProgress(band.timestampMs);
+      if (store.getState().run && band.timestampMs - notedMs >= NOTE_EVERY_MS) noteProgress(band.timestampMs);
     },
     keep(span) {
       wantedUntilMs = span.toMs;
@@ -97,7 +103,7 @@ export function createKeepRecording({ clock, newId }, store, services) {
     },
     pause() {
       run?.pause();
-      if (line.lastFrameMs() > store.getState().run?.seenMs) noteProgress(line.lastFrameMs());
+      if (store.getState().run && line.lastFrameMs() > notedMs) noteProgress(line.lastFrameMs());
     },
     /** Goes on with the run that the app was killed in. */
     resume() {

@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
 import { button, expect, openDemo, store, stored, storedFile, test } from "./support/app.js";
@@ -36,6 +36,12 @@ async function recordOnCue(page) {
   return (await stored(page, "capture:"))[0];
 }
 
+async function openMarked(page) {
+  await page.reload();
+  await button(page, "Gallery").click();
+  await page.getByRole("button", { name: /6 marks/ }).click();
+}
+
 /** Stores a mark for each runner, and comes back to the capture after a restart. */
 async function markRunners(page, capture) {
   const [race] = await stored(page, "race:");
@@ -52,9 +58,7 @@ async function markRunners(page, capture) {
     },
   }));
   await store(page, { [`race:${race.id}`]: { ...race, marks } });
-  await page.reload();
-  await button(page, "Gallery").click();
-  await page.getByRole("button", { name: /6 marks/ }).click();
+  await openMarked(page);
 }
 
 test("a demo finish downloads as picture, slit image, video and text", async ({ page }) => {
@@ -96,4 +100,17 @@ test("a demo finish downloads as picture, slit image, video and text", async ({ 
     /Start: hand start\nDemo: .*\n\n1\. Zoë .* \| 0:\d4\.62 \| hand time \d?4\.7h\n2\. 007 \|/,
   );
   expect((await stored(page, "capture:"))[0].savedToLibrary).toBe(false);
+
+  // With the same film before and after it, the stretch in view lies across a seam.
+  const lengthMs = capture.windowEndMs - capture.windowStartMs;
+  for (const byMs of [-lengthMs, lengthMs]) {
+    const window = { windowStartMs: capture.windowStartMs + byMs, windowEndMs: capture.windowEndMs + byMs };
+    await store(page, { [`capture:${byMs}`]: { ...capture, ...window, id: `${byMs}`, shiftMs: byMs } });
+  }
+  await openMarked(page);
+  const joined = await downloadBy(page, "Save video");
+  expect(joined.bytes.equals(video.bytes)).toBe(false);
+  const probe = ["-v", "error", "-show_entries", "format=duration", "-of", "csv=p=0", joined.path];
+  expect(Number(execFileSync("ffprobe", probe))).toBeGreaterThan(3.5);
+  expect(spawnSync("ffmpeg", ["-v", "error", "-i", joined.path, "-f", "null", "-"]).stderr.toString()).toBe("");
 });

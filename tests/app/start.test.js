@@ -97,7 +97,7 @@ describe("on screen", () => {
     act(() => void app.races.createRace({ name: "Heat 2" }));
     const heardMs = shootIn(513);
     await startByHand(763);
-    expect(screen.getByText("Shot heard from 100 m: times +0.54 s")).toBeTruthy();
+    expect(screen.getByText("Shot from 100 m: times +0.54 s")).toBeTruthy();
     await tap("Use the shot");
     expect(Math.abs(currentRace().startEpochMs - (heardMs - 291.5))).toBeLessThan(4);
     expect(currentRace()).toMatchObject({ startSource: "startFrame", startErrorMs: 49 });

@@ -14,7 +14,7 @@ import { useLoaded } from "../common/useLoaded";
 import { useTimeZero } from "./useTimeZero";
 
 function describeShot({ previewTimeZero }, { id, startEpochMs }, pick, metres) {
-  const sign = pick.kind === "frame" ? "Flash seen" : `Shot heard${metres === null ? "" : ` from ${metres} m`}`;
+  const sign = pick.kind === "frame" ? "Flash" : `Shot${metres === null ? "" : ` from ${metres} m`}`;
   const epochMs = firedAt(pick, metres ?? 0);
   const { nextHeatName } = previewTimeZero(id, { kind: pick.kind, epochMs, startSource: "startFrame" });
   if (nextHeatName) return `${sign}: it starts ${nextHeatName}`;
@@ -31,7 +31,7 @@ function Offer({ race, clip, contents }) {
   const doubt = listStarts(contents).length > 0 ? "The start clip has no clear shot" : "The start clip caught no shot";
   const text = pick ? describeShot(races, race, pick, zero.metres) : doubt;
   return (
-    <View className="flex-row items-center gap-2 px-3">
+    <View className="flex-row items-center gap-2 px-3 pt-2">
       <Touch
         label={`${text}. Open the start clip`}
         className="flex-1 justify-center"
@@ -42,7 +42,7 @@ function Offer({ race, clip, contents }) {
           Open the start clip
         </Label>
       </Touch>
-      {pick && <Button tone="violet" label="Use the shot" className="px-3 py-2" onPress={() => zero.apply(pick)} />}
+      {pick && <Button label="Use the shot" className="px-3 py-2" onPress={() => zero.apply(pick)} />}
       {zero.dialog}
     </View>
   );

@@ -112,5 +112,6 @@ test("a demo finish downloads as picture, slit image, video and text", async ({ 
   expect(joined.bytes.equals(video.bytes)).toBe(false);
   const probe = ["-v", "error", "-show_entries", "format=duration", "-of", "csv=p=0", joined.path];
   expect(Number(execFileSync("ffprobe", probe))).toBeGreaterThan(3.5);
-  expect(spawnSync("ffmpeg", ["-v", "error", "-i", joined.path, "-f", "null", "-"]).stderr.toString()).toBe("");
+  const decode = ["-v", "error", "-i", joined.path, "-enc_time_base", "1/90000", "-f", "null", "-"];
+  expect(spawnSync("ffmpeg", decode).stderr.toString()).toBe("");
 });

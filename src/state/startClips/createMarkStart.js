@@ -100,8 +100,8 @@ export function createMarkStart({ clock, microphone }, services) {
   async function pressMarkStart() {
     if (end) return end("press");
     if (isBusy) return;
-    if (!camera.store.getState().source)
-      return void showToast("The camera is not running, so no start can be marked.", "error");
+    const { isOn, problem } = camera.store.getState();
+    if (!isOn || problem) return void showToast("The camera is not running, so no start can be marked.", "error");
     isBusy = true;
     // The system's question would cut short a finish that is being recorded.
     if (!isDemo() && !isRecordingFinish()) await askForMicrophone().catch(() => {});

@@ -10,7 +10,7 @@ export default function KnockNotice() {
   return (
     <Touch label="The guide is on the finish" onPress={confirmGuide} className="self-start">
       <Pill role="alert" tone="red" icon="warning" className="grow">
-        {"The phone has been knocked.\nDrag the guide to the finish, or tap if it is there."}
+        {"The phone has been knocked.\nDrag the guide to the finish, or tap here to keep it."}
       </Pill>
     </Touch>
   );

@@ -102,8 +102,25 @@ describe("on screen", () => {
     expect(Math.abs(currentRace().startEpochMs - (heardMs - 291.5))).toBeLessThan(4);
     expect(currentRace()).toMatchObject({ startSource: "startFrame", startErrorMs: 49 });
 
-    act(() => void app.races.createRace({ name: "Heat 1", eventLabel: "400 m" }));
-    expect(app.startClips.gunDistanceOf({ raceId: currentRace().id, fromMs: heardMs })).toBeNull();
+    for (const unlike of [{ eventLabel: "400 m" }, { startSource: "gun" }]) {
+      act(() => void app.races.createRace({ name: "Heat 1", ...unlike }));
+      expect(app.startClips.gunDistanceOf({ raceId: currentRace().id, fromMs: heardMs })).toBeNull();
+    }
+  });
+
+  test("a flash after a marked heat is offered as the next heat's start, and leaves that heat's times alone", async () => {
+    microphone.answer = "denied";
+    act(() => void app.races.startRace(now() - 20000));
+    const { id, startEpochMs } = currentRace();
+    const reading = { captureId: "c", columnIndex: 0, readFrom: "fine", epochMs: startEpochMs + 12000, y: 0.5 };
+    act(() => void app.races.addMarks(id, [reading]));
+    flashIn(500);
+    await recordClip(1000);
+    await tap("Back");
+    expect(screen.getByText("Flash: it starts Heat 2")).toBeTruthy();
+    await tap("Use the shot");
+    expect(currentRace()).toMatchObject({ name: "Heat 2", startSource: "startFrame" });
+    expect([app.races.raceById(id).marks[0].raceTimeMs, clips()[0].raceId]).toEqual([12000, currentRace().id]);
   });
 
   test("a clip that caught no shot says so, as it ends and on Result", async () => {

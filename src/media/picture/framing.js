@@ -68,7 +68,8 @@ export function frameRace(timeline, marks, { width, maxHeight, isWhole }) {
   const wanted = showsAll ? filmed : stretchesAround(marks, filmed, width / MIN_PX_PER_MS);
   const totalMs = wanted.reduce((sum, stretch) => sum + lengthOf(stretch), 0);
 
-  const least = showsAll || wanted.length === 1 ? MIN_PX_PER_MS : FOLDED_PX_PER_MS;
+  const isOneStretch = wanted.length === 1 && totalMs * MIN_PX_PER_MS <= width;
+  const least = showsAll || isOneStretch ? MIN_PX_PER_MS : FOLDED_PX_PER_MS;
   const inOneRow = (width - FOLD_PX * (wanted.length - 1)) / totalMs;
   const inRows = width / (totalMs / Math.min(ROWS_WANTED, Math.ceil((totalMs * least) / width) + 1));
   const rowHeight = inRows >= least ? ROW_HEIGHT.few : ROW_HEIGHT.many;

@@ -67,6 +67,9 @@ export function createStartClips({ files, newId }, { storage, races }) {
 
   /** How far away the gun was, in metres: as given for this clip, or for the last heat of its event. Null if never. */
   function gunDistanceOf(clip) {
+    // The app's own gun is heard only in the zero test, beside its speaker, where another heat's distance would mislead.
+    const { startSource, serverStartSource } = races.raceById(clip.raceId) ?? {};
+    if ([startSource, serverStartSource].includes("gun")) return clip.gunDistanceM ?? null;
     const eventOf = ({ raceId }) => races.raceById(raceId)?.eventLabel;
     const isAlike = (other) => eventOf(other) === eventOf(clip) && Math.abs(other.fromMs - clip.fromMs) < SAME_DAY_MS;
     const known = [clip, ...newestFirst(store.getState().clips).filter(isAlike)];

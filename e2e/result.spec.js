@@ -1,16 +1,6 @@
-import { DEMO_RUNNERS, LOOP_MS } from "../src/media/demo/scene.js";
-import {
-  button,
-  expect,
-  openDemo,
-  recordFinish,
-  stored,
-  storedFile,
-  storedMarks,
-  storedTimes,
-  test,
-} from "./support/app";
-import { storeLongRace } from "./support/longRace";
+import { DEMO_RUNNERS } from "../src/media/demo/scene.js";
+import { button, expect, storedFile, storedMarks, storedTimes, test } from "./support/app";
+import { storeDemoRace, storeLongRace, tileOf } from "./support/storedRaces";
 
 const FLAGS_AND_RULER_PX = 58;
 
@@ -24,15 +14,16 @@ function shown(ms) {
   return `${Math.floor(hundredths / 6000)}:${((hundredths % 6000) / 100).toFixed(2).padStart(5, "0")}`;
 }
 
-async function recordDemo(page) {
-  await openDemo(page);
-  await button(page, "Start").click();
-  await page.getByText("Press Record now").waitFor();
-  const capture = await recordFinish(page);
+async function openResult(page, name) {
+  await (await tileOf(page, name)).click();
   await expect(button(page, "Accept all")).toBeVisible();
   await expect(cursor(page)).toHaveAttribute("aria-busy", "false");
-  const [race] = await stored(page, "race:");
-  return { race, capture, startEpochMs: race.startEpochMs };
+}
+
+async function openDemoResult(page) {
+  const { race, capture } = await storeDemoRace(page);
+  await openResult(page, race.name);
+  return capture;
 }
 
 async function addMark(page, label) {
@@ -45,13 +36,11 @@ async function addMark(page, label) {
 }
 
 test("the demo race's suggestions, once accepted, give its known times and places", async ({ page }) => {
-  const { capture, startEpochMs } = await recordDemo(page);
+  await openDemoResult(page);
   expect(await storedMarks(page)).toEqual([]);
   await button(page, "Accept all").click();
 
-  // A slow machine may press Record late, or in a later loop of the scene.
-  const loopMs = Math.floor((capture.pressEpochMs - startEpochMs) / LOOP_MS) * LOOP_MS;
-  const known = DEMO_RUNNERS.map(({ crossingMs }) => loopMs + crossingMs).sort((a, b) => a - b);
+  const known = DEMO_RUNNERS.map(({ crossingMs }) => crossingMs).sort((a, b) => a - b);
   await expect(rows(page)).toHaveCount(known.length);
   const timed = (await storedMarks(page)).sort((a, b) => a.place - b.place);
   const labels = await labelsOf(rows(page));
@@ -65,10 +54,9 @@ test("the demo race's suggestions, once accepted, give its known times and place
 });
 
 test("the cursor reads its column's timestamp less the start, and marks sort and tie", async ({ page }) => {
-  const { capture, startEpochMs } = await recordDemo(page);
+  const capture = await openDemoResult(page);
   const times = await storedTimes(page, capture.columnTimestampsPath);
-  const expectColumn = (index) =>
-    expect(cursor(page)).toHaveAttribute("aria-valuetext", shown(times[index] - startEpochMs));
+  const expectColumn = (index) => expect(cursor(page)).toHaveAttribute("aria-valuetext", shown(times[index]));
   await button(page, "More").click();
   await page.getByRole("switch", { name: "Fine scan" }).click();
   await expect(page.getByRole("switch", { name: "Fine scan" })).not.toBeChecked();
@@ -96,7 +84,7 @@ test("the cursor reads its column's timestamp less the start, and marks sort and
 });
 
 test("the mouse moves the cursor, zooms to 8 times and marks with a click", async ({ page }) => {
-  const { capture } = await recordDemo(page);
+  const capture = await openDemoResult(page);
   const box = await cursor(page).boundingBox();
   const y = box.y + 45;
   const cursorMs = async () =>
@@ -137,7 +125,7 @@ test.describe("with a finger", () => {
   test.use({ hasTouch: true });
 
   test("a pinch zooms about the fingers", async ({ page }) => {
-    await recordDemo(page);
+    await openDemoResult(page);
     const box = await cursor(page).boundingBox();
     const [x, y] = [150, box.y + box.height * 0.7];
     const session = await page.context().newCDPSession(page);
@@ -157,7 +145,7 @@ test.describe("with a finger", () => {
     }
 
     const [under, beside] = [await pointAt(x), await pointAt(x + 60)];
-    for (const px of [20, 25, 30, 40, 50, 60, 80, 100]) {
+    for (const px of [20, 22, 24, 26, 28, 30, 32, 34, 36, 38, 40, 50, 70, 100, 130]) {
       const fingers = [-px, px].map((by, id) => ({ x: x + by, y, id }));
       await touch(px === 20 ? "touchStart" : "touchMove", fingers);
     }
@@ -172,12 +160,10 @@ test.describe("with a finger", () => {
 test("on a small phone all 12 of a long race are accepted with one tap, and every action is in reach", async ({
   page,
 }) => {
-  const recorded = await recordDemo(page);
+  const recorded = await storeDemoRace(page);
   await storeLongRace(page, recorded, { name: "800 m", count: 6, everyMs: 9000, finishers: 2 });
   await page.setViewportSize({ width: 375, height: 647 });
-  await page.reload();
-  await button(page, "Gallery").click();
-  await page.getByRole("button", { name: /^800 m, / }).click();
+  await openResult(page, "800 m");
   for (const name of ["Frame step", "Play video", "Save image", "Save video", "Share", "Add mark", "Accept all"]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }

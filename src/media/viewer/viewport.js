@@ -82,14 +82,14 @@ function placeAt(view, stage, point, spot) {
   return panBy(view, stage, spot.x - now.x, spot.y - now.y);
 }
 
-/** Zooms out no further than to the whole timeline. */
-export function zoomAbout(view, stage, factor, spot) {
+/** Zooms about `spot`, and out no further than to the whole timeline. Fingers that moved meanwhile take it along `to`. */
+export function zoomAbout(view, stage, factor, spot, to) {
   "worklet";
   const { fromMs, toMs } = stage.timeline;
   const wholeZoom = stage.width / Math.min(toMs - fromMs, MAX_SHOWN_MS) / pxPerMsAt(1, view.speedPxPerS, stage);
   const least = Math.min(clamp(wholeZoom, MIN_ZOOM, 1), view.zoom);
   const zoomed = { ...view, zoom: clamp(view.zoom * factor, least, MAX_ZOOM) };
-  return placeAt(zoomed, stage, pointAt(project(view, stage), spot), spot);
+  return placeAt(zoomed, stage, pointAt(project(view, stage), spot), to ?? spot);
 }
 
 /** Stretches time about `point`. */

@@ -94,6 +94,7 @@ test("scrolling leaves the cursor at its time until the edge pushes it along", a
 test("a pinch enlarges up to 8 times", async () => {
   await send("scan-pinch", "onChange", { scaleChange: 20, focalX: CURSOR_X, focalY: 200 });
   await send("scan-pinch", "onEnd");
+  await send("scan-pinch", "onFinalize");
   await drag(CURSOR_X, -160);
   expect(readout()).toBe("0:11.25");
 });

@@ -70,7 +70,7 @@ export function useJudge({ race, survey, reader, waits }) {
     if (moved) edits.move([[moved, reading]]);
     const id = moved ? null : edits.add(reading, asked);
     if (asked || step.isFromCall) return leadOn();
-    reader.moveTo(reading);
+    reader.placeAt(reading);
     setTask(id && { kind: "name", markId: id, isRound: false });
   }
 

@@ -49,7 +49,7 @@ export default function ScanStage({ content, reader, onAdd, onChoose, onOpen }) 
     if (choose) onChoose(choose);
     if (add) onAdd(add);
     if (open) onOpen(open);
-    if (moveTo) reader.moveTo(keepInView(moveTo, view.get(), stage));
+    if (moveTo) reader.placeAt(keepInView(moveTo, view.get(), stage));
   });
   const gesture = useStageGesture(live, stage, onTap);
   useMouseAndKeys(ref, live, stage, nudge);

@@ -25,6 +25,8 @@ export function useStageGesture(live, stage, onTap) {
   /** While a finger holds the cursor: the point that it was taken from. */
   const grabbed = useSharedValue(null);
   const wasPinched = useSharedValue(false);
+  /** While two fingers zoom: where their middle last was. */
+  const pinchedAt = useSharedValue(null);
   const focusOrigin = useSharedValue({ x: 0, y: 0 });
 
   return useMemo(() => {
@@ -53,6 +55,7 @@ export function useStageGesture(live, stage, onTap) {
           grabbed.set(null);
         }
         isDragging.set(grabbed.get() !== null);
+        if (pinchedAt.get()) return;
         if (!isDragging.get()) return showView({ view, cursor }, stage, panBy(view.get(), stage, changeX, changeY));
         const placed = project(view.get(), stage);
         const point = pointAt(placed, { x: spotOf(placed, from).x + translationX, y });
@@ -71,12 +74,16 @@ export function useStageGesture(live, stage, onTap) {
 
     const pinch = Gesture.Pinch()
       .withTestId("scan-pinch")
-      .onChange(({ scaleChange, focalX, focalY }) => {
+      .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
         wasPinched.set(true);
+        // As one finger lifts, the focus jumps to the other.
+        if (numberOfPointers < 2) return pinchedAt.set(null);
         const focus = { x: focalX - focusOrigin.get().x, y: focalY - focusOrigin.get().y };
-        showView({ view, cursor }, stage, zoomAbout(view.get(), stage, scaleChange, focus));
+        showView({ view, cursor }, stage, zoomAbout(view.get(), stage, scaleChange, pinchedAt.get() ?? focus, focus));
+        pinchedAt.set(focus);
       })
-      .onEnd(() => scheduleOnRN(settle, cursor.get()));
+      .onEnd(() => scheduleOnRN(settle, cursor.get()))
+      .onFinalize(() => pinchedAt.set(null));
 
     const tap = Gesture.Tap()
       .withTestId("scan-tap")
@@ -86,5 +93,5 @@ export function useStageGesture(live, stage, onTap) {
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
-  }, [live, stage, onTap, grabbed, wasPinched, focusOrigin]);
+  }, [live, stage, onTap, grabbed, wasPinched, pinchedAt, focusOrigin]);
 }

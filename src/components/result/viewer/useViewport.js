@@ -101,6 +101,11 @@ export function useViewport({ stage, opening, look }) {
     live,
     cursor,
     near,
+    /** Puts the cursor on a point that is in view, and leaves the picture still. */
+    placeAt(point) {
+      framing.current = null;
+      show(point, restingView());
+    },
     /** Moves the cursor, and scrolls only if it would otherwise be out of view. */
     moveTo(point) {
       framing.current = null;

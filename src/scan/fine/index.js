@@ -1,7 +1,7 @@
 // The fine scan: what was on the line at every millisecond. Between two frames, each part of the picture is read
 // where it was in the nearer frame, at guide − speed × (instant − frame time).
 import { holdStill, isSameView } from "../ground/holdStill.js";
-import { findSteadyStretches, unseenMoves } from "../ground/steady.js";
+import { findSteadyStretches, unseenMoves, wasElsewhere } from "../ground/steady.js";
 import { suggestTorsos } from "../torsos/index.js";
 import { measureHeading } from "./heading.js";
 import { keyBands, planStretch } from "./plan.js";
@@ -36,7 +36,7 @@ function joined(spans) {
 
 /**
  * Plans each steady stretch of one view. The guide was set for the first of them, so all else counts as `moved`: a later
- * one is drawn finely too, but its line is somewhere else.
+ * one is drawn finely too, but its line is somewhere else. So is the first one's, if the camera is seen to move before it.
  */
 function* planView(view) {
   const bands = keyBands(view);
@@ -51,7 +51,8 @@ function* planView(view) {
   }
   const { fromMs, toMs } = spanOf(bands);
   const [aimed] = stretches;
-  if (!aimed) return { plans, moved: [{ fromMs, toMs }] };
+  const first = aimed && bands.find(({ timestampMs }) => timestampMs === aimed[0].timeMs);
+  if (!aimed || (first !== bands[0] && wasElsewhere(bands[0], first))) return { plans, moved: [{ fromMs, toMs }] };
   const before = { fromMs, toMs: aimed[0].timeMs };
   return { plans, moved: [before, ...unseenMoves(aimed), { fromMs: aimed[aimed.length - 1].timeMs, toMs }] };
 }

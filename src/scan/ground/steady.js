@@ -1,6 +1,6 @@
 // Finds the stretches in which the camera stays on the finish, and how it moves within them.
 import { aimsOf } from "./aim.js";
-import { reachOf } from "./landmarks.js";
+import { climb, findLandmarks, lookAt, reachOf, search } from "./landmarks.js";
 import { trackScenery } from "./track.js";
 
 /** A camera that keeps its aim for less than this is on its way elsewhere. */
@@ -91,6 +91,13 @@ export function* findSteadyStretches(bands, cuts = {}) {
     ...(isSteady ? [frames] : []),
     ...(yield* findSteadyStretches(after, { ...cuts, atStart: true })),
   ];
+}
+
+/** Whether the scenery of a steady stretch's first band lay somewhere else in an `earlier` one, and not just out of sight. */
+export function wasElsewhere(earlier, first) {
+  const landmarks = findLandmarks(first);
+  const place = search(landmarks, earlier, climb(landmarks, earlier, lookAt(landmarks, earlier, { dx: 0, dy: 0 })), 1);
+  return place.isFound && Math.abs(place.dx) > SAME_PLACE_PX;
 }
 
 /** The stretches `{ fromMs, toMs }` in which the camera left its aim unseen, as through the blur of a bump. */

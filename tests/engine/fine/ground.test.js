@@ -21,6 +21,12 @@ test.each(
     "a bump the other way, in Android's layout": { moveAt: bumpAt(900, [-20, -5]), layout: "android", roughness: 20 },
     "a small bump, in iOS's layout at 120 fps": { moveAt: bumpAt(900, [5, 0]), layout: "ios", fps: 120 },
     "a bump that rings": { moveAt: (timeMs) => [12 * ringing(timeMs), 2 * ringing(timeMs)] },
+    "a bump in the first fifth of a second, with frames lost": {
+      moveAt: bumpAt(200, [-25, 0]),
+      dropped: 0.2,
+      roughness: 30,
+    },
+    "a gust": { moveAt: (timeMs) => (timeMs > 1100 && timeMs < 1800 ? shaking(timeMs) : [0, 0]), durationMs: 3000 },
     "shake on textured ground": { moveAt: shaking, roughness: 30 },
     "a bump while shaking": {
       moveAt: (timeMs) => [shaking(timeMs)[0] / 2 + (timeMs > 900 ? 20 : 0), 0],

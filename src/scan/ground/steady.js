@@ -77,10 +77,13 @@ function followable(bands, places, cuts) {
  */
 export function* findSteadyStretches(bands, cuts = {}) {
   const spanMs = bands.length > 0 ? bands[bands.length - 1].timestampMs - bands[0].timestampMs : 0;
-  if ((cuts.atStart || cuts.atEnd) && spanMs < LEAST_STEADY_MS) return [];
+  const isCut = cuts.atStart || cuts.atEnd;
+  if (isCut && spanMs < LEAST_STEADY_MS) return [];
   const { anchor, places } = yield* trackScenery(bands);
   const frames = followable(bands, places, cuts);
-  const isSteady = frames.length > 0 && lengthMs(frames) >= Math.min(LEAST_STEADY_MS, spanMs);
+  const isLong = frames.length > 0 && lengthMs(frames) >= Math.min(LEAST_STEADY_MS, spanMs);
+  // Next to a turn, a few matches among many misses are chance.
+  const isSteady = isLong && (!isCut || 2 * frames.length > frames[frames.length - 1].index - frames[0].index);
   const anchorMs = bands[anchor].timestampMs;
   const fromMs = isSteady ? frames[0].timeMs : anchorMs - LEAST_STEADY_MS / 2;
   const toMs = isSteady ? frames[frames.length - 1].timeMs : anchorMs + LEAST_STEADY_MS / 2;

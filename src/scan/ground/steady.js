@@ -83,7 +83,8 @@ export function* findSteadyStretches(bands, cuts = {}) {
   const frames = followable(bands, places, cuts);
   const isLong = frames.length > 0 && lengthMs(frames) >= Math.min(LEAST_STEADY_MS, spanMs);
   // Next to a turn, a few matches among many misses are chance.
-  const isSteady = isLong && (!isCut || 2 * frames.length > frames[frames.length - 1].index - frames[0].index);
+  const count = isLong ? frames[frames.length - 1].index - frames[0].index + 1 : Infinity;
+  const isSteady = (!isCut && count === bands.length) || 2 * frames.length > count;
   const anchorMs = bands[anchor].timestampMs;
   const fromMs = isSteady ? frames[0].timeMs : anchorMs - LEAST_STEADY_MS / 2;
   const toMs = isSteady ? frames[frames.length - 1].timeMs : anchorMs + LEAST_STEADY_MS / 2;

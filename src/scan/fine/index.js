@@ -2,7 +2,7 @@
 // where it was in the nearer frame, at guide − speed × (instant − frame time).
 import { holdStill, isSameView } from "../ground/holdStill.js";
 import { findSteadyStretches, unseenMoves, wasElsewhere } from "../ground/steady.js";
-import { suggestTorsos } from "../torsos/index.js";
+import { readTorsos } from "../torsos/index.js";
 import { measureHeading } from "./heading.js";
 import { keyBands, planStretch } from "./plan.js";
 import { renderStretch } from "./render.js";
@@ -74,7 +74,7 @@ function* drawUnplanned(sheet, bands, plans) {
 }
 
 /**
- * Builds `{ raster, times, direction, speedPxPerS, coarse, moved, suggestions }` from bands of one height, or returns null
+ * Builds `{ raster, times, direction, speedPxPerS, coarse, moved, suggestions, crossings }` from bands of one height, or returns null
  * for fewer than two. The raster has a column for each ms, laid out by the measured `direction`, for which the setting is
  * only the default. `coarse` lists the stretches `{ fromMs, toMs }` that are no more accurate than the slit, and `moved`
  * those in which the camera moved so that the line may not be on the finish.
@@ -96,16 +96,16 @@ export function* buildFineScan(bands, settings) {
   );
   const coarse = joined([...unplanned, ...unmatched]);
 
-  const [longest] = [...plans].sort((a, b) => b.pairs.length - a.pairs.length);
-  const found = longest
-    ? yield* suggestTorsos(
-        sheet,
-        longest.background.map((row) => row.grounds),
-      )
-    : [];
-  const suggestions = found.filter(
-    ({ epochMs }) => !moved.some(({ fromMs, toMs }) => fromMs < epochMs && epochMs < toMs),
-  );
+  const { suggestions, crossings } = yield* readTorsos(plans, { direction, moved });
   const times = new Float64Array(sheet.lines).map((_, line) => sheet.startMs + line);
-  return { raster: sheet.raster, times, direction, speedPxPerS, coarse, moved, suggestions };
+  return {
+    raster: sheet.raster,
+    times,
+    direction,
+    speedPxPerS,
+    coarse,
+    moved,
+    suggestions,
+    crossings: joined(crossings),
+  };
 }

@@ -1,68 +1,56 @@
-import { hangsFrom, hasLegs, hasSharpEdge, isHeadOf, isSameBody, isWithinReach, sideOf } from "./anatomy.js";
-import { frontOfChest } from "./chest.js";
-import { findPatches } from "./patches.js";
-import { isAlike, isSkin } from "./shades.js";
-import { trunkIn } from "./trunks.js";
+// Reads the torsos that cross the line: finds people first, and then times one front on each.
+import { timeChest } from "./chest.js";
+import { spanOfPerson, steadySpans, unmeasuredSpans } from "./crossings.js";
+import { overlayOutlines } from "./overlay.js";
+import { choosePeople } from "./people.js";
+import { findFigures } from "./search.js";
+import { bodySpeeds } from "./speeds.js";
+import { isOnlyLight } from "./views.js";
 
-/** In picture heights: the side of the smallest torso worth timing. */
-const LEAST_SIDE = 0.016;
-/** In its own widths a second: anything slower is swaying, not finishing. */
-const LEAST_PACE = 1.5;
-/** Bare skin is more often a limb than a torso, so its size counts for less. */
-const SKIN_WEIGHT = 0.35;
-/** Beside a torso and below it, what weighs less than this part of it belongs to the same athlete. */
-const UPPER_LIMB = 0.4;
-const LOWER_LIMB = 0.7;
-/** A top weighs at least this part of the trousers under it, and a head less than this part of its vest. */
-const LEAST_TOP = 0.35;
+/** A sure suggestion passed as a person by this margin, and this share of its front lies on one line. */
+const SURE_MARGIN = 1.5;
+const SURE_AGREEMENT = 0.55;
 
-/** Light and shade leave the ground its hue, and change its brightness by less than a dark or a white vest does. */
-const GROUND_BRIGHTNESS_WEIGHT = 80;
+const isWithin = (ms, { fromMs, toMs }) => fromMs <= ms && ms <= toMs;
 
-function* findTrunks(sheet, grounds) {
-  const { rowPitch } = sheet;
-  const patches = yield* findPatches(sheet);
-  const isLikeGround = (run) => grounds[run.row].some((ground) => isAlike(run.shade, ground, GROUND_BRIGHTNESS_WEIGHT));
-  for (const patch of patches) {
-    patch.mayBeLight = patch.runs.filter(isLikeGround).length > patch.runs.length / 2;
-    yield;
+function* readPlan(plan, direction) {
+  const { height, timestampMs: fromMs } = plan.keys[0].band;
+  const filmed = { fromMs, toMs: plan.keys[plan.keys.length - 1].band.timestampMs };
+  const overlay = yield* overlayOutlines(plan, yield* bodySpeeds(plan));
+  const people = yield* choosePeople(yield* findFigures(overlay), (figure) => isOnlyLight(plan, figure));
+  const suggestions = [];
+  for (const person of people) {
+    const chest = yield* timeChest(plan, person);
+    if (!chest) continue;
+    const { epochMs, y, agreement } = chest;
+    const isFinishing = person.speed > 0 === (direction === "ltr");
+    const isSure = isFinishing && person.margin >= SURE_MARGIN && agreement >= SURE_AGREEMENT;
+    // One who is past the line when the frames begin, or short of it when they end, belongs to other frames.
+    if (isWithin(epochMs, filmed)) suggestions.push({ epochMs, y: y / height, isSure });
   }
-  const trunks = [];
-  for (const patch of patches) {
-    yield;
-    const trunk = trunkIn(patch, rowPitch);
-    if (!trunk || sideOf(trunk) < LEAST_SIDE * sheet.raster.height) continue;
-    if (patch.speed * 1000 < LEAST_PACE * trunk.width || !hasSharpEdge(sheet, trunk) || !hasLegs(sheet, trunk))
-      continue;
-    const isHead = (other) => !other.mayBeLight && other.area > patch.area / 20 && isHeadOf(other, trunk, rowPitch);
-    if (patch.mayBeLight && !patches.some(isHead)) continue;
-    trunks.push({ ...trunk, weight: trunk.size * (isSkin(patch.shade) ? SKIN_WEIGHT : 1) });
-  }
-  return trunks.sort((a, b) => b.weight - a.weight);
+  const crossings = [...steadySpans(overlay), ...people.map(spanOfPerson), ...unmeasuredSpans(plan)];
+  return {
+    suggestions,
+    crossings: crossings.map((span) => ({
+      fromMs: Math.max(span.fromMs, filmed.fromMs),
+      toMs: Math.min(span.toMs, filmed.toMs),
+    })),
+  };
 }
 
-function belongsTo(part, torso, rowPitch) {
-  const share = part.top.row + part.bottom.row > 2 * torso.bottom.row ? LOWER_LIMB : UPPER_LIMB;
-  const isLimb = part.weight < share * torso.weight && isWithinReach(part, torso, rowPitch);
-  return isLimb || isSameBody(part, torso);
-}
-
-/** Proposes `{ epochMs, y }` for the front of each likely torso, earliest first. `y` is a fraction of the height. */
-export function* suggestTorsos(sheet, grounds) {
-  const { rowPitch, startMs } = sheet;
-  const trunks = yield* findTrunks(sheet, grounds);
-  const torsos = [];
-  for (const trunk of trunks) {
-    const isTrousers = trunks.some(
-      (other) => other.weight > LEAST_TOP * trunk.weight && hangsFrom(trunk, other, rowPitch),
-    );
-    if (!isTrousers && !torsos.some((torso) => belongsTo(trunk, torso, rowPitch))) torsos.push(trunk);
-    yield;
-  }
-  // One who is on the line when the window opens crossed it at some unknown time before.
-  return torsos
-    .map((torso) => frontOfChest(sheet, torso))
-    .filter(({ line }) => line > 0)
-    .map(({ row, line }) => ({ epochMs: startMs + line, y: ((row + 0.5) * rowPitch) / sheet.raster.height }))
-    .sort((a, b) => a.epochMs - b.epochMs);
+/**
+ * From the fine scan's plans, gives `suggestions`, each `{ epochMs, y, isSure }` with `y` a fraction of the height,
+ * earliest first, and `crossings`: spans, which may overlap, in which something was on the line. Nothing is suggested
+ * where the camera `moved`, and no one who goes against the `direction` is sure.
+ */
+export function* readTorsos(plans, { direction, moved }) {
+  const found = [];
+  for (const plan of plans) found.push(yield* readPlan(plan, direction));
+  return {
+    suggestions: found
+      .flatMap(({ suggestions }) => suggestions)
+      .filter(({ epochMs }) => !moved.some((span) => isWithin(epochMs, span)))
+      .sort((a, b) => a.epochMs - b.epochMs),
+    crossings: found.flatMap(({ crossings }) => crossings),
+  };
 }

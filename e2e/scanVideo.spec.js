@@ -78,7 +78,8 @@ test("a video scanned off the line gives its known times once the line is moved"
   await expect.poll(async () => (await stored(page, "capture:"))[0].guideX).toBeCloseTo(0.5, 2);
   await expectKnownTimes(page);
 
-  await page.getByRole("button", { name: /^Accept all/ }).click();
+  await press(page, "More");
+  await press(page, /^Accept all/);
   await expect.poll(async () => (await storedMarks(page)).length).toBe(6);
   const times = (await storedMarks(page)).map(({ raceTimeMs }) => raceTimeMs).sort((a, b) => a - b);
   expect(times).toEqual((await suggestedMs(page)).map((ms) => expect.closeTo(ms, -0.5)));
@@ -86,17 +87,17 @@ test("a video scanned off the line gives its known times once the line is moved"
 
 test("a slowed HDR file that lies on its side, with a late frame, gives the same times", async ({ page }) => {
   const toHlg = "zscale=tin=bt709:pin=bt709:min=bt709:t=arib-std-b67:p=bt2020:m=bt2020nc:npl=203,format=yuv420p10le";
-  const filter = `scale=360:640,transpose=1,${toHlg},setpts='(N/15+0.02*eq(N,30))/TB'`;
+  const filter = `transpose=1,${toHlg},setpts='(N/15+0.02*eq(N,10))/TB'`;
   const tags = ["-color_primaries", "bt2020", "-color_trc", "arib-std-b67", "-colorspace", "bt2020nc"];
   const timing = ["-vsync", "0", "-enc_time_base", "-1", "-preset", "ultrafast", "-crf", "14"];
-  const turned = encode("turned.mp4", ["-t", "7", "-i", DEMO, "-vf", filter, ...tags, ...timing]);
+  const turned = encode("turned.mp4", ["-ss", "3.5", "-t", "3.5", "-i", DEMO, "-vf", filter, ...tags, ...timing]);
   await open(page, encode("tagged.mov", ["-i", turned, "-c", "copy", "-metadata:s:v", "rotate=90"]));
   await startAtFirstFrame(page);
   await press(page, "Scan");
   await press(page, "Yes, it is slowed");
   await page.getByLabel("Times slower than life").fill("2x");
   await press(page, "Scan at this speed");
-  await expectKnownTimes(page);
+  await expectKnownTimes(page, 3500);
 });
 
 test("the start can be a shot in the video's sound, less the time that it took to arrive", async ({ page }) => {

@@ -74,6 +74,7 @@ test("Frame step shows exactly each frame, also after rapid steps; Play video ru
   for (const by of [0, 1, 1, 1, -1, 20, -35]) {
     for (let n = 0; n < Math.abs(by); n++) await button(page, by > 0 ? "Next frame" : "Previous frame").click();
     index += by;
+    await expect(page.getByText(/^Frame \d+ of/)).toContainText(`Frame ${index + 1} of`);
     await expect.poll(() => shownNumber(page)).toBe(numbers[index]);
   }
 

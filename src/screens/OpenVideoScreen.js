@@ -10,7 +10,7 @@ export default function OpenVideoScreen({ navigation }) {
 
   return (
     <Page dark scrolls={false} title={opened?.name ?? "Open a video"}>
-      {opened && <VideoSetup opened={opened} onScanned={(captureId) => navigation.replace("Result", { captureId })} />}
+      {opened && <VideoSetup opened={opened} onScanned={(raceId) => navigation.replace("Result", { raceId })} />}
     </Page>
   );
 }

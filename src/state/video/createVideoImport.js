@@ -67,7 +67,7 @@ export function createVideoImport(devices, { races, captures, settings }) {
 
   /**
    * `chosen` is `{ guideX, fromIndex, toIndex, slowdown, start }`, and `task` `{ signal, onProgress }`. Resolves to the
-   * id of the new race's first capture. The race is not opened for timing, so one that is running is not disturbed.
+   * id of the new race. It is not opened for timing, so one that is running is not disturbed.
    */
   async function scanVideo(chosen, task) {
     const { name, footage } = store.getState().opened;
@@ -85,7 +85,7 @@ export function createVideoImport(devices, { races, captures, settings }) {
     });
     races.putRaces([race]);
     captures.putCaptures(made);
-    return made[0].id;
+    return race.id;
   }
 
   return {

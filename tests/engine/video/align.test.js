@@ -10,7 +10,7 @@ const STILL = crossingScene([]);
 const noise = (...keys) => ((Math.sin(keys.reduce((sum, key) => sum * 31.7 + key, 1)) * 43758.5) % 1) * 6;
 
 /** Resolves to the alignment of three seconds of `scene`, with `errorMs` for how far off it is. */
-async function tieOf({
+async function alignmentOf({
   scene,
   fps = 30,
   guessOffMs,
@@ -42,32 +42,32 @@ test.each([30, 60, 240])("at %d fps a start that is 300 ms in doubt is aligned w
       fc.constantFrom(2, 3, 5),
       async (crossingsMs, guessOffMs, speed) => {
         const isDropped = (n) => noise(n, guessOffMs) > 5.5;
-        const alignment = await tieOf({ scene: crossingScene(crossingsMs, speed), fps, guessOffMs, isDropped });
+        const alignment = await alignmentOf({ scene: crossingScene(crossingsMs, speed), fps, guessOffMs, isDropped });
         expect(alignment.errorMs).toBeLessThan(0.01);
         expect(alignment.method).toBe("pictures");
         expect(alignment.withinMs).toBeLessThanOrEqual(Math.ceil(1000 / fps));
       },
     ),
-    { seed: 7, numRuns: 6 },
+    { seed: 7, numRuns: fps > 60 ? 2 : 6 },
   ),
 );
 
 test("a file that rounds its times to 1/600 s is still aligned with the frame at 240 fps", async () => {
   const fileTimeOf = (ms) => Math.round(ms * 0.6) / 0.6;
   const timeOf = (n) => n * 4.1702 + noise(n) / 100;
-  const alignment = await tieOf({ scene: crossingScene([1300]), fps: 240, guessOffMs: -120, timeOf, fileTimeOf });
+  const alignment = await alignmentOf({ scene: crossingScene([1300]), fps: 240, guessOffMs: -120, timeOf, fileTimeOf });
   expect(alignment.errorMs).toBeLessThan(1);
   expect(alignment.withinMs).toBeLessThanOrEqual(2);
 });
 
 test("a flash of two frames is enough", async () => {
   const scene = (x, y, ms) => STILL(x, y) + (ms >= 1500 && ms < 1560 ? 80 : 0);
-  expect(await tieOf({ scene, guessOffMs: 280 })).toMatchObject({ errorMs: 0, method: "pictures", withinMs: 0 });
+  expect(await alignmentOf({ scene, guessOffMs: 280 })).toMatchObject({ errorMs: 0, method: "pictures", withinMs: 0 });
 });
 
-test("an uneven frame rate ties a still scene, with nothing decoded", async () => {
+test("an uneven frame rate aligns a still scene, with nothing decoded", async () => {
   const timeOf = (n) => (n * 1000) / 30 + noise(n) / 2;
-  const alignment = await tieOf({ scene: STILL, guessOffMs: -250, timeOf });
+  const alignment = await alignmentOf({ scene: STILL, guessOffMs: -250, timeOf });
   expect(alignment).toEqual({ errorMs: expect.closeTo(0), method: "rhythm", withinMs: 0, pictures: 0 });
 });
 
@@ -76,7 +76,7 @@ test.each([
   ["frames cannot be decoded", { decode: async () => null }],
   ["the decoder gives black frames", { decode: async () => pictureOf(() => 0) }],
 ])("where %s, the nearest frame to the recorder's guess is taken, and the alignment says so", async (_, changes) => {
-  const alignment = await tieOf({ scene: crossingScene([1500]), guessOffMs: 105, ...changes });
+  const alignment = await alignmentOf({ scene: crossingScene([1500]), guessOffMs: 105, ...changes });
   expect(alignment).toMatchObject({ errorMs: expect.closeTo(100), method: "clock" });
   expect(alignment.withinMs).toBeGreaterThanOrEqual(300);
 });

@@ -7,10 +7,10 @@ const COLUMNS = 64;
 export const STRIP_ROWS = 2;
 
 /** The distance in pixels between the grid's rows. Even, so that a cell never shares its chroma with another. */
-export const rowPitchFor = (height) => 2 * Math.max(1, Math.round(height / ROWS / 2));
+const rowPitchFor = (height) => 2 * Math.max(1, Math.round(height / ROWS / 2));
 
 /** The pixel row, always even, that stands for a grid row. */
-export const middleOfRow = (row, rowPitch, height) => Math.min((row + 0.5) * rowPitch, height - 1) & ~1;
+const middleOfRow = (row, rowPitch, height) => Math.min((row + 0.5) * rowPitch, height - 1) & ~1;
 
 /**
  * The sparse grid on which motion is measured, for bands from `holdStill`. Each cell is read at one pixel:

@@ -3,10 +3,10 @@
 import { holdStill, isSameView } from "../ground/holdStill.js";
 import { findSteadyStretches, unseenMoves, wasElsewhere } from "../ground/steady.js";
 import { readTorsos } from "../torsos/index.js";
-import { measureHeading } from "./heading.js";
+import { measureHeading } from "./motion/heading.js";
 import { keyBands, planStretch } from "./plan.js";
-import { renderStretch } from "./render.js";
-import { createSheet, holdSlit } from "./sheet.js";
+import { renderStretch } from "./draw/render.js";
+import { createSheet, holdSlit } from "./draw/sheet.js";
 
 /** With fewer frames than this, athletes cannot be told from the background. */
 const LEAST_BANDS = 5;
@@ -35,8 +35,9 @@ function joined(spans) {
 }
 
 /**
- * Plans each steady stretch of one view. The guide was set for the first of them, so all else counts as `moved`: a later
- * one is drawn finely too, but its line is somewhere else. So is the first one's, if the camera is seen to move before it.
+ * Plans each steady stretch of one view. The guide was set for the first of them, so all else counts as `moved`: a
+ * later one is drawn finely too, but its line is somewhere else. So is the first one's, if the camera is seen to move
+ * before it.
  */
 function* planView(view) {
   const bands = keyBands(view);
@@ -74,10 +75,10 @@ function* drawUnplanned(sheet, bands, plans) {
 }
 
 /**
- * Builds `{ raster, times, direction, speedPxPerS, coarse, moved, suggestions, crossings }` from bands of one height, or returns null
- * for fewer than two. The raster has a column for each ms, laid out by the measured `direction`, for which the setting is
- * only the default. `coarse` lists the stretches `{ fromMs, toMs }` that are no more accurate than the slit, and `moved`
- * those in which the camera moved so that the line may not be on the finish.
+ * Builds `{ raster, times, direction, speedPxPerS, coarse, moved, suggestions, crossings }` from bands of one height,
+ * or returns null for fewer than two. The raster has a column for each ms, laid out by the measured `direction`, for
+ * which the setting is only the default. `coarse` lists the stretches `{ fromMs, toMs }` that are no more accurate than
+ * the slit, and `moved` those in which the camera moved so that the line may not be on the finish.
  */
 export function* buildFineScan(bands, settings) {
   if (bands.length < 2) return null;

@@ -1,7 +1,7 @@
-import { learnBackground } from "./background.js";
-import { createForegroundReader } from "./foreground.js";
+import { learnBackground } from "./scene/background.js";
+import { createForegroundReader } from "./scene/foreground.js";
 import { createGrid, lineColumnOf, STRIP_ROWS } from "./grid.js";
-import { changesAtLine, LONGEST_PAIR_MS, measurePair } from "./motion.js";
+import { changesAtLine, LONGEST_PAIR_MS, measurePair } from "./motion/pair.js";
 
 /** Frames closer than this show too little movement to measure, so only some are keys. All of them are drawn. */
 const KEY_SPACING_MS = 7;
@@ -76,8 +76,8 @@ function emptiestKey(keys, row) {
 
 /**
  * Works out how to draw bands from `holdStill`: `{ grid, background, keys, pairs }`. Each background row gains a
- * `plate`, the band that shows it emptiest, and that band's `plateGain` and `plateColumnGains`. Pair n has the `bands` from key n to key n + 1,
- * `isCoarse`, and `strips`: `{ layers }` for each strip that is not empty.
+ * `plate`, the band that shows it emptiest, and that band's `plateGain` and `plateColumnGains`. Pair n has the `bands`
+ * from key n to key n + 1, `isCoarse`, and `strips`: `{ layers }` for each strip that is not empty.
  */
 export function* planStretch(bands) {
   const grid = createGrid(bands);

@@ -69,7 +69,10 @@ function isMounted(course, jolted, slack) {
   return rests >= LEAST_REST * jolted.length && rangeOf(unjolted) <= 2 * slack;
 }
 
-/** For the scenery's `places` from left to right, where it would be if the aim were kept. The list ends where a pan begins. */
+/**
+ * For the scenery's `places` from left to right, where it would be if the aim were kept. The list ends where a pan
+ * begins.
+ */
 export function aimsOf(times, places, frameWidth) {
   if (rangeOf(places) <= 0) return places;
   // A running median that reaches equally far both ways keeps steps and drift as they are: what it leaves out is shake.

@@ -14,8 +14,9 @@ function speckle(x, y, size) {
 
 /**
  * One version of the scenery, with its own noise and its own gust in the trees. A `hedge` is `[top, bottom]`, in parts
- * of the height, and the finish line goes on up it as a white post. `roughness` is the contrast of the ground's texture.
- * Returns a function from how far the scenery lies to the right and down, within the margins, to a new band of it.
+ * of the height, and the finish line goes on up it as a white post. `roughness` is the contrast of the ground's
+ * texture. Returns a function from how far the scenery lies to the right and down, within the margins, to a new band of
+ * it.
  */
 export function paintScenery(camera, [marginX, marginY], grain, firstGrain) {
   const { width, height, guideX, hedge = [0, 0], roughness = 0, hasTrees = false } = camera;

@@ -1,6 +1,7 @@
-// Measures changes of light between frames: a flash, a new exposure, or the stripes that lamps flickering with the mains
-// lay along the sensor's rows. Those are the picture's columns on an upright phone, and its rows in landscape video.
-import { median } from "./median.js";
+// Measures changes of light between frames: a flash, a new exposure, or the stripes that lamps flickering with the
+// mains lay along the sensor's rows. Those are the picture's columns on an upright phone, and its rows in landscape
+// video.
+import { median } from "../median.js";
 
 /** The light is measured on one line of cells in this many, at this many places along it. */
 const LINE_STEP = 9;
@@ -23,7 +24,9 @@ function changeOnLine(line, length, ratioAt) {
   return agreeing >= MAJORITY * PROBES ? change : null;
 }
 
-/** `{ change, gains }` for `count` lines of a `length`: their usual change, and each one's own on top. Null if unknown. */
+/**
+ * `{ change, gains }` for `count` lines of a `length`: their usual change, and each one's own on top. Null if unknown.
+ */
 function changeByLine(count, length, ratioAt) {
   const steps = Math.max(Math.round((count - 1) / LINE_STEP), 1);
   const known = [];

@@ -1,5 +1,5 @@
 // A cell that differs from the background is one integer: column << 24 | Y << 16 | U << 8 | V.
-import { lineColumnOf } from "./grid.js";
+import { lineColumnOf } from "../grid.js";
 import { measureLight } from "./light.js";
 
 /** Most of the picture is empty, so it is tried at rows and cells this far apart, and closer beside a body. */
@@ -64,7 +64,9 @@ function readRow(grid, row, band, scene, rowGain, columnGains, beside, cells) {
   return seen > 0 ? excess / seen : undefined;
 }
 
-/** Drops the cells that have none beside them and hang from none in the row `next` to theirs: noise, rain and leaves. */
+/**
+ * Drops the cells that have none beside them and hang from none in the row `next` to theirs: noise, rain and leaves.
+ */
 function withoutSpecks(found, next) {
   const kept = [];
   for (let index = 0, at = 0, last = found.length - 1; index <= last; index++) {
@@ -96,9 +98,9 @@ function rowsOnLine(cells, lineColumn) {
 }
 
 /**
- * Returns a function to call with each key band in turn. It gives a key, `{ band, cells, gains, columnGains, onLine }`: for each grid
- * row, the cells that stand out from the background, its light as a factor of the background's, and `rowsOnLine`.
- * For `columnGains`, see `measureLight`.
+ * Returns a function to call with each key band in turn. It gives a key, `{ band, cells, gains, columnGains, onLine }`:
+ * for each grid row, the cells that stand out from the background, its light as a factor of the background's, and
+ * `rowsOnLine`. For `columnGains`, see `measureLight`.
  */
 export function createForegroundReader(grid, background) {
   const { rows } = grid;

@@ -1,4 +1,4 @@
-import { weightedMedian } from "./median.js";
+import { weightedMedian } from "../median.js";
 
 /** A sprinter seen across a few lanes, for a window in which nothing moves. */
 const USUAL_HEIGHTS_PER_S = 1;

@@ -1,6 +1,5 @@
-import { pixelConverter } from "../colour.js";
+import { pixelConverter } from "../../colour.js";
 import { SURE } from "./outline.js";
-import { NO_SPEED } from "./sheet.js";
 
 /** Cameras put a chroma sample on the first of its two pixels or between them, and do not say which. */
 const CHROMA_SITE = 0.25;
@@ -9,15 +8,16 @@ const EDGE_SHORTFALL = 7;
 const DOUBTFUL_SHORTFALL = 11;
 
 /**
- * Returns the pixel loop. It draws lines `first` up to `end` of one grid row from a band at or near a key, with the `part`
- * of that key that passes the line at `speed`, sinking at `fallSpeed`. Inside the outline `cells` every pixel is the camera's; at its edge and beyond, only those that stand out.
+ * Returns the pixel loop. It draws lines `first` up to `end` of one grid row from a band at or near a key, with the
+ * `part` of that key that passes the line at `speed`, sinking at `fallSpeed`. Inside the outline `cells` every pixel is
+ * the camera's; at its edge and beyond, only those that stand out.
  */
 export function createPainter(sheet, { grid, background, keys }) {
   const converter = pixelConverter(keys[0].band.colour);
 
   return function paint(band, { key, cells }, row, part, speed, fallSpeed, first, end) {
     const { rowPitch, pitch, toV, columns } = grid;
-    const { lines, origin, step, speeds } = sheet;
+    const { lines, origin, step } = sheet;
     const { words } = sheet.raster;
     const { data, drop, chromaLead, width, yStepX, yStepY, cStepX, cStepY } = band;
     const { plate, plateGain, plateColumnGains, tolerance } = background[row];
@@ -39,7 +39,6 @@ export function createPainter(sheet, { grid, background, keys }) {
     const plateLead = plate.chromaLead;
     const startX = band.guide - 0.5 - speed * (sheet.startMs - band.timestampMs);
     const toKey = key.band.guide - band.guide + speed * (key.band.timestampMs - band.timestampMs);
-    const middle = grid.ys[row];
     for (let line = first; line < end; line++) {
       // x falls between pixels, and is read between them: a walker takes 5 ms to cover one, and 10 for one of chroma.
       const x = startX - speed * line;
@@ -91,7 +90,6 @@ export function createPainter(sheet, { grid, background, keys }) {
         if (hasUpper) {
           const level = data[luma];
           words[at] = toWord((level + (data[luma + nextLuma] - level) * lumaShare + 0.5) | 0, u, v);
-          if (y === middle) speeds[row * lines + line] = Math.round(speed * 1000) || NO_SPEED;
         }
         if (hasLower) {
           const level = data[lowerLuma];

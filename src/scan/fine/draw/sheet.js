@@ -1,13 +1,8 @@
-import { convertColumn, createRaster } from "../colour.js";
-import { middleOfRow, rowPitchFor } from "./grid.js";
-
-/** In `speeds`: something stands out here, at a speed that is unknown or nil. */
-export const NO_SPEED = 1;
+import { convertColumn, createRaster } from "../../colour.js";
 
 /**
  * The picture being drawn, addressed by line: line n shows the instant `startMs + n`, and its pixel in row y is
- * `raster.words[y * lines + origin + n * step]`. For each grid row and line, `speeds` holds 0 for background and
- * otherwise the speed in px per second of what is drawn there.
+ * `raster.words[y * lines + origin + n * step]`.
  */
 export function createSheet(bands, direction) {
   const { height, timestampMs: startMs } = bands[0];
@@ -16,20 +11,12 @@ export function createSheet(bands, direction) {
   const { words } = raster;
   const isMirrored = direction === "ltr";
   const [origin, step] = isMirrored ? [lines - 1, -1] : [0, 1];
-  const rowPitch = rowPitchFor(height);
-  const rows = Math.ceil(height / rowPitch);
-  const rowStarts = Array.from({ length: rows }, (_, row) => middleOfRow(row, rowPitch, height) * lines + origin);
   return {
     raster,
     startMs,
     lines,
-    rows,
-    rowPitch,
     origin,
     step,
-    speeds: new Int16Array(rows * lines),
-    /** The RGBA word at the place of an entry of `speeds`. */
-    colourAt: (row, line) => words[rowStarts[row] + line * step],
     /** The first line at or after an instant. */
     lineAt: (timeMs) => Math.min(Math.max(Math.ceil(timeMs - startMs), 0), lines),
     /** Paints row `y` from line `from` up to line `to`. */

@@ -1,7 +1,7 @@
 // Closes the outlines of the bodies in one key. Black kit before a dark hedge differs too little from it to stand out,
 // but a body ends only at an edge that can be seen. So an outline takes in whatever touches it and differs from the
 // background at all, and then what lies between its parts and has their colour.
-import { difference } from "./match.js";
+import { difference } from "../motion/match.js";
 
 /** An outline's cell is its colour, as in foreground.js, with one of these in place of the column. */
 const DOUBTFUL = 1 << 24;
@@ -11,8 +11,8 @@ const COLOUR = DOUBTFUL - 1;
 /** A cell differs at all this far short of its tolerance. */
 const FAINT_SHORTFALL = 14;
 /**
- * Light and shade keep the hue and change the brightness, so this part of that is not counted, and more for each unit of
- * chroma: a body is unlikely to have just the hue of a track or of grass.
+ * Light and shade keep the hue and change the brightness, so this part of that is not counted, and more for each unit
+ * of chroma: a body is unlikely to have just the hue of a track or of grass.
  */
 const SHADE = 0.06;
 const SHADE_BY_CHROMA = 0.005;

@@ -1,5 +1,5 @@
 import { drawBackdrop } from "./backdrop.js";
-import { lineColumnOf } from "./grid.js";
+import { lineColumnOf } from "../grid.js";
 import { outlineOf } from "./outline.js";
 import { createPainter } from "./painter.js";
 import { findParts } from "./parts.js";
@@ -13,7 +13,10 @@ const SPARE_CELLS = 3;
 /** An edge lies somewhere between the last cell inside it and the first outside, and its blur a little further. */
 const MARGIN_CELLS = 0.75;
 
-/** The shifts, in cells, that a limb may have where the layers have `shifts`, and the columns that can then reach the line. */
+/**
+ * The shifts, in cells, that a limb may have where the layers have `shifts`, and the columns that can then reach the
+ * line.
+ */
 function reachOf(shifts, line) {
   const all = shifts.flat();
   const [left, right] = [Math.min(0, ...all), Math.max(0, ...all)];
@@ -29,7 +32,10 @@ function reachOf(shifts, line) {
   };
 }
 
-/** Draws one row's parts for as long as they are on the line and their own key is the nearer, or the only one to show them. */
+/**
+ * Draws one row's parts for as long as they are on the line and their own key is the nearer, or the only one to show
+ * them.
+ */
 function drawRow(sheet, { pitch, rowPitch }, paint, half, parts, row) {
   const { key, bands, towardsMs, drift } = half;
   const { timestampMs, guide, width } = key.band;

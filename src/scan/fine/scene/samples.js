@@ -1,8 +1,6 @@
-import { pixelConverter, toByte } from "../colour.js";
-import { toShade } from "../torsos/shades.js";
-import { lineColumnOf } from "./grid.js";
+// Finds the usual colour of each cell, from a few frames spread over a stretch.
 import { measureLight } from "./light.js";
-import { median } from "./median.js";
+import { median } from "../median.js";
 
 const SAMPLES = 11;
 /** Most cells never change. One is settled early if this many samples agree this closely, with one exception. */
@@ -13,18 +11,6 @@ const CROWDED = 30;
 /** In noise or among leaves, the nearest half of the samples spread at most this much wider than the nearest third. */
 const THIRD_TO_HALF = 2.5;
 
-/** Colours are compared by |ΔY| + |ΔU| + |ΔV|. A smaller difference than this is never taken for an athlete. */
-const LEAST_TOLERANCE = 18;
-const NOISE_FACTOR = 2.7;
-const FLUTTER_FACTOR = 2.4;
-
-/** Sharp edges ring and shimmer by this part of their contrast. */
-const EDGE_FACTOR = 0.15;
-/** A camera that moves is followed to the nearest pixel, so its level edges flicker by this part of their contrast. */
-const SHAKEN_EDGE_FACTOR = 0.5;
-
-const typicalOf = (values) => median(values.filter((_, column) => column % 4 === 0));
-
 /** For each sample's gains, the factors that bring them to those of the middle sample. */
 function scalesFor(gains) {
   const usual = gains[0].map((_, at) => median(gains.map((own) => own[at])));
@@ -32,7 +18,7 @@ function scalesFor(gains) {
 }
 
 /** Frames spread over the stretch, each far from the one before, with the scales that even out their light. */
-function pickSamples(grid, bands) {
+export function pickSamples(grid, bands) {
   const count = Math.min(SAMPLES, bands.length);
   const stride = count === SAMPLES ? 4 : 1;
   const picked = Array.from({ length: count }, (_, n) => (n * stride) % count).map(
@@ -67,7 +53,9 @@ function withStray(y, u, v, ys, us, vs) {
   return { y, u, v, stray: Math.min(middle, THIRD_TO_HALF * gaps[(gaps.length / 3) | 0]), middle };
 }
 
-/** The samples' median. In a pack the ground shows in under half of them, and is then the one that recurs most exactly. */
+/**
+ * The samples' median. In a pack the ground shows in under half of them, and is then the one that recurs most exactly.
+ */
 function usualOf(ys, us, vs) {
   let usual = withStray(median(ys.slice()), median(us.slice()), median(vs.slice()), ys, us, vs);
   if (usual.middle < CROWDED) return usual;
@@ -79,7 +67,7 @@ function usualOf(ys, us, vs) {
 }
 
 /** One grid row's usual colours, and how far each cell usually strays from them. */
-function studyRow(grid, row, samples) {
+export function studyRow(grid, row, samples) {
   const { columns, lumaColumns, chromaColumns, toV } = grid;
   const count = samples.length;
   const [ys, us, vs] = [0, 0, 0].map((zero) => new Array(count).fill(zero));
@@ -129,51 +117,4 @@ function studyRow(grid, row, samples) {
     strays[column] = usual.stray;
   }
   return { y, u, v, strays };
-}
-
-/** Widens a row's tolerance where two samples both show a sharp edge just above or below a cell. */
-function allowForShake(grid, row, samples, tolerance, { yStepY }) {
-  const [up, down] = [grid.ys[row] > grid.top ? -yStepY : 0, (grid.ys[row] + 2 < grid.bottom ? 2 : 1) * yStepY];
-  const contrastIn = ({ data, luma }, at) =>
-    Math.max(Math.abs(data[luma + at + up] - data[luma + at]), Math.abs(data[luma + at + down] - data[luma + at]));
-  for (let column = 0; column < grid.columns; column++) {
-    const at = grid.lumaRows[row] + grid.lumaColumns[column];
-    tolerance[column] += SHAKEN_EDGE_FACTOR * Math.min(contrastIn(samples[0], at), contrastIn(samples[1], at));
-  }
-}
-
-function toleranceOf(levels, strays, noise) {
-  const last = levels.length - 1;
-  const least = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * noise);
-  const tolerance = new Array(last + 1);
-  for (let column = 0, before = 0; column <= last; column++) {
-    const step = column < last ? levels[column + 1] - levels[column] : 0;
-    const after = step < 0 ? -step : step;
-    const flutter = FLUTTER_FACTOR * strays[column];
-    tolerance[column] = (flutter > least ? flutter : least) + EDGE_FACTOR * (after > before ? after : before);
-    before = after;
-  }
-  return tolerance;
-}
-
-/**
- * Learns the empty scene. Each grid row gets its usual colours `y`, `u` and `v` (the last two about zero), and a
- * `tolerance` for each cell, which is wider where leaves stir it.
- */
-export function* learnBackground(grid, bands) {
-  const samples = pickSamples(grid, bands);
-  const toWord = pixelConverter(bands[0].colour);
-  const isShaken = bands.some((band) => band.yOffset !== bands[0].yOffset);
-  const background = [];
-  for (let row = 0; row < grid.rows; row++) {
-    const { y, u, v, strays } = studyRow(grid, row, samples);
-    const grounds = [typicalOf, (values) => values[lineColumnOf(grid, bands[0])]].map((pick) =>
-      toShade(toWord(toByte(pick(y)), toByte(pick(u) + 128), toByte(pick(v) + 128))),
-    );
-    const tolerance = toleranceOf(y, strays, typicalOf(strays));
-    if (isShaken) allowForShake(grid, row, samples, tolerance, bands[0]);
-    background.push({ y, u, v, tolerance, grounds });
-    yield;
-  }
-  return background;
 }

@@ -1,4 +1,4 @@
-import { STRIP_ROWS } from "./grid.js";
+import { STRIP_ROWS } from "../grid.js";
 import { tally, unmatched } from "./match.js";
 import { chooseShifts } from "./shifts.js";
 

@@ -83,7 +83,8 @@ function describe(entry, neighbours, reach) {
 
 /**
  * For each strip with a tally: its `shift`, of at most `reach` columns, and the number of its cells `matched` by that.
- * `support` counts those of the `strips` nearby that agree, and `share` is their part of the cells that stay in the band.
+ * `support` counts those of the `strips` nearby that agree, and `share` is their part of the cells that stay in the
+ * band.
  */
 export function* chooseShifts(tallies, reach) {
   const entries = [];

@@ -1,5 +1,5 @@
-import { pixelConverter, toByte } from "../colour.js";
-import { lineColumnOf } from "./grid.js";
+import { pixelConverter, toByte } from "../../colour.js";
+import { lineColumnOf } from "../grid.js";
 
 /** The empty line shows only the light, for which one frame in this long is enough. */
 const REFRESH_MS = 30;
@@ -17,8 +17,8 @@ function rowsCovered({ runs }, lineColumn) {
 }
 
 /**
- * Draws the line without the athletes, who are drawn over it: the slit's own pixels, except where an outline lies on the
- * line and hides them. Those come from the plate. `outlined(key)` gives a key's outline.
+ * Draws the line without the athletes, who are drawn over it: the slit's own pixels, except where an outline lies on
+ * the line and hides them. Those come from the plate. `outlined(key)` gives a key's outline.
  */
 export function* drawBackdrop(sheet, { grid, background, keys }, outlined) {
   const { rowPitch, rows, toV } = grid;

@@ -1,70 +1,24 @@
 // Gives each part of a body near the line its own speed. A strip's layers time the torsos, but in the same strip a
 // planted foot stands still and a swinging one goes at twice their pace. So each run of an outline tries the layers,
 // standing still, and each run of the other frame, and the choice is made along the limb, at a price for each change.
-import { STRIP_ROWS } from "./grid.js";
-import { OUTLINE_WORTH, UNLIKE, UNSEEN_WORTH } from "./match.js";
+import { STRIP_ROWS } from "../grid.js";
+import { cutBetweenLayers, fitOf } from "./fit.js";
 
 /** Shifts closer than this many cells cannot be told apart in one row. */
 const SAME_SHIFT = 1.4;
-/** What a cell that lands on nothing is worth, against 1 for finding its like. */
-const MISS_WORTH = -0.4;
 /** A layer is measured over many rows, so it gets this much more for each cell. */
 const LAYER_BONUS = 0.15;
 /** A run that one shift fits this well for each cell looks for no other. */
 const GOOD_FIT = 0.85;
-/** A run that fits worse than this in its own row is sought these many rows lower, at this price for each row and cell. */
+/**
+ * A run that fits worse than this in its own row is sought these many rows lower, at this price for each row and cell.
+ */
 const POOR_FIT = 0.5;
 const FALLS = [1, -1, 2, -2, 4, -4];
 const FALL_PRICE = 0.04;
-/** A run is cut in two if that fits better by this much. */
-const CUT_PRICE = 3;
 /** For each cell that joins two rows, the price of each cell by which their shifts differ, and the most it comes to. */
 const STEP_PRICE = 0.15;
 const JUMP_PRICE = 1.2;
-
-/** How well the cells `from` up to `to` of the row at `offset` find their like `shift` further on and `fall` rows down. */
-function fitOf({ own, other, columns }, offset, from, to, shift, fall = 0) {
-  const whole = ((shift + columns + 0.5) | 0) - columns;
-  const otherOffset = offset + fall * columns + whole;
-  const slope = (1 - OUTLINE_WORTH) / UNLIKE;
-  let fit = 0;
-  for (let column = from; column < to; column++) {
-    const cell = own[offset + column];
-    if (cell === 0) continue;
-    const target = column + whole < 0 || column + whole >= columns ? -1 : (other[otherOffset + column] ?? -1);
-    if (target <= 0) {
-      fit += target < 0 ? UNSEEN_WORTH : MISS_WORTH;
-      continue;
-    }
-    const dy = ((cell >> 16) & 255) - ((target >> 16) & 255);
-    const du = ((cell >> 8) & 255) - ((target >> 8) & 255);
-    const dv = (cell & 255) - (target & 255);
-    const worth = 1 - slope * ((dy < 0 ? -dy : dy) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv));
-    fit += worth > OUTLINE_WORTH ? worth : OUTLINE_WORTH;
-  }
-  return fit;
-}
-
-/** Cuts a run where its two sides clearly go with different layers, as when one athlete passes another. */
-function cutBetweenLayers(frames, offset, run, layers) {
-  const { from, to } = run;
-  if (to - from < 2 * CUT_PRICE) return [run];
-  const leads = [0];
-  for (let at = from; at < to; at++) {
-    leads.push(
-      leads[at - from] + fitOf(frames, offset, at, at + 1, layers[0]) - fitOf(frames, offset, at, at + 1, layers[1]),
-    );
-  }
-  const total = leads[to - from];
-  const gains = leads.map((lead) => Math.abs(lead - total / 2) - Math.abs(total / 2));
-  const best = Math.max(...gains);
-  if (best < CUT_PRICE) return [run];
-  const cut = from + gains.indexOf(best);
-  return [
-    { from, to: cut },
-    { from: cut, to },
-  ].flatMap((side) => cutBetweenLayers(frames, offset, side, layers));
-}
 
 /** By how many cells two parts of neighbouring rows hold on to each other. Corners count. */
 const jointOf = (a, b) => (a.to < b.to ? a.to : b.to) - (a.from > b.from ? a.from : b.from) + 2;
@@ -153,9 +107,10 @@ function choose(part) {
 }
 
 /**
- * For each grid row of the outline `own`, its parts `{ from, to, shift, fall, above, below }` within the columns `reach.from` to
- * `reach.to`. `shift` cells and `fall` rows take a part to the outline `other`, within `reach.least`, `.most` and `.fall`;
- * `shifts[strip]` lists those of the layers. `above` and `below` are the parts that it touches most.
+ * For each grid row of the outline `own`, its parts `{ from, to, shift, fall, above, below }` within the columns
+ * `reach.from` to `reach.to`. `shift` cells and `fall` rows take a part to the outline `other`, within `reach.least`,
+ * `.most` and `.fall`; `shifts[strip]` lists those of the layers. `above` and `below` are the parts that it touches
+ * most.
  */
 export function* findParts({ rows, columns }, own, other, shifts, reach) {
   const frames = { own: own.cells, other: other.cells, otherRuns: other.runs, columns };

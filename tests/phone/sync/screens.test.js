@@ -125,6 +125,7 @@ test("a client catches up after the background, and after a restart", async () =
   await goTo("background");
   screen.unmount();
   server.open(sharedRace({ name: "Heat 2" }));
+  server.start();
   await launchWhole();
   await pass(1000);
   expect([currentRace().name, isAwake()]).toEqual(["Heat 2", true]);
@@ -152,7 +153,7 @@ test("the server's next Start opens the next heat once a client has finishes", a
   act(() => void app.races.createRace({ name: "Heat 1" }));
   act(() => void app.races.startRace(now()));
   const [client] = await serveTo(1);
-  client.reportFinishes(client.race.id, client.race.startEpochMs + 14000);
+  client.reportFinishes(client.race.id, client.race.startEpochMs + 300);
   await pass(100);
   act(() => void app.races.startRace(now()));
   await pass(100);

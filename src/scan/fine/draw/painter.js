@@ -1,3 +1,4 @@
+import { clamp } from "../../../utils/clamp.js";
 import { pixelConverter } from "../../colour.js";
 import { SURE } from "./outline.js";
 
@@ -32,10 +33,10 @@ export function createPainter(sheet, { grid, background, keys }) {
       grid.bottom,
       (band.height - drop) & ~1,
     );
-    const lumaTop = band.yOffset + top * yStepY;
-    const chromaTop = band.uOffset + (top >> 1) * cStepY;
-    const toPlateLuma = plate.yOffset - band.yOffset;
-    const toPlateChroma = plate.uOffset - band.uOffset;
+    const middle = clamp(grid.ys[row], top, bottom);
+    const { yOffset, uOffset } = band;
+    const toPlateLuma = plate.yOffset - yOffset;
+    const toPlateChroma = plate.uOffset - uOffset;
     const plateLead = plate.chromaLead;
     const startX = band.guide - 0.5 - speed * (sheet.startMs - band.timestampMs);
     const toKey = key.band.guide - band.guide + speed * (key.band.timestampMs - band.timestampMs);
@@ -53,6 +54,10 @@ export function createPainter(sheet, { grid, background, keys }) {
       const place = row * columns + (((x + toKey) / pitch) | 0);
       const own = cells[place];
       const isInside = own && cells[place - 1] && cells[place + 1] && cells[place - columns] && cells[place + columns];
+      // Away from this row's outline, only the half of the row that faces another row's can hold anything.
+      const isApart = !own && !cells[place - 1] && !cells[place + 1];
+      const upperY = isApart && !cells[place - columns] ? middle : top;
+      const lowerY = isApart && !cells[place + columns] ? middle : bottom;
       let limit, gain, nearest, ownChroma, plateChroma;
       if (!isInside) {
         const pixel = lumaShare < 0.5 ? column : column + 1;
@@ -63,11 +68,11 @@ export function createPainter(sheet, { grid, background, keys }) {
         ownChroma = (((pixel + chromaLead) >> 1) - chromaColumn) * cStepX;
         plateChroma = (((pixel + plateLead) >> 1) - chromaColumn) * cStepX + toPlateChroma;
       }
-      let luma = lumaTop + column * yStepX;
-      let chroma = chromaTop + chromaColumn * cStepX;
+      let luma = yOffset + upperY * yStepY + column * yStepX;
+      let chroma = uOffset + (upperY >> 1) * cStepY + chromaColumn * cStepX;
       const fallen = fallSpeed === 0 ? 0 : Math.round(fallSpeed * (sheet.startMs + line - band.timestampMs));
-      let at = (top + drop + fallen) * lines + origin + line * step;
-      for (let y = top; y < bottom; y += 2, chroma += cStepY, luma += 2 * yStepY, at += 2 * lines) {
+      let at = (upperY + drop + fallen) * lines + origin + line * step;
+      for (let y = upperY; y < lowerY; y += 2, chroma += cStepY, luma += 2 * yStepY, at += 2 * lines) {
         const lowerLuma = luma + yStepY;
         let hasUpper = true;
         let hasLower = true;

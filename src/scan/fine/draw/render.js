@@ -11,7 +11,7 @@ const FASTEST_BACKWARDS = 0.5;
 const FASTEST_FALL = 0.4;
 const SPARE_CELLS = 3;
 /** An edge lies somewhere between the last cell inside it and the first outside, and its blur a little further. */
-const MARGIN_CELLS = 0.75;
+const MARGIN_CELLS = 0.6;
 
 /**
  * The shifts, in cells, that a limb may have where the layers have `shifts`, and the columns that can then reach the

@@ -14,6 +14,8 @@ const LEAST_SHARE = 0.3;
 const LEAST_SECOND_SHARE = 0.5;
 /** What covers the line in a row is at least this many cells wide, or it is shimmer, a leaf or a raindrop. */
 const LEAST_WIDTH = 3;
+/** What is narrower than this is left to the drawing of limbs. */
+const BODY_CELLS = 4;
 
 /** A row that changes from edge to edge in one frame is a flash or a sign: nothing moves that fast. */
 const isFull = (cells, columns) => cells.length > 0.9 * columns;
@@ -66,13 +68,20 @@ function* matchStrips(rowsByStrip, columns, reach, leastShare) {
   );
 }
 
+function hasBody(cells) {
+  for (let index = BODY_CELLS - 1; index < cells.length; index++) {
+    if ((cells[index] >> 24) - (cells[index - BODY_CELLS + 1] >> 24) < BODY_CELLS) return true;
+  }
+  return false;
+}
+
+/** What a match leaves unexplained in a strip's rows, if that may be a second athlete. */
 function leftOver(rows, { shift }) {
   const whole = Math.round(shift);
-  const rest = rows.map(({ from, to }) => ({
-    from: unmatched(from, to, whole, 1),
-    to: unmatched(to, from, -whole, 1),
-  }));
-  return rest.some(({ from, to }) => from.length >= LEAST_WIDTH && to.length >= LEAST_WIDTH) ? rest : null;
+  const froms = rows.map(({ from, to }) => unmatched(from, to, whole, 1));
+  if (!froms.some(hasBody)) return null;
+  const rest = rows.map(({ from, to }, row) => ({ from: froms[row], to: unmatched(to, from, -whole, 1) }));
+  return rest.some(({ to }) => hasBody(to)) ? rest : null;
 }
 
 /**

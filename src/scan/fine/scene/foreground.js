@@ -2,10 +2,9 @@
 import { lineColumnOf } from "../grid.js";
 import { measureLight } from "./light.js";
 
-/** Most of the picture is empty, so it is tried at rows and cells this far apart, and closer beside a body. */
+/** Most of the picture is empty, so it is tried at rows and cells this far apart. */
 const PROBE_ROWS = 3;
 const PROBE_STEP = 7;
-const NEAR_PROBE_STEP = 5;
 /** How quickly a row's gain follows the light. A cloud takes longer than this, and an athlete's edge much less. */
 const LIGHT_LAG_MS = 60;
 /** How quickly a row that shows no background at all gives up its gain, which may be what hides it. */
@@ -27,7 +26,7 @@ function readRow(grid, row, band, scene, rowGain, columnGains, beside, cells) {
   const luma = band.yOffset + grid.lumaRows[row];
   const chroma = band.uOffset + grid.chromaRows[row];
   const near = OUTLINE_CELLS;
-  const step = beside.length > 0 ? NEAR_PROBE_STEP : PROBE_STEP;
+  const step = PROBE_STEP;
   let hint = 0;
   let hinted = beside.length > 0 ? (beside[0] >> 24) - near : columns;
   let closeUntil = -1;

@@ -22,7 +22,8 @@ const largest = (values) => values.reduce((most, value) => Math.max(most, value)
 const plusMinus = (ms) => `±${ms <= 9 ? (Math.ceil(ms) / 1000).toFixed(3) : (Math.ceil(ms / 10) / 100).toFixed(2)} s`;
 
 function describeTimes(race, captures, readingMs) {
-  const { startEpochMs, startErrorMs, syncErrorMs } = race;
+  const { startEpochMs, startErrorMs } = race;
+  const syncErrorMs = race.startSource === "syncServer" ? race.syncErrorMs : 0;
   if (startEpochMs === null) return "no start set";
   if (isHandStart(race)) return "hand times (about ±0.2 s)";
   const delays = captures.map(({ clockErrorMs }) => clockErrorMs);

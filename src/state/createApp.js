@@ -1,5 +1,6 @@
 // The app without its screens: its services, what each hears of the others, and how it starts.
 import { createStore } from "zustand";
+import { withoutDoubledMarks } from "../timing/races/moving.js";
 import { counted } from "../utils/counted.js";
 import { once } from "../utils/once.js";
 import { buildServices } from "./buildServices";
@@ -67,6 +68,7 @@ async function recover({ files }, { storage, races, captures, startClips }) {
   races.putRaces(await recovered(RACES, storedRaces), { currentId });
   captures.putCaptures(await recovered(CAPTURES, captures.store.getState().captures));
   startClips.putClips(await recovered(START_CLIPS, startClips.store.getState().clips));
+  races.putRaces(withoutDoubledMarks(races.readBook()));
   races.standInForLostRaces(
     [captures.store.getState().captures, startClips.store.getState().clips].flatMap(Object.values),
   );

@@ -65,13 +65,14 @@ const takeFinishesBack = (book, raceId, startMs) =>
     .filter((aside) => aside.asideOf === raceId && !beginsNextHeat(book, aside, startMs))
     .reduce((all, aside) => mergeRace(all, aside.id, raceId), book);
 
-/** Finishes made after a start that this phone had not yet heard of belong to it. */
-function claimLaterFinishes(book, race, { tell }) {
+/** Finishes made after a start that this phone had not yet heard of belong to it. Those from `untilMs` on were placed knowingly. */
+function claimLaterFinishes(book, race, { tell }, untilMs = Infinity) {
   let claimed = book;
   for (const other of Object.keys(book.followed).map((id) => book.races[id])) {
     const startMs = other && onClockOf(other, race, race.startEpochMs);
     if (!other || other.id === race.id || other.startEpochMs === null || other.startEpochMs >= startMs) continue;
-    const later = capturesIn(book, other.id).filter((each) => !each.isHeatSettled && momentOf(each, other) > startMs);
+    const isBetween = (ms) => ms > startMs && ms < onClockOf(other, race, untilMs);
+    const later = capturesIn(book, other.id).filter((each) => !each.isHeatSettled && isBetween(momentOf(each, other)));
     if (later.length === 0) continue;
     claimed = moveCaptures(claimed, other.id, race.id, later);
     tell(
@@ -81,13 +82,13 @@ function claimLaterFinishes(book, race, { tell }) {
   return claimed;
 }
 
-function takeStart(book, id, { startEpochMs, startSource, startErrorMs }, isFirst, tools) {
+function takeStart(book, id, { startEpochMs, startSource, startErrorMs }, knownMs, tools) {
   const parted = setFinishesAside(book, book.races[id], startEpochMs ?? Infinity, tools);
   if (startEpochMs === null) return withRaces(parted, recalled(parted.races[id]));
   const whole = takeFinishesBack(parted, id, startEpochMs);
   const instant = { kind: "server", epochMs: startEpochMs, startSource: "syncServer", serverStartSource: startSource };
   const race = withTimeZero(whole.races[id], { ...instant, errorMs: startErrorMs });
-  return isFirst ? claimLaterFinishes(withRaces(whole, race), race, tools) : withRaces(whole, race);
+  return claimLaterFinishes(withRaces(whole, race), race, tools, knownMs ?? Infinity);
 }
 
 function takeStop(book, { id, stopEpochMs }) {
@@ -136,7 +137,7 @@ export function followRace(book, { race: shared, isCurrent }, tools) {
   if (!bound) next = followEstimate(next, id, tools.estimate);
 
   if (hasNewStart)
-    starts.forEach((start, n) => (next = takeStart(next, id, start, knownMs === null && n === 0, tools)));
+    starts.forEach((start, n) => (next = takeStart(next, id, start, starts[n - 1]?.startEpochMs ?? knownMs, tools)));
   if (hasNewStart || stopEpochMs !== (known?.stopEpochMs ?? null)) next = takeStop(next, shared);
   if (!isCurrent) return next;
   next = followEstimate(next, id, tools.estimate);

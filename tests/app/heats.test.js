@@ -1,10 +1,26 @@
 // Which heat a start begins, Undo, and double taps, on one phone.
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import HeatQuestion from "../../src/components/races/HeatQuestion";
+import { rankRace } from "../../src/meet/rankRace.js";
+import { rivalHeatsOf } from "../../src/timing/races/whichHeat.js";
+import { disk } from "../support/disk";
 import { camera } from "../support/fakeCamera";
 import { pressKey } from "../support/fakeKeys";
 import { speaker } from "../support/fakeSpeaker";
-import { app, currentRace, launch, newPhone, now, pass, restart, toast } from "../support/phone";
+import {
+  app,
+  beginRace,
+  currentRace,
+  launch,
+  marksOfCapture,
+  newPhone,
+  now,
+  pass,
+  recordFinish,
+  markAt,
+  restart,
+  toast,
+} from "../support/phone";
 import { renderInApp } from "../support/screens";
 import { resultOf, storeFinish } from "../support/storedFinish";
 import * as whole from "../support/wholeApp";
@@ -17,6 +33,11 @@ async function finishAfter(ms, options) {
   await pass(ms);
   return storeFinish(app, options);
 }
+
+function nameFinish(captureId, athlete) {
+  app.meet.nameMark(app.captures.captureById(captureId).raceId, marksOfCapture(captureId)[0].id, athlete);
+}
+const rivalsOf = (id) => rivalHeatsOf(app.races.readBook(), app.captures.captureById(id)).map(({ name }) => name);
 
 jest.useFakeTimers();
 beforeEach(newPhone);
@@ -90,6 +111,26 @@ describe("a start", () => {
     ]);
     app.races.setTimeZero(currentRace().id, currentRace().instants.at(-1));
     expect(resultOf(app, second)).toEqual({ heat: "Heat 2", ms: 9000, place: 1 });
+    expect(currentRace().instants).toMatchObject([{ isRecalled: false }]);
+  });
+
+  test("that is being undone when the app is killed leaves each mark once, with its capture", async () => {
+    press();
+    await finishAfter(50000);
+    await pass(1000);
+    app.races.startRace(now());
+    const second = await finishAfter(9000);
+    await pass(100);
+    const moments = [];
+    disk.onWrite = () => moments.push(disk.copy());
+    app.races.undoStart();
+    await pass(100);
+    for (const moment of moments) {
+      Object.assign(disk, moment, { onWrite: null });
+      await restart();
+      expect([marksOfCapture(second).length, resultOf(app, second).ms]).toEqual([1, expect.any(Number)]);
+    }
+    expect(moments.length).toBeGreaterThan(3);
   });
 
   const Question = () => <HeatQuestion race={currentRace()} />;
@@ -108,6 +149,47 @@ describe("a start", () => {
     expect([resultOf(app, straggler), screen.toJSON()]).toEqual([{ heat: "Heat 1", ms: 110000, place: 2 }, null]);
   });
 
+  test.each([
+    ["all its finishers so far have names", async () => nameFinish(await finishAfter(50000), { label: "Alpha" })],
+    [
+      "its field also crossed the line as it set off",
+      async () => {
+        await finishAfter(500, { isMarked: false });
+        await finishAfter(49500, { isMarked: false });
+      },
+    ],
+  ])("with an earlier heat still out asks, though %s", async (_, runHeat) => {
+    press();
+    await runHeat();
+    await pass(5000);
+    app.races.startRace(now());
+    expect(rivalsOf(await finishAfter(55000))).toEqual(["Heat 1"]);
+  });
+
+  test("that is put right leaves a finish in the heat that the judge chose for it", async () => {
+    const first = currentRace().id;
+    press();
+    await finishAfter(50000);
+    await pass(5000);
+    press();
+    await pass(800);
+    press();
+    const straggler = await finishAfter(54200);
+    app.races.moveCapture(straggler, first);
+    app.races.setTimeZero(first, app.races.raceById(first).instants.at(-1));
+    expect(resultOf(app, straggler)).toEqual({ heat: "Heat 1", ms: 110000, place: 2 });
+  });
+
+  test("while Record runs in a heat with no start leaves the finish there, and not in the heat before", async () => {
+    await beginRace({ name: "Race 1" });
+    press();
+    app.races.openNextHeat(currentRace().id, now());
+    markAt(await recordFinish());
+    const recording = recordFinish();
+    setTimeout(press, 1000);
+    expect([app.races.raceById((await recording).raceId).name, currentRace().name]).toEqual(["Race 2", "Race 3"]);
+  });
+
   test("after a heat that is home asks nothing", async () => {
     press();
     await finishAfter(12000);
@@ -119,13 +201,82 @@ describe("a start", () => {
   });
 
   test("after unmarked captures starts that race, and offers them as a race of their own", async () => {
-    const early = await finishAfter(0, { isMarked: false });
+    const shot = instantAt("shot", 0);
+    app.races.keepInstant(currentRace().id, shot);
+    const early = await finishAfter(12000, { isMarked: false });
     await pass(30000);
     press();
     renderInApp(<Question />);
     answer("A race of their own");
-    const { name, startEpochMs } = app.races.raceById(app.captures.captureById(early).raceId);
+    const { name, startEpochMs, instants } = app.races.raceById(app.captures.captureById(early).raceId);
+    expect(instants).toMatchObject([shot]);
     expect([name, startEpochMs, currentRace().name]).toEqual(["Heat 1 (no start)", null, "Heat 1"]);
+  });
+});
+
+describe("on a start list", () => {
+  const heatOf = (heat, ...names) => ({
+    ...{ event: "800 m", eventNumber: "1", round: 1, heat, distance: "800" },
+    entries: names.map((name) => ({ lane: null, bib: "", name, lastName: "", club: "" })),
+  });
+  const athlete = (index) => ({ entry: currentRace().entries[index] });
+  const waiting = (race) => rankRace(race).waiting.map(({ name }) => name);
+
+  beforeEach(async () => {
+    await launch();
+    app.meet.adoptList([heatOf(1, "Alpha", "Bravo"), heatOf(2, "Charlie", "Delta")]);
+    app.meet.openHeat(0);
+  });
+
+  test("the next heat keeps a DNS that was entered beforehand, takes the line in use, and can be undone", async () => {
+    const first = currentRace().id;
+    app.meet.openHeat(1);
+    const ready = currentRace().id;
+    app.meet.setStatus(ready, athlete(1), "DNS");
+    app.meet.openHeat(0);
+    app.races.updateRace(first, { guideX: 0.3 });
+    press();
+    await finishAfter(50000);
+    await pass(1000);
+    app.races.startRace(now());
+    expect([names().length, currentRace().guideX, waiting(currentRace())]).toEqual([2, 0.3, ["Charlie"]]);
+
+    const second = await finishAfter(9000);
+    app.races.undoStart();
+    expect([currentRace().id, resultOf(app, second).ms, names().length]).toEqual([first, 60000, 2]);
+    expect(app.races.raceById(ready)).toMatchObject({ startEpochMs: null, entries: [{}, { status: "DNS" }] });
+  });
+
+  test("an athlete whose mark has been in another heat is not waited for there", async () => {
+    const first = currentRace().id;
+    press();
+    await finishAfter(50000);
+    await pass(1000);
+    app.races.startRace(now());
+    const second = await finishAfter(9000);
+    nameFinish(second, athlete(0));
+    app.races.undoStart();
+    app.races.setTimeZero(first, currentRace().instants.at(-1));
+    expect([waiting(app.races.raceById(first)), waiting(currentRace())]).toEqual([["Alpha", "Bravo"], ["Delta"]]);
+  });
+
+  test("a heat is home once all have run as many laps", async () => {
+    const [alpha, bravo] = [athlete(0), athlete(1)];
+    press();
+    for (const [afterMs, who] of [
+      [60000, alpha],
+      [10000, bravo],
+      [55000, alpha],
+    ])
+      nameFinish(await finishAfter(afterMs), who);
+    const first = currentRace().id;
+    await pass(1000);
+    app.races.startRace(now());
+    const straggler = await finishAfter(20000);
+    expect(rivalsOf(straggler)).toEqual(["800 m Heat 1"]);
+    app.races.moveCapture(straggler, first);
+    nameFinish(straggler, bravo);
+    expect(rivalsOf(await finishAfter(20000))).toEqual([]);
   });
 });
 

@@ -19,5 +19,7 @@ export const disk = {
     disk.onWrite?.(name);
     if (bytes > disk.free()) throw new Error("No space left on device");
   },
+  /** What a kill now would leave, for `Object.assign(disk, ...)`. */
+  copy: () => ({ files: new Map(disk.files), folders: new Set(disk.folders), keys: new Map(disk.keys) }),
   wipe: () => Object.assign(disk, blank()),
 };

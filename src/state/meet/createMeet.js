@@ -53,11 +53,14 @@ export function createMeet({ newId, pickFile }, { storage, races, showToast }) {
     else races.createRace(raceFieldsOfHeat(list, index));
   }
 
-  /** The fields of the heat that follows `race` on the start list, or null. */
+  /** The fields of the heat that follows `race` on the start list, with what was entered for it beforehand; or null. */
   function listedAfter(race) {
     const { list } = store.getState();
     const index = nextListedHeat(race, list, allRaces());
-    return index === null ? null : raceFieldsOfHeat(list, index);
+    if (index === null) return null;
+    const fields = raceFieldsOfHeat(list, index);
+    const { name, entries, wind } = racesOfList(list, allRaces()).get(index) ?? fields;
+    return { ...fields, name, entries, wind };
   }
 
   /** A race's entries with `athlete`, which is `{ label, entry }`, among them, and `change(entry)` made to that one. */

@@ -1,5 +1,5 @@
 // Races together with what was filmed in them: as one book, and the user's own moves and deletions.
-import { moveCaptures, withRaces } from "../../timing/races/moving.js";
+import { moveByTime, moveCaptures, withRaces } from "../../timing/races/moving.js";
 import { withSuffix } from "../../timing/heats.js";
 
 const changedIn = (records, before) => Object.values(records).filter((record) => record !== before[record.id]);
@@ -38,7 +38,7 @@ export function createFiling({ storage, raceBook, captures, getStartClips, readU
     moveCapture: (id, raceId) => settleIn(readBook(), raceId, [id]),
     keepInHeat: (ids) => settleIn(readBook(), captures.captureById(ids[0]).raceId, ids),
 
-    /** Gives some of a race's captures a race of their own, without a start. */
+    /** Gives some of a race's captures a race of their own, without a start but with the shots and clips before them. */
     splitOffCaptures(raceId, ids) {
       const { name, eventLabel, guideX, isDemo, clockOffsetMs } = raceBook.raceById(raceId);
       const { createdAt } = captures.captureById(ids[0]);
@@ -50,7 +50,15 @@ export function createFiling({ storage, raceBook, captures, getStartClips, readU
         clockOffsetMs,
         createdAt,
       });
-      settleIn(withRaces(readBook(), own), own.id, ids);
+      const lastMs = Math.max(...ids.map((id) => captures.captureById(id).windowEndMs));
+      const parted = moveByTime(
+        withRaces(readBook(), own),
+        raceId,
+        own.id,
+        (ms) => ms < lastMs,
+        () => true,
+      );
+      settleIn(parted, own.id, ids);
     },
 
     /** Resolves when its files are gone. */

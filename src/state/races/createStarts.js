@@ -1,8 +1,17 @@
 // Starts, stops, heats and their Undo. `atMs` is always on the device clock, read at the event.
+import { rankRace } from "../../meet/rankRace.js";
 import { nextHeatName } from "../../timing/heats.js";
 import { withInstant, withRaces } from "../../timing/races/moving.js";
-import { applyStart, applyUndo, recalled, RUNNING, stoppedAt, undoOf } from "../../timing/races/starts.js";
-import { beginsNextHeat, firstFinishOf, raceAt } from "../../timing/races/whichHeat.js";
+import {
+  applyStart,
+  applyUndo,
+  recalled,
+  RUNNING,
+  stoppedAt,
+  undoOf,
+  withNextHeat,
+} from "../../timing/races/starts.js";
+import { beginsNextHeat, raceAt } from "../../timing/races/whichHeat.js";
 import { onRaceClock } from "./createRaceBook";
 
 /** `listedAfter(race)` gives the next heat of its start list, if any. `onWithdrawn(id, heirId)` hears of an undone heat. */
@@ -68,13 +77,10 @@ export function createStarts(races, { showToast, listedAfter, onWithdrawn }) {
   function previewTimeZero(raceId, instant) {
     const { book, raceId: startedId } = applyStart(readBook(), raceId, instant, draftNextHeat);
     const race = book.races[startedId];
-    const winnerMs = firstFinishOf(
-      { captures: {}, unstored: [] },
-      { ...race, marks: race.marks.filter(({ counts }) => counts) },
-    );
+    const [winner] = rankRace(race).rows;
     return {
       nextHeatName: startedId === raceId ? null : race.name,
-      winnerMs: winnerMs < Infinity ? Math.round(winnerMs - race.startEpochMs) : null,
+      winnerMs: winner?.place ? winner.raceTimeMs : null,
     };
   }
 
@@ -82,7 +88,7 @@ export function createStarts(races, { showToast, listedAfter, onWithdrawn }) {
   function openNextHeat(raceId, atMs) {
     const race = raceById(raceId);
     const next = draftNextHeat(race);
-    const after = withRaces(readBook(), stoppedAt(race, onRaceClock(race, atMs)), next);
+    const after = withNextHeat(readBook(), race, next, onRaceClock(race, atMs));
     takeStep("next heat", race, { ...after, currentId: next.id }, `${next.name} is open.`);
   }
 

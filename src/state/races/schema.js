@@ -77,7 +77,7 @@ export const Race = z.object({
   instants: z._default(z.array(Instant), []),
   /** The race's clock less this device's. It holds the sync offset, so no later change can move a start alone. */
   clockOffsetMs: z.number(),
-  /** The bound that the sync adds to this race's times. */
+  /** The bound that the sync adds to this race's times, while its start is the server's. */
   syncErrorMs: z._default(z.nullable(z.number()), 0),
   guideX: z.number().check(z.gte(0), z.lte(1)),
   /** From the athletes to the speaker of this phone's gun; null until asked. */

@@ -24,11 +24,15 @@ export function createDrafts(store, { camera, video: { holdVideo }, races, setti
     changePresses((presses) => [...presses, press]);
     const forget = () => changePresses((presses) => presses.filter((other) => other !== press));
 
-    /** The race of that moment, unless it has gone, or a later start has since been put before that moment. */
+    /** The race of that moment, unless it has gone, or the open race has since got a later start before that moment. */
     function findRace() {
       const [first, latest] = [races.raceById(raceId), races.raceAt(atMs)];
       const isOvertaken =
-        first && latest && startOnDevice(latest) > startOnDevice(first) && startOnDevice(latest) < atMs;
+        first &&
+        latest &&
+        latest === races.currentRace() &&
+        startOnDevice(latest) > startOnDevice(first) &&
+        startOnDevice(latest) < atMs;
       const race = !first || isOvertaken ? latest : first;
       if (!race) throw new Error("Its race was deleted.");
       return race;

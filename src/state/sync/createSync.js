@@ -36,7 +36,8 @@ export function createSync(devices, services) {
   function noteSyncErrors({ captures }, before) {
     for (const capture of Object.values(captures).filter(({ id, raceId }) => before.captures[id]?.raceId !== raceId)) {
       const [race, entry] = [races.raceById(capture.raceId), store.getState().followed[capture.raceId]];
-      if (race?.startSource !== "syncServer" || !entry?.bound) continue;
+      // Also before the race has started: the server's start may be heard of only later.
+      if (!race || !entry?.bound) continue;
       const syncErrorMs = syncErrorOf(capture, race, entry);
       if (syncErrorMs > race.syncErrorMs) races.updateRace(race.id, { syncErrorMs });
     }

@@ -30,7 +30,8 @@ export function moveCaptures(book, fromId, toId, captures, goes = () => false) {
   const [marks, movedMarks] = part(from.marks, isMarkGoing, byMs);
   const [ruledOut, movedRuledOut] = part(from.ruledOut, isFilmed, byMs);
   const isNeeded = ({ id }) => movedMarks.some(({ entryId }) => entryId === id) && !byId(to.entries)[id];
-  const entries = [...to.entries, ...from.entries.filter(isNeeded)];
+  // An athlete goes with the mark, but not onto the other heat's start list.
+  const entries = [...to.entries, ...from.entries.filter(isNeeded).map((entry) => ({ ...entry, isTyped: true }))];
   if (captures.length + movedMarks.length === 0) return book;
   return {
     ...withRaces(
@@ -44,10 +45,10 @@ export function moveCaptures(book, fromId, toId, captures, goes = () => false) {
 
 /**
  * Moves the captures, marks, instants and start clips for whose time `goes(epochMs)`. A start clip's files are on its
- * race's clock, so it moves only to a race on the same one.
+ * race's clock, so it moves only to a race on the same one. A capture for which `stays` is left, whatever its time.
  */
-export function moveByTime(book, fromId, toId, goes) {
-  const captures = capturesIn(book, fromId).filter((capture) => goes(momentOf(capture, book.races[fromId])));
+export function moveByTime(book, fromId, toId, goes, stays = () => false) {
+  const captures = capturesIn(book, fromId).filter((each) => !stays(each) && goes(momentOf(each, book.races[fromId])));
   const moved = moveCaptures(book, fromId, toId, captures, goes);
   const [from, to] = [moved.races[fromId], moved.races[toId]];
   const byMs = onClockOf(to, from, 0);
@@ -65,6 +66,17 @@ export function mergeRace(book, fromId, toId) {
   const hasClips = Object.values(moved.clips).some(({ raceId }) => raceId === fromId);
   const currentId = book.currentId === fromId ? toId : book.currentId;
   return { ...moved, currentId, races: hasClips ? moved.races : without(moved.races, [fromId]) };
+}
+
+/** The races that lose marks which are also in their capture's race, as after a kill in the middle of a move. */
+export function withoutDoubledMarks({ races, captures }) {
+  const isDouble = (race) => (mark) => {
+    const home = races[captures[mark.captureId]?.raceId] ?? race;
+    return home !== race && home.marks.some(({ id }) => id === mark.id);
+  };
+  return Object.values(races)
+    .filter((race) => race.marks.some(isDouble(race)))
+    .map((race) => ({ ...race, marks: race.marks.filter((mark) => !isDouble(race)(mark)) }));
 }
 
 /** Keeps a moment among those that could be the race's time zero. */

@@ -1,4 +1,5 @@
 // What a start, a stop and an Undo make of a book of races. An instant is `{ kind, epochMs, startSource, errorMs }`.
+import { without } from "../../utils/records.js";
 import { mergeRace, moveByTime, moveCaptures, withInstant, withRaces } from "./moving.js";
 import { beginsNextHeat, capturesIn, onClockOf } from "./whichHeat.js";
 
@@ -8,21 +9,21 @@ const WATCH_FIELDS = ["state", "startEpochMs", "startSource", "serverStartSource
 
 export const RUNNING = { state: "running", stopEpochMs: null };
 
+function withZeroRecalled(race, isRecalled = true) {
+  const isZero = ({ kind, epochMs }) => kind !== "stop" && epochMs === race.startEpochMs;
+  return { ...race, instants: race.instants.map((each) => (isZero(each) ? { ...each, isRecalled } : each)) };
+}
+
 export function withTimeZero(race, instant) {
   const { epochMs, startSource, serverStartSource = null, errorMs = null } = instant;
   const staysStopped = race.state === "stopped" && race.stopEpochMs > epochMs;
   const start = { startEpochMs: epochMs, startSource, serverStartSource, startErrorMs: errorMs };
-  return { ...withInstant(race, instant), ...start, ...(!staysStopped && RUNNING) };
+  return withZeroRecalled({ ...withInstant(race, instant), ...start, ...(!staysStopped && RUNNING) }, false);
 }
 
 /** Stop only freezes the display: finishes are still timed from time zero. */
 export const stoppedAt = (race, epochMs) =>
   race.state === "running" ? { ...race, state: "stopped", stopEpochMs: epochMs } : race;
-
-function withZeroRecalled(race) {
-  const isZero = ({ kind, epochMs }) => kind !== "stop" && epochMs === race.startEpochMs;
-  return { ...race, instants: race.instants.map((each) => (isZero(each) ? { ...each, isRecalled: true } : each)) };
-}
 
 /** A false start: the race is idle again, and its time zero stays among its instants. */
 export const recalled = (race) => ({ ...withZeroRecalled(race), state: "idle", startEpochMs: null, stopEpochMs: null });
@@ -40,6 +41,17 @@ function heatOpenedAfter(book, race, epochMs) {
   return fits ? next : null;
 }
 
+/** Stops a race's watch and adds the `next` heat, in place of an empty race that was got ready for that listed heat. */
+export function withNextHeat(book, race, next, atMs) {
+  const { listId, index } = next.listing ?? {};
+  const isUsed = ({ id, instants, marks }) =>
+    [instants, marks, capturesIn(book, id)].flat().length > 0 || Object.values(book.clips).some((c) => c.raceId === id);
+  const ready = Object.values(book.races)
+    .filter((other) => listId && other.listing?.listId === listId && other.listing.index === index && !isUsed(other))
+    .map(({ id }) => id);
+  return withRaces({ ...book, races: without(book.races, ready) }, stoppedAt(race, atMs), next);
+}
+
 /**
  * Gives a race a new start, or by the which-heat rule gives it to the next heat, with all that was filmed after it.
  * `draftNext(race)` makes that heat. Returns `{ book, raceId }`, with the id of the race that started.
@@ -51,8 +63,10 @@ export function applyStart(book, raceId, instant, draftNext) {
     return { book: withRaces(book, withTimeZero(race, instant)), raceId };
 
   const next = heatOpenedAfter(book, race, instant.epochMs) ?? draftNext(race);
-  const opened = withRaces(book, stoppedAt(race, instant.epochMs), next);
-  const moved = moveByTime(opened, raceId, next.id, (ms) => ms >= instant.epochMs);
+  const opened = withNextHeat(book, race, next, instant.epochMs);
+  // Between two heats that were both there, the judge may already have chosen.
+  const wasChosen = ({ isHeatSettled }) => isHeatSettled && next.id in book.races;
+  const moved = moveByTime(opened, raceId, next.id, (ms) => ms >= instant.epochMs, wasChosen);
   const currentId = book.currentId === raceId ? next.id : book.currentId;
   const onItsClock = { ...instant, epochMs: onClockOf(next, race, instant.epochMs) };
   return applyStart({ ...moved, currentId }, next.id, onItsClock, draftNext);
@@ -66,13 +80,14 @@ export function undoOf(before, after, raceId) {
     raceId,
     openedId: after.currentId === before.currentId ? null : after.currentId,
     createdIds: changed.filter(({ id }) => !before.races[id]).map(({ id }) => id),
+    replaced: Object.values(before.races).filter(({ id }) => !after.races[id]),
     watches: changed.filter(({ id }) => before.races[id]).map(({ id }) => watchOf(before.races[id])),
     movedIds: Object.keys(before.captures).filter((id) => after.captures[id].raceId !== before.captures[id].raceId),
   };
 }
 
 /** Puts the starts and heats back. What has been filmed or marked since stays, in the race that the step began in. */
-export function applyUndo(book, { raceId, openedId, createdIds, watches, movedIds }) {
+export function applyUndo(book, { raceId, openedId, createdIds, replaced, watches, movedIds }) {
   const exists = (id) => id in book.races;
   // A start that is taken back stays among the instants, in case it was right after all.
   const takenBack = (id, watch) => {
@@ -80,6 +95,7 @@ export function applyUndo(book, { raceId, openedId, createdIds, watches, movedId
     return { ...(race.startEpochMs === watch?.startEpochMs ? race : withZeroRecalled(race)), ...watch };
   };
   const restored = [
+    ...replaced,
     ...watches.filter(({ id }) => exists(id)).map((watch) => takenBack(watch.id, watch)),
     ...createdIds.filter(exists).map((id) => takenBack(id)),
   ];

@@ -22,15 +22,18 @@ export function momentOf(capture, race) {
 
 const showsCrossing = (capture) => capture.hasCrossing !== false;
 
-/** The time of a race's first finish, or Infinity. Unmarked captures of a race that never started may be test shots. */
-export function firstFinishOf(book, race) {
+/** Unmarked captures of a race that never started may be test shots, and are not among these. */
+function finishesOf(book, race) {
   const marked = race.marks.map(({ epochMs }) => epochMs);
-  if (race.startEpochMs === null) return Math.min(...marked);
+  if (race.startEpochMs === null) return marked;
   const filmed = capturesIn(book, race.id).filter(showsCrossing);
   const unstored = book.unstored.filter(({ raceId }) => raceId === race.id).map(({ epochMs }) => epochMs);
   const finishes = [...marked, ...filmed.map((capture) => momentOf(capture, race)), ...unstored];
-  return Math.min(...finishes.filter((ms) => ms > race.startEpochMs));
+  return finishes.filter((ms) => ms > race.startEpochMs);
 }
+
+/** The time of a race's first finish, or Infinity. */
+export const firstFinishOf = (book, race) => Math.min(...finishesOf(book, race));
 
 /** The one rule for every new start: after a finish it begins the next heat, and before them all it corrects the race. */
 export const beginsNextHeat = (book, race, startMs) => firstFinishOf(book, race) < startMs;
@@ -52,9 +55,31 @@ export function raceAt(book, deviceMs) {
   return (epochMs < open.startEpochMs && startedBy(book, open, epochMs)[0]) || open;
 }
 
-function isAccountedFor({ entries, marks }) {
-  const finished = new Set(marks.filter(({ counts }) => counts).map(({ entryId, id }) => entryId ?? id));
-  return entries.length > 0 && finished.size + entries.filter(({ status }) => status).length >= entries.length;
+/** The times of each athlete's counted marks. An unnamed mark is an athlete of its own. */
+function lapsByAthlete({ marks, startEpochMs }) {
+  const laps = new Map();
+  for (const { id, entryId, epochMs } of marks.filter((mark) => mark.counts && mark.epochMs > startEpochMs))
+    laps.set(entryId ?? id, [...(laps.get(entryId ?? id) ?? []), epochMs]);
+  return [...laps.values()];
+}
+
+/** Only a start list says how many ran. Names typed at the finish are of those who have come in so far. */
+function isAccountedFor(race) {
+  const listed = race.entries.filter(({ isTyped }) => !isTyped);
+  const laps = lapsByAthlete(race).map(({ length }) => length);
+  const finished = laps.filter((count) => count === Math.max(...laps)).length;
+  return listed.length > 0 && finished >= listed.filter(({ status }) => !status).length;
+}
+
+/**
+ * When a race was won, or Infinity. Until it is marked the middle crossing stands for that, since the first may be the
+ * field setting off, or a passer-by.
+ */
+function winningMomentOf(book, race) {
+  const laps = lapsByAthlete(race);
+  if (laps.length > 0) return Math.min(...laps.map((times) => Math.max(...times)));
+  const crossings = finishesOf(book, race).sort((a, b) => a - b);
+  return crossings[Math.floor(crossings.length / 2)] ?? Infinity;
 }
 
 /** The other heats that may still have been out on the track when a capture was made, the latest first. */
@@ -64,7 +89,7 @@ export function rivalHeatsOf(book, capture) {
   const epochMs = momentOf(capture, race);
   const rivals = [];
   for (const other of startedBy(book, race, epochMs)) {
-    const [elapsedMs, winnerMs] = [onClockOf(other, race, epochMs), firstFinishOf(book, other)].map(
+    const [elapsedMs, winnerMs] = [onClockOf(other, race, epochMs), winningMomentOf(book, other)].map(
       (ms) => ms - other.startEpochMs,
     );
     // Heats are started in turn, so those before one that is home are home too.

@@ -2,6 +2,7 @@
 import * as fc from "fast-check";
 import { createDevices } from "../../../src/device/createDevices";
 import { createApp } from "../../../src/state/createApp";
+import { createClock } from "../../../src/timing/clock.js";
 import { rivalHeatsOf } from "../../../src/timing/races/whichHeat.js";
 import { wifi } from "../../support/fakeWifi";
 import { newPhone, pass } from "../../support/phone";
@@ -13,7 +14,10 @@ const phones = {};
 /** A phone with records of its own and no files, whose clock is `aheadMs` from the test's. */
 function makePhone(address, aheadMs) {
   const keys = new Map();
-  const clock = { now: () => 1.8e12 + aheadMs + performance.now(), wallLeadMs: () => 0, read: () => null };
+  const clock = createClock({
+    monotonicMs: () => performance.now(),
+    wallMs: () => 1.8e12 + aheadMs + performance.now(),
+  });
   const devices = {
     ...createDevices(),
     clock,
@@ -122,6 +126,31 @@ describe("a client", () => {
     await pass(100);
     expect(resultOf(phones.client, finish)).toEqual({ heat: "Heat 1", ms: 12000, place: 1 });
     expect(Object.keys(phones.client.races.store.getState().races)).toEqual([id]);
+  });
+
+  test("moves a finish to the next heat when that heat's start is put back before it", async () => {
+    await finishAfter(12000);
+    await pass(60000);
+    const epochMs = serverNow();
+    const finish = await finishAfter(11000);
+    phones.server.races.openNextHeat(phones.server.races.currentRace().id, serverNow());
+    fire();
+    await pass(100);
+    const { id } = phones.server.races.currentRace();
+    phones.server.races.setTimeZero(id, { kind: "frame", epochMs, startSource: "startFrame" });
+    await pass(100);
+    expect(resultOf(phones.client, finish)).toEqual({ heat: "Heat 2", ms: 11000, place: 1 });
+  });
+
+  test("states its bound also where it hears of the start only after the finish", async () => {
+    phones.server.races.recallRace(clientRace().id);
+    await pass(100);
+    wifi.network.isUp = false;
+    await pass(1800000);
+    fire();
+    const finish = await finishAfter(12000);
+    await reconnect();
+    expect([resultOf(phones.client, finish).ms, clientRace().syncErrorMs > 72]).toEqual([12000, true]);
   });
 
   test("keeps one offset for a race's finishes, and its bound grows while the server is gone", async () => {

@@ -114,7 +114,8 @@ test.each([
   [{ startEpochMs: null }, 15, "no start set"],
   [{ startErrorMs: 150 }, 15, "times ±0.17 s (estimated start)"],
   [{ startErrorMs: null }, 15, "times unsure (estimated start)"],
-  [{ syncErrorMs: 72 }, 15, "times ±0.11 s (weak sync)"],
+  [{ syncErrorMs: 72, startSource: "syncServer", serverStartSource: "gun" }, 15, "times ±0.11 s (weak sync)"],
+  [{ syncErrorMs: 72 }, 15, "times ±0.04 s"],
   [{}, null, "times unsure (camera delay unknown)"],
 ])("a race with %j and a camera delay within %p ms has %s", (fields, clockErrorMs, times) => {
   const captures = [

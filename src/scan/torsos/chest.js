@@ -6,7 +6,7 @@ import { columnOf, keysAround, kitOf, rowOf } from "./views.js";
 
 /** The front is read at this many levels, from just under the shoulders to the hips. */
 const LEVELS = 12;
-const TOP = 0.1;
+const TOP = 0.14;
 const BOTTOM = 0.95;
 /** The lowest levels help to find the line of the body, but a thigh may be ahead of it there. */
 const THIGH_LEVELS = 1;
@@ -23,10 +23,10 @@ const LEAST_SPAN = 7;
 /** A level further than this from the line counts no more against it. */
 const MOST_MISFIT = 0.1;
 /** Arms only ever add to a front, so a level behind the line counts for more, unless something may be hiding it. */
-const BEHIND_WEIGHT = 2;
+const BEHIND_WEIGHT = 1.7;
 const HIDDEN_WEIGHT = 0.15;
 /** For each size by which the line leans back. Few finish that way, but a knee or folded arms can look like it. */
-const BACKWARD_COST = 1;
+const BACKWARD_COST = 0.5;
 /** A chest or a belly curves less than this ahead of the line. What does more is an arm, a chin or a knee. */
 const MOST_BULGE = 0.07;
 const ON_LINE = 0.015;

@@ -1,15 +1,22 @@
 // When something was on the line, whether or not it looks like a person.
 import { lineColumnOf } from "../fine/grid.js";
+import { STEADY } from "./overlay.js";
 
 /** In picture heights: less than this on the line is a ball, a bird or the edge of a shadow. */
-const LEAST_HEIGHT = 0.04;
+const LEAST_HEIGHT = 0.03;
 /** In sizes: how far a person's stride reaches before and behind the spine. */
 const STRIDE_REACH = 1.3;
 
 /** The spans in which something tall enough travels over the line. A person's legs may come apart from it. */
-export function steadySpans({ steady, rows, steps, startMs, stepMs }) {
+export function steadySpans({ cells, steady, rows, steps, startMs, stepMs }) {
   const heights = new Int32Array(steps + 1);
-  for (let index = 0; index < steady.length; index++) heights[steady[index] % steps]++;
+  const isSteady = (at) => cells[at] >> 24 >= STEADY;
+  for (let index = 0; index < steady.length; index++) {
+    // Speckle and thin stripes, as lamps and leaves make, have no inside.
+    const at = steady[index];
+    if (isSteady(at - 2 * steps) && isSteady(at + 2 * steps) && isSteady(at - 1) && isSteady(at + 1))
+      heights[at % steps]++;
+  }
   const isTall = (step) => heights[step] >= LEAST_HEIGHT * rows;
   const spans = [];
   for (let step = 0; step < steps; step++) {
@@ -30,7 +37,7 @@ function isOnLine(grid, { band, cells }) {
   const column = lineColumnOf(grid, band);
   let height = 0;
   return cells.some(
-    (row) => (height = row.some((cell) => cell >> 24 === column) ? height + 1 : 0) >= 2 * LEAST_HEIGHT * grid.rows,
+    (row) => (height = row.some((cell) => cell >> 24 === column) ? height + 1 : 0) >= 3 * LEAST_HEIGHT * grid.rows,
   );
 }
 

@@ -15,8 +15,9 @@ const BLEND_SLACK = 25;
 const SOFTNESS = 25;
 /** Something else may have more of the kit beyond it, and so counts against it less than ground does. */
 const OTHER_VOTE = -0.25;
-/** An edge is clear if the ground shows within this many samples of it. */
+/** An edge is clear if the ground shows within this many samples of it, and differs from the kit by this much. */
 const CLEAR_SAMPLES = 3;
+const CLEAR_CONTRAST = 35;
 
 /**
  * Walks `count` samples from column `from`, `stride` apart, along pixel row `y` of a key, and stops where the samples so
@@ -67,7 +68,7 @@ export function findEdge({ grid, background }, { band, gains, columnGains }, kit
       inside = vote;
     } else {
       if (best === sample - 1) outside = vote;
-      if (ground <= best && leastVote === -1 && vote < OTHER_VOTE) ground = sample;
+      if (ground <= best && leastVote === -1 && apart > CLEAR_CONTRAST && vote < OTHER_VOTE) ground = sample;
       // Nothing further on can outvote what has been seen since.
       if (most - sum > count - sample) break;
     }

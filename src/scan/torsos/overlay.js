@@ -1,10 +1,16 @@
 // Lays the outlines of neighbouring frames over each other at the athlete's speed. A head and torso keep their place and
 // add up, while swinging limbs, leaves and rain do not.
+import { clamp } from "../../utils/clamp.js";
 import { STRIP_ROWS } from "../fine/grid.js";
 import { weightedMedian } from "../fine/median.js";
 
-/** About a quarter of a stride either way. Over longer, a change of speed or of distance smears the torso too. */
-const REACH_MS = 85;
+/**
+ * Frames are laid over each other for about a quarter of a stride either way: the time taken to travel this many picture
+ * heights, within these limits. Over longer, a change of speed or of distance smears the torso too.
+ */
+const REACH_HEIGHTS = 0.095;
+const LEAST_REACH_MS = 90;
+const MOST_REACH_MS = 300;
 /** A step of time is never shorter than this. */
 const FINEST_MS = 2;
 
@@ -19,20 +25,20 @@ export function difference(a, b) {
   return (dy < 0 ? -dy : dy) + 2 * ((du < 0 ? -du : du) + (dv < 0 ? -dv : dv));
 }
 
-/** The time that the faster of the athletes take to cover one cell. */
-function stepFor({ pitch, rowPitch }, speeds) {
+/** The speed of the faster of the athletes, in px per ms. */
+function briskSpeed(speeds) {
   const sightings = speeds.flat().filter(Boolean);
   const speed = weightedMedian(
     sightings.map(({ value, weight }) => ({ value: Math.abs(value), weight: weight * value ** 2 })),
   );
-  return Math.max(FINEST_MS, Math.max(pitch, rowPitch / 2) / (speed ?? 0.01));
+  return speed ?? 0.01;
 }
 
 /** Adds each cell of a key to the steps in which it is on the line. Two sums share each integer. */
-function addKey({ steps, stepMs, startMs, speeds: speedAt }, sums, grid, { band, cells }, speeds) {
+function addKey({ steps, stepMs, reachMs, startMs, speeds: speedAt }, sums, grid, { band, cells }, speeds) {
   const { lumaAndV, countAndU, filled } = sums;
   const now = (band.timestampMs - startMs) / stepMs + 0.5;
-  const [earliest, latest] = [(now - REACH_MS / stepMs) | 0, (now + REACH_MS / stepMs) | 0];
+  const [earliest, latest] = [(now - reachMs / stepMs) | 0, (now + reachMs / stepMs) | 0];
   for (let row = 0; row < grid.rows; row++) {
     const speed = speeds[(row / STRIP_ROWS) | 0]?.value;
     if (!speed) continue;
@@ -67,9 +73,11 @@ function addKey({ steps, stepMs, startMs, speeds: speedAt }, sums, grid, { band,
  */
 export function* overlayOutlines({ grid, keys }, speeds) {
   const { rows, rowPitch } = grid;
-  const stepMs = stepFor(grid, speeds);
-  const startMs = keys[0].band.timestampMs - REACH_MS;
-  const steps = Math.ceil((keys[keys.length - 1].band.timestampMs + REACH_MS - startMs) / stepMs) + 1;
+  const brisk = briskSpeed(speeds);
+  const stepMs = Math.max(FINEST_MS, Math.max(grid.pitch, rowPitch / 2) / brisk);
+  const reachMs = clamp((REACH_HEIGHTS * rows * rowPitch) / brisk, LEAST_REACH_MS, MOST_REACH_MS);
+  const startMs = keys[0].band.timestampMs - reachMs;
+  const steps = Math.ceil((keys[keys.length - 1].band.timestampMs + reachMs - startMs) / stepMs) + 1;
   const size = rows * steps;
   const overlay = {
     rows,
@@ -77,6 +85,7 @@ export function* overlayOutlines({ grid, keys }, speeds) {
     rowPitch,
     startMs,
     stepMs,
+    reachMs,
     cells: new Int32Array(size),
     speeds: new Float32Array(size),
     steady: [],
@@ -94,7 +103,7 @@ export function* overlayOutlines({ grid, keys }, speeds) {
   const { guide, width } = keys[keys.length >> 1].band;
   const { cells, speeds: speedAt } = overlay;
   const { countAndU, filled } = sums;
-  const reach = REACH_MS / stepMs;
+  const reach = reachMs / stepMs;
   for (let index = 0; index < filled.length; index++) {
     const at = filled[index];
     const step = at % steps;

@@ -3,7 +3,7 @@ import { clamp } from "../../utils/clamp.js";
 import { median } from "../fine/median.js";
 
 /** Long enough for an arm to swing out of the way in some of the frames. */
-const VIEW_MS = 105;
+const VIEW_MS = 140;
 const MOST_VIEWS = 7;
 const SPOTS = 40;
 /** A torso that shows less than this share of anything but skin is bare. */

@@ -8,10 +8,11 @@ import { difference } from "./overlay.js";
 const UNLIKE = 62;
 /** A vivid colour changes more when an arm or the ground is mixed into it. */
 const VIVID_SLACK = 0.8;
-const USUAL_GIRTH = 0.5;
-export const USUAL_LEAN = 0.2;
+/** In sizes, when upright. A leaning torso is lower and, along a row, wider. */
+const USUAL_GIRTH = 0.48;
+const USUAL_LEAN = 0.2;
 const ODD_GIRTH_COST = 4;
-const ODD_LEAN_COST = 2;
+const ODD_LEAN_COST = 1.5;
 /** A part can look like a small whole, as a head on its neck does, so of two good fits the larger goes first. */
 const SIZE_WORTH = 2;
 const LEGS_WORTH = 2.5;
@@ -130,7 +131,8 @@ export function createFitter({ cells, rows, steps, rowPitch, startMs, stepMs }) 
     slant = lean * long;
     hips = (ms - startMs) / stepMs + slant / 2;
     const oddness =
-      ODD_GIRTH_COST * Math.log(girth / size / USUAL_GIRTH) ** 2 + ODD_LEAN_COST * (lean - USUAL_LEAN) ** 2;
+      ODD_GIRTH_COST * Math.log(girth / size / (1 + lean * lean) / USUAL_GIRTH) ** 2 +
+      ODD_LEAN_COST * (lean - USUAL_LEAN) ** 2;
     const kit = colourAt(KIT, wide);
     const head = top < HEAD_ROOM * tall ? HEAD_OUT_OF_VIEW : worthOf(HEAD, long, kit);
     let score = head + worthOf(CHEST, wide, kit) - oddness;

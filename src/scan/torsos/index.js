@@ -1,6 +1,6 @@
 // Reads the torsos that cross the line: finds people first, and then times one front on each.
 import { timeChest } from "./chest.js";
-import { spanOfPerson, steadySpans, unmeasuredSpans } from "./crossings.js";
+import { findCrossings } from "./crossings.js";
 import { overlayOutlines } from "./overlay.js";
 import { choosePeople } from "./people.js";
 import { findFigures } from "./search.js";
@@ -8,7 +8,7 @@ import { bodySpeeds } from "./speeds.js";
 import { isOnlyLight } from "./views.js";
 
 /** A sure suggestion passed as a person by this margin, and this share of its front lies on one line. */
-const SURE_MARGIN = 2.7;
+const SURE_MARGIN = 2.5;
 const SURE_AGREEMENT = 0.45;
 
 const isWithin = (ms, { fromMs, toMs }) => fromMs <= ms && ms <= toMs;
@@ -28,7 +28,7 @@ function* readPlan(plan, direction) {
     // One who is past the line when the frames begin, or short of it when they end, belongs to other frames.
     if (isWithin(epochMs, filmed)) suggestions.push({ epochMs, y: y / height, isSure });
   }
-  const crossings = [...steadySpans(overlay), ...people.map(spanOfPerson), ...unmeasuredSpans(plan)];
+  const crossings = yield* findCrossings(plan, overlay, people);
   return {
     suggestions,
     crossings: crossings.map((span) => ({

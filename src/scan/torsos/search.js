@@ -1,13 +1,14 @@
 // Looks for figures: every steady run in the overlay may be a slice through a torso.
-import { createFitter, rankOf, USUAL_LEAN } from "./figure.js";
+import { createFitter, rankOf } from "./figure.js";
 import { difference, STEADY } from "./overlay.js";
 
 /** In picture heights: the smallest torso worth timing. */
 const LEAST_SIZE = 0.025;
 /** Where the colour along a run changes by this much, one athlete may end and another begin. */
 const NEW_COLOUR = 75;
-/** A run is tried as a torso of these many times its length. */
-const SLENDERNESS = [1.5, 2.1, 2.9];
+/** A run is tried as a torso of these many times its length, with these leans. The first dips for the line. */
+const SLENDERNESS = [1.2, 1.6, 2.1, 2.9];
+const LEANS = [0.7, 0.2, 0.2, 0.2];
 /** Runs are tried this many of their lengths apart. */
 const ROW_SPACING = 0.2;
 const LEAST_FIRST_SCORE = 6;
@@ -58,7 +59,7 @@ function* firstGuesses({ cells, speeds, steady, steps, rowPitch, startMs, stepMs
       const size = girth * SLENDERNESS[index];
       const guess =
         size >= leastSize &&
-        fit({ y: (row + 0.5) * rowPitch, ms, size, girth, lean: USUAL_LEAN, speed }, LEAST_FIRST_SCORE);
+        fit({ y: (row + 0.5) * rowPitch, ms, size, girth, lean: LEANS[index], speed }, LEAST_FIRST_SCORE);
       if (guess) guesses.push(guess);
     }
   }

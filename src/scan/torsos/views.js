@@ -69,15 +69,20 @@ export function kitOf({ grid }, keys, figure) {
   return { y, u, v };
 }
 
+/** Whether a colour is the `ground`'s, brighter or darker by less than a factor. */
+export function isRelit(seen, ground, factor) {
+  const light = seen.y / ground.y;
+  const tint = Math.abs(seen.u - ground.u * light) + Math.abs(seen.v - ground.v * light);
+  return light < factor && light > 1 / factor && tint <= SAME_TINT;
+}
+
 /** Whether a figure from head to hips is the ground in another light: a shadow, a cloud's edge or a flare. */
 export function isOnlyLight(plan, figure) {
   const { grid, background } = plan;
   const places = scatter(grid, keysAround(plan, figure), figure, -0.4, 1.2);
   const lit = places.filter(({ x, y, colour: seen }) => {
     const ground = colourIn(background[Math.floor(y / grid.rowPitch)].plate, x, y, 1);
-    const light = seen.y / ground.y;
-    const tint = Math.abs(seen.u - ground.u * light) + Math.abs(seen.v - ground.v * light);
-    return light < MOST_LIGHT && light > 1 / MOST_LIGHT && tint <= SAME_TINT;
+    return isRelit(seen, ground, MOST_LIGHT);
   });
   return lit.length > LIGHT_SHARE * places.length;
 }

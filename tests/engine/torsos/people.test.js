@@ -36,8 +36,8 @@ test.each(
         { lane: 3, crossingMs: 617 },
       ],
     },
-    "teammates 12 ms apart in neighbouring lanes": {
-      athletes: [2, 3].map((lane) => ({ lane, crossingMs: 570 + 12 * lane, vest: [30, 80, 240] })),
+    "teammates 12 ms apart whose outlines overlap": {
+      athletes: [2, 4].map((lane) => ({ lane, crossingMs: 580 + 6 * lane, vest: [30, 80, 240] })),
     },
     "one on another's heels in the same lane": {
       athletes: [600, 690].map((crossingMs) => ({ lane: 2, crossingMs })),

@@ -21,6 +21,8 @@ const ECHO = 0.1;
 /** The most of a body that may be hidden, downwards and across, as parts of the picture's height. */
 const LONGEST_GAP = 1 / 5;
 const WIDEST_GAP = 1 / 10;
+/** Between two doubtful edges a hole is likelier than a gap, so its colour may be this much further from the body's. */
+const HOLE_SLACK = 8;
 /** A gap this many cells long is closed whatever its colour. */
 const PINHOLE = 1;
 
@@ -70,8 +72,9 @@ export function outlineOf(grid, background, { band, gains, columnGains, cells: f
     const excess =
       (unlit > 0 ? unlit : 0) + (du < 0 ? -du : du) + (dv < 0 ? -dv : dv) - tolerance[column] + FAINT_SHORTFALL - 1;
     if (excess <= 0) {
-      // Beside a post the tolerance is too wide to tell, so the cell beyond decides.
+      // Beside a post the tolerance is too wide to tell, so a cell like the body is kept, and the one beyond is tried.
       const isBlind = tolerance[column] > tolerance[column + sideways] + FAINT_SHORTFALL;
+      if (isBlind && Math.abs((colour >> 16) - besideLevel) < FAINT_SHORTFALL) add(row, column, DOUBTFUL | colour);
       if (isBlind && isTried[row * columns + column + sideways] === 0)
         growInto(row, column + sideways, besideLevel, sideways);
       return;
@@ -86,15 +89,17 @@ export function outlineOf(grid, background, { band, gains, columnGains, cells: f
     const step = down ? columns : 1;
     const start = row * columns + column;
     const end = start + (count + 1) * step;
-    if (down && !(cells[start - 1] && cells[start + 1] && cells[end - 1] && cells[end + 1])) return;
     // The cells at an edge are blends, so the colours are taken from one further in.
-    const one = cells[start - step] || cells[start];
-    const other = cells[end + step] || cells[end];
+    const inward = (at) => (!down || (cells[at - 1] && cells[at + 1]) ? 0 : cells[at - 1] ? -1 : 1);
+    const one = cells[start + inward(start) - step] || cells[start + inward(start)];
+    const other = cells[end + inward(end) + step] || cells[end + inward(end)];
+    if (!one || !other) return;
+    const slack = !down && cells[start] < SURE && cells[end] < SURE ? HOLE_SLACK : 0;
     for (let n = 1, misses = 0; n <= count; n++) {
       const colour = colourAt(row + n * down, column + n * right);
       // It is the body's unless it is clearly nearer to the background's colour.
       const doubt = background[row + n * down].tolerance[column + n * right] - FAINT_SHORTFALL;
-      const allowed = changeAt(row + n * down, column + n * right, colour) + doubt;
+      const allowed = changeAt(row + n * down, column + n * right, colour) + doubt + slack;
       if (difference(colour, one) <= allowed || difference(colour, other) <= allowed) misses = 0;
       else if (++misses > PINHOLE || (count === 1 && cells[start] >= SURE && cells[end] >= SURE)) return;
     }

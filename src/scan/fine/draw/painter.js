@@ -21,7 +21,7 @@ export function createPainter(sheet, { grid, background, keys }) {
     const { lines, origin, step } = sheet;
     const { words } = sheet.raster;
     const { data, drop, chromaLead, width, yStepX, yStepY, cStepX, cStepY } = band;
-    const { plate, plateGain, plateColumnGains, tolerance } = background[row];
+    const { plate, plateGain, plateColumnGains, tolerance, leastTolerance } = background[row];
     const toWord = converter;
     const empty = plate.data;
     const rowGain = key.gains[row] / plateGain;
@@ -63,7 +63,7 @@ export function createPainter(sheet, { grid, background, keys }) {
         const pixel = lumaShare < 0.5 ? column : column + 1;
         const cell = (x / pitch) | 0;
         gain = (rowGain * key.columnGains[cell]) / plateColumnGains[cell];
-        limit = tolerance[cell] - (own === 0 ? 0 : own >= SURE ? EDGE_SHORTFALL : DOUBTFUL_SHORTFALL);
+        limit = own === 0 ? tolerance[cell] : leastTolerance - (own >= SURE ? EDGE_SHORTFALL : DOUBTFUL_SHORTFALL);
         nearest = (pixel - column) * yStepX;
         ownChroma = (((pixel + chromaLead) >> 1) - chromaColumn) * cStepX;
         plateChroma = (((pixel + plateLead) >> 1) - chromaColumn) * cStepX + toPlateChroma;

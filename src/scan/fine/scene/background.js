@@ -24,9 +24,8 @@ function allowForShake(grid, row, samples, tolerance, { yStepY }) {
   }
 }
 
-function toleranceOf(levels, strays, noise) {
+function toleranceOf(levels, strays, least) {
   const last = levels.length - 1;
-  const least = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * noise);
   const tolerance = new Array(last + 1);
   for (let column = 0, before = 0; column <= last; column++) {
     const step = column < last ? levels[column + 1] - levels[column] : 0;
@@ -40,7 +39,7 @@ function toleranceOf(levels, strays, noise) {
 
 /**
  * Learns the empty scene. Each grid row gets its usual colours `y`, `u` and `v` (the last two about zero), and a
- * `tolerance` for each cell, which is wider where leaves stir it.
+ * `tolerance` for each cell, which is wider than the row's `leastTolerance` at edges and where leaves stir.
  */
 export function* learnBackground(grid, bands) {
   const samples = pickSamples(grid, bands);
@@ -48,9 +47,10 @@ export function* learnBackground(grid, bands) {
   const background = [];
   for (let row = 0; row < grid.rows; row++) {
     const { y, u, v, strays } = studyRow(grid, row, samples);
-    const tolerance = toleranceOf(y, strays, typicalOf(strays));
+    const leastTolerance = Math.max(LEAST_TOLERANCE, NOISE_FACTOR * typicalOf(strays));
+    const tolerance = toleranceOf(y, strays, leastTolerance);
     if (isShaken) allowForShake(grid, row, samples, tolerance, bands[0]);
-    background.push({ y, u, v, tolerance });
+    background.push({ y, u, v, tolerance, leastTolerance });
     yield;
   }
   return background;

@@ -7,6 +7,7 @@ import { once } from "../../src/utils/once.js";
 import { button, store, storedFile } from "./app.js";
 
 const FOLDER = "captures/demo";
+const DAY_MS = 24 * 3600 * 1000;
 
 /** The demo's recording as replay captures it: `[name, bytes]` of each file. */
 const replayedDemo = once(() => {
@@ -69,16 +70,18 @@ export async function storeLongRace(page, { race, capture }, { name, count, ever
   const fineFindingsPath = capture.fineFindingsPath.replace(".json", `-${finishers}.json`);
   await storeFile(page, fineFindingsPath, JSON.stringify({ ...found, suggestions, crossings }));
 
+  // A race that ran at the same time as another would be asked about.
+  const laterMs = count * DAY_MS;
   const id = name.replaceAll(" ", "-");
   const copies = Array.from({ length: count }, (_, n) => {
     const shifted = ["pressEpochMs", "windowStartMs", "windowEndMs", "shiftMs"].map((key) => [
       key,
-      capture[key] + n * everyMs,
+      capture[key] + laterMs + n * everyMs,
     ]);
     return { ...capture, ...Object.fromEntries(shifted), id: `${id}-${n}`, raceId: id, runId: id, fineFindingsPath };
   });
   await store(page, {
-    [`race:${id}`]: { ...race, id, name, marks: [], ruledOut: [] },
+    [`race:${id}`]: { ...race, id, name, startEpochMs: laterMs, stopEpochMs: laterMs + 1000, instants: [] },
     ...Object.fromEntries(copies.map((copy) => [`capture:${copy.id}`, copy])),
   });
   return copies;

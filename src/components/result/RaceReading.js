@@ -7,8 +7,6 @@ import { openingOf, surveyRace } from "../../media/viewer/steps.js";
 import { project } from "../../media/viewer/viewport.js";
 import { useGoToCapture } from "../capture/useGoToCapture";
 import { useApp, useAppStore } from "../common/appContext";
-import HeatQuestion from "../races/HeatQuestion";
-import ShotOffer from "../start/ShotOffer";
 import { useJudge } from "./marks/useJudge";
 import ActionRow from "./panel/ActionRow";
 import Legend, { useLegendRoom } from "./panel/Legend";
@@ -86,8 +84,6 @@ export default function RaceReading({ race, captures, target, timeline, findings
         isLong={timeline.pieces.length > 1}
       />
       <View className="w-full max-w-page self-center overflow-hidden rounded-card bg-ink">
-        {showsLegend && <HeatQuestion race={race} />}
-        {showsLegend && <ShotOffer race={race} />}
         {panel === "more" ? (
           <View style={{ height: room.height }}>
             <MorePanel race={race} reader={reader} notices={notices} isAlone={captures.length === 1} />

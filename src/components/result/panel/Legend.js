@@ -9,6 +9,8 @@ import Label from "../../common/Label";
 import Pill from "../../common/Pill";
 import { useScale } from "../../common/useScale";
 import NamingStrip from "../../meet/NamingStrip";
+import HeatQuestion from "../../races/HeatQuestion";
+import ShotOffer from "../../start/ShotOffer";
 import ResultList, { COLUMNS } from "../marks/ResultList";
 import Step from "../marks/Step";
 import Notice from "./Notice";
@@ -83,8 +85,14 @@ export default function Legend({ race, captures, judge, cursor, notice, finish, 
           )}
         </Head>
       )}
-      {notice && step.kind !== "name" && <Notice {...notice} />}
-      <View className="min-h-12 grow">
+      {step.kind !== "name" && (
+        <>
+          <HeatQuestion race={race} />
+          <ShotOffer race={race} />
+          {notice && <Notice {...notice} />}
+        </>
+      )}
+      <View className="min-h-11 grow">
         <View className="absolute inset-0">
           <ResultList items={items} startEpochMs={race.startEpochMs} cursor={cursor} onChoose={judge.choose} />
         </View>

@@ -74,7 +74,9 @@ export default function RaceReading({ race, captures, target, timeline, findings
     <>
       <ResultHeader
         race={race}
-        onNextHeat={step.kind === "done" && showsLegend ? undefined : nextHeat}
+        onNextHeat={
+          showsLegend && (step.kind === "done" || (step.kind === "name" && race.listing)) ? undefined : nextHeat
+        }
         showsMore={panel === "more"}
         onToggleMore={toggle("more")}
       />

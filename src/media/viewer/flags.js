@@ -26,7 +26,7 @@ export function flagsOf(mark, font) {
     text,
     width: Math.max(textWidth(font, text) + font.getSize() * 0.8, font.getSize() * 1.6),
   });
-  const short = sized(mark.placeText);
+  const short = sized(mark.placeText.replace("Lap ", "L"));
   return [label && !font.getGlyphIDs(label).includes(0) ? sized(pillText({ ...mark, label })) : short, short];
 }
 

@@ -59,10 +59,11 @@ export function doubtAt(doubts, cursor) {
     .sort((a, b) => distanceTo(a) - distanceTo(b))[0];
 }
 
-/** What Result opens on, as `{ field, first }`: the mark or capture asked for, or else the race's first open athlete. */
-export function openingOf({ athletes, unmarked }, { pieces }, capture, markId) {
+/** What Result opens on, as `{ field, first }`: the mark or capture asked for, or else the first open athlete, or the winner. */
+export function openingOf({ athletes, unmarked, ranked }, { pieces }, capture, markId) {
   const isOwn = ({ epochMs }) => !capture || (epochMs >= capture.windowStartMs && epochMs <= capture.windowEndMs);
   const middle = { epochMs: capture?.pressEpochMs ?? (pieces[0].fromMs + pieces[0].toMs) / 2, y: 0.5 };
-  const first = athletes.find(({ id }) => markId && id === markId) ?? unmarked.find(isOwn) ?? athletes.find(isOwn);
+  const placed = ranked.rows.filter(({ place }) => place !== null);
+  const first = athletes.find(({ id }) => markId && id === markId) ?? [...unmarked, ...placed, ...athletes].find(isOwn);
   return first ? { field: athletes, first } : { field: [], first: middle };
 }

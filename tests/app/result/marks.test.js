@@ -90,6 +90,19 @@ test("one main action follows another: accept, name each with one tap, then Next
   expect([currentRace().name, navigation.getCurrentRoute().name]).toEqual(["Heat 2", "Capture"]);
 });
 
+test("a listed heat says who has no time before Next heat, one tap from its details", async () => {
+  const entries = ["Ana", "Bea"].map((name, n) => ({ id: name, lane: n + 1, bib: "", name, club: "" }));
+  await open(
+    [THREE[0]],
+    {},
+    { entries, listing: { listId: "list", index: 0, eventNumber: "1", round: 1, heat: 1, distance: "" } },
+  );
+  await press("Accept all");
+  await press(/^(?!Place).*Ana/);
+  await press("Heat details: 1 without a time");
+  expect(says(/Bea/)).toBe(true);
+});
+
 test("a mark can be set not to count, moved and removed, and each is undone in view", async () => {
   await open([THREE[0], THREE[2]]);
   await press("Accept all");

@@ -1,83 +1,21 @@
-import { View } from "react-native";
+import { useState } from "react";
+import { formatWind } from "../../../timing/format.js";
 import { counted } from "../../../utils/counted.js";
 import Button from "../../common/Button";
 import IconButton from "../../common/IconButton";
-import Label from "../../common/Label";
+import HeatDialog from "../../meet/HeatDialog";
+import { Answer, Ask, Call, Check } from "./Questions";
 
-const QUESTIONS = {
-  unsure: "Is this a finish, with the cursor on its chest?",
-  beside: "Is this another athlete? One close by has a mark.",
-  crossing: "Something crossed here, and has no mark.",
-};
-
-/** A line of text over a row of answers. */
-function Ask({ text, children }) {
+/** A heat from a start list may still lack its wind, or say nothing of an athlete. */
+function Done({ race, waiting, finish }) {
+  const [showsDetails, setShowsDetails] = useState(false);
+  const lacking = race.listing && waiting.length > 0 && `${waiting.length} without a time`;
+  const text = lacking || (race.wind !== null ? `Wind ${formatWind(race.wind)}` : race.listing && "Wind, DNS");
   return (
-    <View className="gap-1 px-2 pt-1">
-      {text && (
-        <Label aria-live="polite" size="caption" maxFontSizeMultiplier={1.3} numberOfLines={2} className="text-center">
-          {text}
-        </Label>
-      )}
-      {children && <View className="flex-row gap-1.5">{children}</View>}
-    </View>
-  );
-}
-
-const Answer = ({ isMain, ...props }) => (
-  <Button tone={isMain ? "blue" : undefined} className="flex-auto gap-1.5 px-1.5 py-1" {...props} />
-);
-
-const Later = ({ judge }) => <IconButton label="Decide later" icon="close" onPress={judge.putOff} />;
-
-function Check({ judge, cursor }) {
-  const { step, asked } = judge;
-  if (!asked) {
-    return (
-      <Ask>
-        <Answer
-          isMain
-          icon="help-circle"
-          label={`${step.doubts.length} to check`}
-          onPress={() => judge.show(step.doubts[0], "check")}
-        />
-        <Later judge={judge} />
-      </Ask>
-    );
-  }
-  const question = asked.mark ? "The line was moved. Put the cursor on this chest." : QUESTIONS[asked.kind];
-  return (
-    <Ask text={step.doubts.length > 1 ? `${question} (${step.doubts.length} left)` : question}>
-      <Answer
-        label={asked.mark ? "Keep the time" : asked.kind === "beside" ? "Same athlete" : "Not a finish"}
-        onPress={() => judge.dismiss(asked)}
-      />
-      <Answer
-        isMain
-        label={asked.mark ? "Move here" : "Mark it"}
-        disabled={!judge.canMark}
-        onPress={() => judge.markAt(cursor)}
-      />
-      <Later judge={judge} />
-    </Ask>
-  );
-}
-
-function Call({ judge }) {
-  const { step } = judge;
-  const { ahead, behind } = step;
-  const isLevel = behind.tooClose.gapMs === 0;
-  const who = ({ label, place }) => label || place;
-  const pair = isLevel && !ahead.label ? `The two in place ${ahead.place}` : `${who(ahead)} and ${who(behind)}`;
-  const isRough = [ahead, behind].some(({ readFrom }) => readFrom === "slit");
-  return (
-    <Ask text={`${pair} are too close to call.`}>
-      <Answer isMain={isRough} label="Read again" onPress={() => judge.readAgain(step)} />
-      <Answer isMain={!isRough && isLevel} label="Tie" onPress={() => judge.call(step, "tie")} />
-      {!isLevel && (
-        <Answer isMain={!isRough} label="Confirm order" text="Confirm" onPress={() => judge.call(step, "behind")} />
-      )}
-      <Later judge={judge} />
+    <Ask>
+      {text && <Answer label={`Heat details: ${text}`} text={text} onPress={() => setShowsDetails(true)} />}
+      <Answer isMain {...finish} />
+      {showsDetails && <HeatDialog race={race} onClose={() => setShowsDetails(false)} />}
     </Ask>
   );
 }
@@ -102,7 +40,7 @@ function Edit({ judge }) {
 }
 
 /** The one thing to do now. `finish` is the button that follows the judge's work. */
-export default function Step({ judge, cursor, finish }) {
+export default function Step({ race, judge, cursor, finish }) {
   const { step } = judge;
   switch (step.kind) {
     case "accept":
@@ -147,10 +85,6 @@ export default function Step({ judge, cursor, finish }) {
     case "read":
       return <Ask text="Drag the cursor to the front of an athlete’s chest, then tap it or Add mark." />;
     default:
-      return (
-        <Ask>
-          <Answer isMain {...finish} />
-        </Ask>
-      );
+      return <Done race={race} waiting={judge.ranked.waiting} finish={finish} />;
   }
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { athleteAfter } from "../../../media/viewer/athletes.js";
-import { callStep, doubtAt, nextStep, surveyRace } from "../../../media/viewer/steps.js";
+import { callStep, doubtAt, nextStep, openingOf, surveyRace } from "../../../media/viewer/steps.js";
 import { athletesToOffer } from "../../../meet/naming.js";
 import { useApp, useAppStore } from "../../common/appContext";
 import { useMarkEdits } from "./useMarkEdits";
@@ -54,7 +54,7 @@ export function useJudge({ race, survey, reader, waits }) {
     if (next.kind === "check") show(asked ? athleteAfter(next.doubts, asked) : next.doubts[0], "check");
     else if (next.kind === "call") show(next.ahead, "call", next.behind);
     else if (next.kind === "unnamed" && hasNames) name(next.mark, true);
-    else if (step.kind !== "accept" && now.athletes.length > 0) reader.showField(now.athletes);
+    else if (step.kind !== "accept" && now.athletes.length > 0) reader.showField(openingOf(now, reader.stage.timeline));
   }
   const answer =
     (edit) =>

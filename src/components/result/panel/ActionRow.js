@@ -16,7 +16,7 @@ export default function ActionRow({ race, capture, videos, spanInView, showsFram
   const refuse = () => showToast(whyNoVideo(capture, videos.errors[capture.id]));
 
   return (
-    <View className="flex-row px-1">
+    <View className="flex-row">
       <Button
         {...LOOK}
         label="Frame step"

@@ -101,7 +101,7 @@ export default function Legend({ race, captures, judge, cursor, notice, finish, 
         <NamingStrip race={race} markId={step.markId} onMove={judge.named} />
       ) : (
         <View className="gap-1">
-          <Step judge={judge} cursor={cursor} finish={finish} />
+          <Step race={race} judge={judge} cursor={cursor} finish={finish} />
           {children}
         </View>
       )}

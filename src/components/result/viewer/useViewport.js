@@ -113,7 +113,7 @@ export function useViewport({ stage, opening, look }) {
     },
     /** Puts the cursor on the first of `points`, and shows them all in the middle, as close as `zoom`. */
     closeUp: (points, zoom) => frame(points[0], (...given) => frameClosely(...given, points, zoom)),
-    showField: (field) => frame(field[0], (...given) => frameField(...given, field, field[0])),
+    showField: ({ field, first }) => frame(first, (...given) => frameField(...given, field, first)),
     reopen() {
       framing.current = OPENING;
       show(opening.first, openingView());

@@ -53,7 +53,8 @@ function* planView(view) {
   const { fromMs, toMs } = spanOf(bands);
   const [aimed] = stretches;
   const first = aimed && bands.find(({ timestampMs }) => timestampMs === aimed[0].timeMs);
-  if (!aimed || (first !== bands[0] && wasElsewhere(bands[0], first))) return { plans, moved: [{ fromMs, toMs }] };
+  if (!aimed || (first !== bands[0] && (yield* wasElsewhere(bands[0], first))))
+    return { plans, moved: [{ fromMs, toMs }] };
   const before = { fromMs, toMs: aimed[0].timeMs };
   return { plans, moved: [before, ...unseenMoves(aimed), { fromMs: aimed[aimed.length - 1].timeMs, toMs }] };
 }

@@ -97,9 +97,10 @@ export function* planStretch(bands) {
     pairs.push(planPair(grid, bands.slice(first, next + 1), keys[pair], keys[pair + 1], measured, pair));
     yield;
   }
-  background.forEach((scene, row) => {
+  for (let row = 0; row < grid.rows; row++) {
     const { band, gains, columnGains } = emptiestKey(keys, row);
-    Object.assign(scene, { plate: band, plateGain: gains[row], plateColumnGains: columnGains });
-  });
+    Object.assign(background[row], { plate: band, plateGain: gains[row], plateColumnGains: columnGains });
+    yield;
+  }
   return { grid, background, keys, pairs };
 }

@@ -1,4 +1,5 @@
 // Notices, from the live bands, that the camera has come to rest somewhere else than where the guide was set.
+import { runAtOnce } from "../../utils/runAtOnce.js";
 import { isSameView } from "./holdStill.js";
 import { climb, lookAt, renewed, sceneryOf, search } from "./landmarks.js";
 
@@ -29,7 +30,9 @@ export function createKnockDetector() {
 
   function look(band) {
     const near = climb(landmarks, band, lookAt(landmarks, band, last.place));
-    const place = near.isFound ? near : search(landmarks, band, lookAt(landmarks, band, HOME), 0);
+    // A search takes many ms, so it is made only as the scenery goes, and once more when the picture has settled.
+    const maySearch = !near.isFound && (!last.isLost || looksAtRest === 1);
+    const place = maySearch ? runAtOnce(search(landmarks, band, lookAt(landmarks, band, HOME), 0)) : near;
     const isResting = place.isFound
       ? !last.isLost && Math.abs(place.dx - last.place.dx) <= 1
       : last.isLost && steadyScenery(band);

@@ -148,7 +148,7 @@ export function climb(landmarks, band, from) {
   }
 }
 
-function bestWithin(landmarks, band, centre, reachX, reachY) {
+function* bestWithin(landmarks, band, centre, reachX, reachY) {
   const [across, down] = [landmarks.upright ? reachX & ~1 : 0, landmarks.level ? reachY & ~1 : 0];
   let best = centre;
   for (let dy = centre.dy - down; dy <= centre.dy + down; dy += 2) {
@@ -156,16 +156,17 @@ function bestWithin(landmarks, band, centre, reachX, reachY) {
       const place = tryPlace(landmarks, band, dx, dy, true);
       if (place && place.score > best.score) best = place;
     }
+    yield;
   }
   return climb(landmarks, band, best);
 }
 
 /** Looks all around `from`, nearby first, and stays there unless somewhere else matches clearly better. */
-export function search(landmarks, band, from, wantedScore) {
+export function* search(landmarks, band, from, wantedScore) {
   const isBetter = (place) => place.isFound && place.score > from.score + JUMP_GAIN;
-  const near = bestWithin(landmarks, band, from, NEAR_PX, NEAR_PX);
+  const near = yield* bestWithin(landmarks, band, from, NEAR_PX, NEAR_PX);
   if (isBetter(near) && near.score >= wantedScore) return near;
   const reach = reachOf(band);
-  const far = bestWithin(landmarks, band, from, reach.x, reach.y);
+  const far = yield* bestWithin(landmarks, band, from, reach.x, reach.y);
   return [far, near].filter(isBetter).sort((a, b) => b.score - a.score)[0] ?? from;
 }

@@ -101,9 +101,14 @@ export function* findSteadyStretches(bands, cuts = {}) {
  * Whether the scenery of a steady stretch's first band lay somewhere else in an `earlier` one, and not just out of
  * sight.
  */
-export function wasElsewhere(earlier, first) {
+export function* wasElsewhere(earlier, first) {
   const landmarks = findLandmarks(first);
-  const place = search(landmarks, earlier, climb(landmarks, earlier, lookAt(landmarks, earlier, { dx: 0, dy: 0 })), 1);
+  const place = yield* search(
+    landmarks,
+    earlier,
+    climb(landmarks, earlier, lookAt(landmarks, earlier, { dx: 0, dy: 0 })),
+    1,
+  );
   return place.isFound && Math.abs(place.dx) > SAME_PLACE_PX;
 }
 

@@ -37,7 +37,8 @@ function* trackOneWay(bands, start, step, places) {
       // Scenery that is lost is sought ever less often: after 1, 2, 4 frames and so on.
       const isDue = (lost & (lost - 1)) === 0;
       const wantedScore = SUDDEN_FALL * last.score;
-      if (isDue && (place.score < wantedScore || !place.isFound)) place = search(landmarks, band, place, wantedScore);
+      if (isDue && (place.score < wantedScore || !place.isFound))
+        place = yield* search(landmarks, band, place, wantedScore);
       settledScore = place.score;
       yield;
     }

@@ -88,7 +88,7 @@ function* drawHalf(sheet, grid, paint, outlined, key, other, { bands, strips }) 
   for (let row = 0; row < grid.rows; row++) {
     if (!parts[row]) continue;
     drawRow(sheet, grid, paint, half, parts[row], row);
-    if (row % 16 === 0) yield;
+    if (row % 8 === 0) yield;
   }
 }
 

@@ -93,7 +93,7 @@ export function* chooseShifts(tallies, reach) {
     const above = entries[entries.length - 1];
     const entry = { strip, tally: tallies[strip], scores: tallies[strip].scores };
     entry.fromAbove = above && areNear(above, entry) && passOn(above.scores, above.fromAbove);
-    entries.push(entry);
+    if (entries.push(entry) % 32 === 0) yield;
   }
   yield;
   for (let index = entries.length - 1; index >= 0; index--) {

@@ -54,7 +54,7 @@ async function readStretch(reader, [earlier, capture, later], options) {
 }
 
 /**
- * `captures` are of one race, earliest first. `jobFor(capture)` resolves to a job (see makeCapture.js) with a new folder, so
+ * `captures` are of one race, earliest first. `jobFor(capture)` resolves to a job (see makeCapture.js) with a new prefix, so
  * the old scans stay whole. `onProgress(fraction)` stops the work by throwing. Resolves to the changes to each record.
  */
 export async function rescan(captures, guideX, { decodeStrips, jobFor, onProgress }) {

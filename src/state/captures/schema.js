@@ -79,7 +79,7 @@ export const CAPTURES = {
   schema: Capture,
   // A record is stored only once the files that it names are.
   isHeldBack: (capture) => capture.isUnsaved,
-  holdsEvidence: (names) => names.includes("slit.png") && names.includes("slit.f64"),
+  holdsEvidence: (names) => ["slit.png", "slit.f64"].every((end) => names.some((name) => name.endsWith(end))),
   isUnfinished: (capture) => capture.pending.length > 0 || Boolean(capture.framesPath) || isFineInMemory(capture),
   settle,
 };

@@ -1,4 +1,4 @@
-// Move the line. A new scan is written to a folder inside its capture's, and the record names it only once it is accepted.
+// Move the line. A new scan is written beside the old one under other names, and the record takes it once accepted.
 import { canMoveLine } from "../../capture/video/canMoveLine.js";
 import { rescan } from "../../capture/video/rescan.js";
 import { pathsOf } from "../../utils/records.js";
@@ -17,45 +17,46 @@ export function createLineMover(devices, { races, captures, storage }) {
     return { movable: onLine.filter(canMoveLine), fixed: onLine.filter((capture) => !canMoveLine(capture)) };
   }
 
-  /** Removes the scans of a capture that its record does not name, also any that a kill left. */
-  async function removeUnusedScans(id, replacedPaths = []) {
+  /** Removes those of a capture's files that `isScan(path)` picks and its record does not name. */
+  async function removeUnused(id, isScan) {
+    const paths = (await files.list(folderOf(id))).map((name) => `${folderOf(id)}/${name}`);
     const used = pathsOf(captures.captureById(id) ?? {});
-    const names = (await files.list(folderOf(id))).filter((name) => name.startsWith(MOVED_PREFIX));
-    const paths = [...replacedPaths, ...names.map((name) => `${folderOf(id)}/${name}`)];
-    const isUsed = (path) => used.some((each) => each === path || each.startsWith(`${path}/`));
-    await Promise.allSettled(paths.filter((path) => !isUsed(path)).map(files.remove));
+    await Promise.all(paths.filter((path) => isScan(path) && !used.includes(path)).map(files.remove));
   }
+
+  /** It does nothing to a move that was accepted. */
+  const discardMove = ({ prefix, ids }) =>
+    Promise.allSettled(ids.map((id) => removeUnused(id, (path) => path.includes(prefix))));
 
   return {
     capturesOnLineOf,
+    discardMove,
 
-    /** `task` is `{ signal, onProgress }`. Resolves to the move: each capture's `{ id, changes }`, were it accepted. */
+    /** `task` is `{ signal, onProgress }`. Resolves to the move: the captures' `ids`, and the `changes` to each. */
     async scanAtLine(list, guideX, task) {
-      const all = await runScanTask(devices, task, ({ onProgress, newJob }) => {
-        const jobFor = ({ id }) => newJob(`${folderOf(id)}/${MOVED_PREFIX}${newId().slice(0, 8)}`);
-        return rescan(list, guideX, { decodeStrips, jobFor, onProgress });
-      });
-      return list.map(({ id }, index) => ({ id, changes: all[index] }));
+      const move = { prefix: `${MOVED_PREFIX}${newId().slice(0, 8)}-`, ids: list.map(({ id }) => id) };
+      const changes = await runScanTask(
+        devices,
+        { ...task, cleanUp: () => discardMove(move) },
+        ({ onProgress, newJob }) => {
+          const jobFor = ({ id }) => newJob({ folder: folderOf(id), prefix: move.prefix });
+          return rescan(list, guideX, { decodeStrips, jobFor, onProgress });
+        },
+      );
+      return { ...move, changes };
     },
 
     /** Marks keep their times, and are flagged to be read again. The old scans go once the records are safely stored. */
-    async acceptMove(move) {
-      const present = move.filter(({ id }) => captures.captureById(id));
-      const old = present.map(({ id }) => captures.captureById(id));
-      const flag = (mark) => (old.some(({ id }) => id === mark.captureId) ? { ...mark, needsRereading: true } : mark);
+    async acceptMove({ ids, changes }) {
+      const old = ids.map(captures.captureById).filter(Boolean);
+      const flag = (mark) => (ids.includes(mark.captureId) ? { ...mark, needsRereading: true } : mark);
       const touched = [...new Set(old.map(({ raceId }) => races.raceById(raceId)))];
       races.putRaces(touched.map((race) => ({ ...race, marks: race.marks.map(flag) })));
-      captures.putCaptures(present.map(({ changes }, index) => ({ ...old[index], ...changes })));
-      if (await storage.flush()) await Promise.all(old.map((each) => removeUnusedScans(each.id, pathsOf(each))));
-    },
-
-    /** For a move that was not accepted. It does nothing to one that was. */
-    discardMove(move) {
-      const isAccepted = ({ id, changes }) => captures.captureById(id)?.imagePath === changes.imagePath;
-      const folders = move
-        .filter((each) => !isAccepted(each))
-        .map(({ changes }) => changes.imagePath.replace(/\/[^/]*$/, ""));
-      return Promise.allSettled(folders.map(files.remove));
+      captures.putCaptures(old.map((capture) => ({ ...capture, ...changes[ids.indexOf(capture.id)] })));
+      if (!(await storage.flush())) return;
+      // A move that a kill cut short goes too.
+      const isScanOf = (capture) => (path) => path.includes(MOVED_PREFIX) || pathsOf(capture).includes(path);
+      await Promise.allSettled(old.map((capture) => removeUnused(capture.id, isScanOf(capture))));
     },
   };
 }

@@ -76,11 +76,14 @@ export function createVideoImport(devices, { races, captures, settings }) {
     const race = races.draftRace({ name, guideX: choice.guideX, ...(choice.start && startFields(footage, choice)) });
     const { slitWidthPx, direction } = settings.store.getState();
     const fields = { raceId: race.id, runId: newId(), clockErrorMs: 0, isHeatSettled: true };
-    const made = await runScanTask(devices, task, ({ onProgress, newJob }) => {
-      const newCapture = async (id = newId()) => ({
-        job: { ...(await newJob(folderOf(id))), settings: { slitWidthPx, direction } },
-        fields: { ...fields, id },
-      });
+    const folders = [];
+    const cleanUp = () => Promise.allSettled(folders.map(devices.files.remove));
+    const made = await runScanTask(devices, { ...task, cleanUp }, ({ onProgress, newJob }) => {
+      async function newCapture(id = newId()) {
+        folders.push(folderOf(id));
+        const job = await newJob({ folder: folderOf(id) });
+        return { job: { ...job, settings: { slitWidthPx, direction } }, fields: { ...fields, id } };
+      }
       return scanFootage(footage, choice, { decodeStrips, slitWidthPx, newCapture, onProgress });
     });
     races.putRaces([race]);

@@ -202,7 +202,7 @@ describe("several holds", () => {
     const released = app.video.holdVideo(now());
     const forgotten = app.video.holdVideo(now());
     released.release();
-    await pass(80000);
+    await pass(82000);
     expect(recordingFiles()).toHaveLength(1);
     for (const hold of [released, forgotten]) expect(await hold.cut({ endMs: now(), path: "clips/a" })).toBeNull();
   });

@@ -147,6 +147,9 @@ describe("Open a video", () => {
     await expect(scan({}, { signal, onProgress })).rejects.toThrow(/cancelled/);
     disk.onWrite = (uri) => uri.endsWith("fine.png") && (disk.capacity = disk.used());
     await expect(scan()).rejects.toThrow(/space/i);
+    disk.onWrite = null;
+    disk.capacity = 90e6;
+    await expect(scan()).rejects.toThrow(/Less than 100 MB/);
     expect([storedRaces(), allCaptures(), await files.list("captures"), videoPlayers.open.size]).toEqual([
       [],
       [],
@@ -207,6 +210,8 @@ describe("Move the line", () => {
     await press("Use the new scan");
     await pass(500);
     screen.unmount();
+    // With its record lost, it is restored from its folder.
+    await app.devices.keyValue.remove([`capture:${old.id}`]);
     await restart();
     const [moved] = inOrder();
     expectWhole(moved);

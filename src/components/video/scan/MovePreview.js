@@ -38,8 +38,8 @@ function Scans({ title, race, captures }) {
 /** The old scans beside those of a `move`, which is discarded unless it is accepted here. */
 export default function MovePreview({ race, move, onAccepted, onRefused }) {
   const { captures, lineMover, toasts } = useApp();
-  const [old] = useState(() => move.map(({ id }) => captures.captureById(id)));
-  const marks = race.marks.filter(({ captureId }) => move.some(({ id }) => id === captureId));
+  const [old] = useState(() => move.ids.map(captures.captureById));
+  const marks = race.marks.filter(({ captureId }) => move.ids.includes(captureId));
   useEffect(() => () => void lineMover.discardMove(move), [lineMover, move]);
 
   function accept() {
@@ -58,7 +58,7 @@ export default function MovePreview({ race, move, onAccepted, onRefused }) {
         <Scans
           title="New line"
           race={race}
-          captures={old.map((each, index) => ({ ...each, ...move[index].changes }))}
+          captures={old.map((each, index) => ({ ...each, ...move.changes[index] }))}
         />
       </ScrollView>
       {marks.length > 0 && (

@@ -26,12 +26,13 @@ export async function writeSlit(job, window, bands, settings) {
     fps: Math.round(100000 / intervalMs) / 100,
     slitWidthPx,
     direction,
+    // The times go first, so that a whole picture always has them.
+    columnTimestampsPath: await writeInFolder(job, "slit.f64", encodeTimes(times, job.offsetMs)),
     imagePath: await writeInFolder(job, "slit.png", png),
     imageBytes: png.length,
     imageChecksum: await runInSlices(checksumOf(png)),
     imageWidthPx: raster.width,
     imageHeightPx: raster.height,
-    columnTimestampsPath: await writeInFolder(job, "slit.f64", encodeTimes(times, job.offsetMs)),
   };
 }
 
@@ -61,5 +62,18 @@ export async function writeVideo(job, cut) {
 }
 
 /** A copy of the record beside its files, from which a lost or damaged record is restored. */
-export const writeRecordCopy = (job, capture) =>
-  writeInFolder(job, RECORD_FILE, encodeJson({ version: FORMAT_VERSION, ...capture }));
+export const writeRecordCopy = (job, record, name = RECORD_FILE) =>
+  writeInFolder(job, name, encodeJson({ version: FORMAT_VERSION, ...record }));
+
+/**
+ * `write(job)` writes a new record's first files and resolves to it. They reach the disk only after its copy, since
+ * after a kill nothing else could say what they show.
+ */
+export async function writeCopyFirst(job, copyName, write) {
+  const waiting = [];
+  const record = await write({ ...job, files: { writeBytes: (...file) => waiting.push(file) } });
+  // A second scan of a stored capture is no record.
+  if (record.id) await writeRecordCopy(job, record, copyName);
+  for (const file of waiting) await job.files.writeBytes(...file);
+  return record;
+}

@@ -58,8 +58,7 @@ test("what format version 1 stored opens whole", async () => {
 
 test("killed before any write of the migration, or with that write failing, it opens with each mark once", async () => {
   const moments = [];
-  disk.onWrite = () =>
-    moments.push({ files: new Map(disk.files), folders: new Set(disk.folders), keys: new Map(disk.keys) });
+  disk.onWrite = () => moments.push(disk.copy());
   await launch();
   disk.onWrite = null;
   expect([moments.length > 3, disk.keys.has(keyStarting("marks:"))]).toEqual([true, false]);

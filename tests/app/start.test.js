@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { readClip } from "../../src/capture/start/clipFiles.js";
 import { useAppStore } from "../../src/components/common/appContext";
 import Screen from "../../src/components/common/Screen";
 import MarkStartButton from "../../src/components/start/MarkStartButton";
@@ -190,6 +191,36 @@ describe("a clip", () => {
     const keys = [...disk.keys.keys()].filter((key) => key.startsWith("startClip"));
     expect([clips(), clipFiles(), keys]).toEqual([[], [], []]);
   });
+
+  test("is whole or gone after a kill before any of its writes, and never gone once its sound is stored", async () => {
+    const moments = [];
+    disk.onWrite = () => moments.push(disk.copy());
+    await record(500);
+    for (const moment of moments) {
+      Object.assign(disk, moment, { onWrite: null });
+      const hasSound = clipFiles().some((uri) => uri.endsWith("peaks.f32") && disk.files.get(uri).length > 0);
+      await phone.restart();
+      const contents = await Promise.all([
+        ...clips().map((clip) => readClip(app.devices.files, clip)),
+        phone.pass(100),
+      ]);
+      expect([Boolean(contents[0]?.sound), phone.strayFiles()]).toEqual([hasSound, []]);
+    }
+    expect(moments.length).toBeGreaterThan(10);
+  });
+
+  test.each(["frames.f64", "brightness.f32", "peaks.f32"])(
+    "with %s cut short or overwritten is refused",
+    async (name) => {
+      await record(500);
+      const [uri, bytes] = [...disk.files].find(([each]) => each.endsWith(name));
+      for (const damaged of [bytes.slice(0, 40), bytes.map(() => 1)]) {
+        disk.files.set(uri, damaged);
+        const refused = expect(readClip(app.devices.files, clips()[0])).rejects.toThrow(/^The start clip is/);
+        await Promise.all([refused, phone.pass(100)]);
+      }
+    },
+  );
 
   test("that cannot be written says so, and leaves nothing behind", async () => {
     disk.onWrite = (name) => {

@@ -29,7 +29,6 @@ async function timeOneRace(name) {
 }
 
 const removeFile = (path) => disk.files.delete(`file:///app/documents/${path}`);
-const snapshot = () => ({ files: new Map(disk.files), folders: new Set(disk.folders), keys: new Map(disk.keys) });
 
 jest.useFakeTimers();
 
@@ -91,7 +90,7 @@ test("killed before any write of a Record or a Delete, it comes back with whole 
   app.recorder.store.subscribe(
     (state) => (finished = state.finished?.captureId === earlier.id ? null : state.finished),
   );
-  disk.onWrite = () => moments.push({ ...snapshot(), mustHave: finished?.captureId });
+  disk.onWrite = () => moments.push({ ...disk.copy(), mustHave: finished?.captureId });
   const capture = await recordFinish();
   await pass(100);
   finished = null;
@@ -103,9 +102,9 @@ test("killed before any write of a Record or a Delete, it comes back with whole 
     await restart();
     expect(allCaptures().map(({ id }) => id)).toEqual(expect.arrayContaining([earlier.id, mustHave ?? earlier.id]));
     allCaptures().forEach((each) => expectWhole(each));
-    // A whole slit image is never deleted, even where nothing says what it shows.
-    const strays = strayFiles().filter((uri) => !/slit\.(png|f64)$/.test(uri));
-    expect([strays, allCaptures().flatMap(({ pending }) => pending)]).toEqual([[], []]);
+    const wholeSlits = [...state.files].filter(([uri, bytes]) => uri.endsWith("slit.png") && bytes.length > 0);
+    expect(allCaptures().filter(({ thumbnailPath }) => thumbnailPath)).toHaveLength(wholeSlits.length);
+    expect([strayFiles(), allCaptures().flatMap(({ pending }) => pending)]).toEqual([[], []]);
   }
 }, 240000);
 
@@ -166,7 +165,7 @@ describe("damage", () => {
   test("what a later format version stored is left untouched, with its files", async () => {
     const later = (text) => text.replace(`"version":${FORMAT_VERSION}`, '"version":99');
     disk.keys.forEach((text, key) => disk.keys.set(key, later(text)));
-    const before = snapshot();
+    const before = disk.copy();
     await restart();
     expect([toast().text, allCaptures()]).toEqual([expect.stringMatching(/later version/), []]);
     app.settings.changeSettings({ slitWidthPx: 4 });

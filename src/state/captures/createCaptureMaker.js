@@ -4,8 +4,9 @@ import { makeCapture } from "../../capture/makeCapture.js";
 import { readFindings } from "../../capture/readCapture.js";
 import { VIDEO_RESERVE_BYTES } from "../../capture/reserves.js";
 import { shiftCapture } from "../../timing/races/moving.js";
+import { copyPathOf } from "../storage/kinds";
 import { createScanQueue } from "./createScanQueue";
-import { folderOf } from "./schema";
+import { CAPTURES, folderOf } from "./schema";
 
 const RETRY_MS = 5000;
 /** Captures whose ends are this close share a seam. */
@@ -32,6 +33,8 @@ export function createCaptureMaker(devices, { captures, storage, ring, showToast
     const lacks = lacksFine ? { ...others, fine: lacksFine } : others;
     const isUnsaved = holdsAny(capture, NEEDED_FILES);
     const record = { ...capture, lacks, isUnsaved };
+    // From here on storage writes the copy, and one that waits in memory would be stale.
+    if (!isUnsaved) files.forget(copyPathOf(CAPTURES, record.id));
     putCaptures([record]);
     if (isWaiting(record)) retryTimer ??= setTimeout(retryWaiting, RETRY_MS);
     if (!isUnsaved) await storage.flush();

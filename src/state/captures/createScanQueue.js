@@ -2,7 +2,7 @@
 // disk at once, and stay there until its scan is stored. Memory holds only those being scanned or written.
 import pLimit from "p-limit";
 import { bandsOf, bytesOf, FRAMES_FILE, letGo, readFrames, writeFrames } from "../../capture/framesFile.js";
-import { addFineScan } from "../../capture/makeCapture.js";
+import { addFineScan, addThumbnail } from "../../capture/makeCapture.js";
 import { FRAMES_RESERVE_BYTES } from "../../capture/reserves.js";
 import { folderOf } from "./schema";
 
@@ -67,12 +67,16 @@ export function createScanQueue({ files }, { captures, ring, jobFor }) {
 
   return {
     scanLater,
-    /** Goes on with the scans that were waiting when the app last ended. */
+    /** Goes on with the scans that were waiting when the app last ended, and then with the thumbnails. */
     resumeScans() {
-      Object.values(captures.store.getState().captures)
-        .filter(({ framesPath }) => framesPath)
-        .sort((a, b) => a.windowStartMs - b.windowStartMs)
-        .forEach(({ id }) => scanInTurn(() => scanFromDisk(id)));
+      const all = Object.values(captures.store.getState().captures).sort((a, b) => a.windowStartMs - b.windowStartMs);
+      const isToScan = ({ pending }) => pending.includes("fine");
+      all.filter(isToScan).forEach(({ id }) => scanInTurn(() => scanFromDisk(id)));
+      all
+        .filter((capture) => !isToScan(capture) && !capture.thumbnailPath)
+        .forEach(({ id }) =>
+          scanInTurn(() => captures.captureById(id) && addThumbnail(jobFor(id), captures.captureById(id))),
+        );
     },
   };
 }

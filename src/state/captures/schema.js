@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { HOLE_CAUSES } from "../../capture/holes.js";
+import { readSlit } from "../../capture/readCapture.js";
 import { RECORD_FILE } from "../../capture/writeCapture.js";
 import { folderOfRecord } from "../storage/kinds";
 
@@ -81,6 +82,7 @@ export const CAPTURES = {
   isHeldBack: (capture) => capture.isUnsaved,
   holdsEvidence: (names) => ["slit.png", "slit.f64"].every((end) => names.some((name) => name.endsWith(end))),
   isUnfinished: (capture) => capture.pending.length > 0 || Boolean(capture.framesPath) || isFineInMemory(capture),
+  readEvidence: readSlit,
   settle,
 };
 

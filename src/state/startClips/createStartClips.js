@@ -3,7 +3,7 @@ import { createStore } from "zustand";
 import { readClip, writeClip } from "../../capture/start/clipFiles.js";
 import { zeroOf } from "../../capture/start/picks.js";
 import { keepVideoFrom, listStarts } from "../../capture/start/starts.js";
-import { writeVideo } from "../../capture/writeCapture.js";
+import { writeCopyFirst, writeVideo } from "../../capture/writeCapture.js";
 import { byId, newestFirst, without } from "../../utils/records.js";
 import { onRaceClock } from "../races/createRaceBook";
 import { folderOfRecord } from "../storage/kinds";
@@ -45,20 +45,20 @@ export function createStartClips({ files, newId }, { storage, races }) {
   async function storeClip(race, { fromMs, toMs, frames, sound, video }) {
     const id = newId();
     const job = { files, folder: clipFolderOf(id), offsetMs: race.clockOffsetMs };
-    const fields = await writeClip(job, { frames, sound }).catch((error) => {
-      removeFiles(id);
-      throw error;
-    });
-    const clip = {
+    const write = async (held) => ({
       id,
       raceId: race.id,
       fromMs: onRaceClock(race, fromMs),
       toMs: onRaceClock(race, toMs),
       guideX: race.guideX,
-      ...fields,
+      ...(await writeClip(held, { frames, sound })),
       isCutting: true,
       createdAt: new Date().toISOString(),
-    };
+    });
+    const clip = await writeCopyFirst(job, START_CLIPS.copyName, write).catch((error) => {
+      removeFiles(id);
+      throw error;
+    });
     putClips([clip]);
     const contents = await readClip(files, clip).catch(() => ({}));
     addVideo(job, clip, video, keepVideoFrom(clip, contents, race.startEpochMs));

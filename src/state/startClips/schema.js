@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { readClip } from "../../capture/start/clipFiles.js";
 
 const text = z.optional(z.string());
 
@@ -10,9 +11,11 @@ const StartClip = z.object({
   guideX: z.number(),
   frameTimestampsPath: text,
   brightnessPath: text,
+  brightnessChecksum: z.optional(z.int()),
   videoPath: text,
   videoTimestampsPath: text,
   audioPeaksPath: text,
+  audioChecksum: z.optional(z.int()),
   /** When the first peak begins. There is one for each millisecond. */
   audioStartMs: z.optional(z.number()),
   selectedFrameEpochMs: z.optional(z.number()),
@@ -30,6 +33,7 @@ export const START_CLIPS = {
   copyName: "start.json",
   schema: StartClip,
   holdsEvidence: (names) => names.includes("brightness.f32") || names.includes("peaks.f32"),
+  readEvidence: readClip,
   isUnfinished: ({ isCutting }) => isCutting,
   settle: (clip, copy) => ({ ...copy, ...clip, isCutting: false }),
 };

@@ -8,6 +8,7 @@ import { copyPathOf, folderOfRecord } from "./kinds";
  * Goes through the folders of one `kind` of record, given the `records` that were read. Resolves to the records that
  * were restored from their copies, and those that were left unfinished and are now settled. The kind says:
  * - `holdsEvidence(names)`: whether a folder with these files is worth more than its room, even with no record at all
+ * - `readEvidence(files, record)`: reads those files, and rejects with the `damage` of one that is not whole
  * - `isUnfinished(record)`: whether files were still being written, so that those it does not name are half written
  * - `settle(record, copy)`: what an unfinished record becomes
  */
@@ -19,16 +20,26 @@ export async function recoverRecords({ files, storage }, kind, records) {
     return { copy: version <= FORMAT_VERSION ? data : undefined, isNewer: version > FORMAT_VERSION };
   }
 
+  /** A copy is written before its files, so a kill may have left it with none, or with half of one. */
+  async function isWorthless(names, copy) {
+    if (!kind.holdsEvidence) return !copy;
+    if (!kind.holdsEvidence(names)) return true;
+    if (!copy || !kind.isUnfinished(copy)) return false;
+    return kind.readEvidence(files, copy).then(
+      () => false,
+      ({ damage }) => damage === "cut",
+    );
+  }
+
   async function recover(id) {
     const folder = folderOfRecord(kind, id);
     const names = await files.list(folder);
     const present = names.map((name) => `${folder}/${name}`);
     const { copy, isNewer } = await readCopy(id, present);
     const record = records[id] ?? copy;
-    if (!record) {
-      if (!isNewer && !storage.isDamaged(kind, id) && !kind.holdsEvidence?.(names)) await files.remove(folder);
-      return null;
-    }
+    if (!records[id] && !isNewer && !storage.isDamaged(kind, id) && (await isWorthless(names, copy)))
+      return files.remove(folder).then(() => null);
+    if (!record) return null;
     if (!kind.isUnfinished?.(record)) return record;
     const settled = kind.settle(record, copy);
     const named = [...pathsOf(settled), copyPathOf(kind, id)];

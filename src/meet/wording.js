@@ -7,6 +7,9 @@ export const HAND_NOTICE = "Started by hand, so times may be 0.1 to 0.2 s off. H
 
 export const hasHandTimes = (race) => race.startEpochMs !== null && isHandStart(race);
 
+/** A race's event, unless its name begins with that already, as a listed heat's does. */
+export const eventUnderName = ({ name, eventLabel }) => (`${name} `.startsWith(`${eventLabel} `) ? "" : eventLabel);
+
 /** When a race was run, in epoch ms. */
 export const timeOfRace = (race) => race.startEpochMs ?? Date.parse(race.createdAt);
 

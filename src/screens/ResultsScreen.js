@@ -23,12 +23,12 @@ function Filter({ labels, value, onChange }) {
   );
 }
 
-/** Opens on the day of the race `raceId`, or else on the latest. */
+/** Opens on the event of the race `raceId`, or else on all of the latest day. */
 export default function ResultsScreen({ navigation, route }) {
   const allRaces = useAppStore("races", ({ races }) => races);
   const captures = useAppStore("captures", (state) => state.captures);
   const days = useMemo(() => racesByDay(Object.values(allRaces)), [allRaces]);
-  const [chosen, setChosen] = useState({ day: null, event: ALL_EVENTS, view: VIEWS[0].label });
+  const [chosen, setChosen] = useState({ day: null, event: null, view: VIEWS[0].label });
   const [dialog, setDialog] = useState({});
   const choose = (changes) => setChosen({ ...chosen, ...changes });
   const closeDialog = () => setDialog({});
@@ -45,8 +45,9 @@ export default function ResultsScreen({ navigation, route }) {
 
   const isAskedFor = ({ races }) => races.some(({ id }) => id === route.params?.raceId);
   const ofDay = days.find(({ day }) => day === chosen.day) ?? days.find(isAskedFor) ?? days[0];
-  const events = racesByEvent(ofDay.races);
-  const { races, event = ALL_EVENTS } = events.find((each) => each.event === chosen.event) ?? ofDay;
+  const events = racesByEvent(ofDay.races).reverse();
+  const isChosen = chosen.event === null ? isAskedFor : (each) => each.event === chosen.event;
+  const { races, event = ALL_EVENTS } = events.find(isChosen) ?? ofDay;
   const view = VIEWS.find(({ label }) => label === chosen.view);
   const sheet = view.layOut(races, Object.values(captures), {
     onPicture: ({ marks }) => navigation.navigate("Result", { captureId: marks[0].captureId }),

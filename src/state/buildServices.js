@@ -36,6 +36,8 @@ function createToasts() {
     /** `tone` is "info", "success", "warning" or "error", and `action` is `{ label, run }`. It replaces the last toast. */
     showToast: (text, tone = "info", action) => store.setState({ toast: { text, tone, action } }),
     hideToast: () => store.setState({ toast: null }),
+    /** The user has gone on to something else, which a toast with an action would lie over for many seconds. */
+    withdrawOffer: () => store.getState().toast?.action && store.setState({ toast: null }),
   };
 }
 

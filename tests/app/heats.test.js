@@ -318,6 +318,18 @@ describe("on the screens", () => {
     expect(speaker.heard).toEqual([]);
   });
 
+  test("the offer of Undo goes at the next tap, and stays in the Time zero list", async () => {
+    for (const name of ["Start", "Stop", "Start"]) {
+      await whole.tap(name);
+      await whole.pass(600);
+    }
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+    await whole.tap("Time zero");
+    expect(screen.getAllByRole("button", { name: /^Undo/ }).map(({ props }) => props.accessibilityLabel)).toEqual([
+      "Undo start",
+    ]);
+  });
+
   test("the demo race leaves a real one open, with its guide", async () => {
     await whole.tap("Start");
     const real = currentRace();

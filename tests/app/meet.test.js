@@ -9,9 +9,9 @@ import StartListScreen from "../../src/screens/StartListScreen";
 import { selectCurrentRace } from "../../src/state/races/createRaceBook";
 import { documentPicker } from "../fakes/expo-document-picker";
 import { shareSheet } from "../fakes/expo-sharing";
-import { app, currentRace, launch, newPhone, now, restart } from "../support/phone";
+import { app, currentRace, launch, newPhone, now, restart, toast } from "../support/phone";
 import { passInSteps } from "../support/phoneTime";
-import { Blank, renderInApp, renderScreens } from "../support/screens";
+import { Blank, navigation, renderInApp, renderScreens } from "../support/screens";
 
 const LIST = "Event,Heat,Lane,Bib,Name\n60 m,1,4,12,Bravo\n60 m,1,3,007,Álpha\n60 m,1,5,13,Charlie\n200 m,1,2,14,Delta";
 
@@ -68,6 +68,7 @@ test("a pasted list becomes heats, each finisher takes one tap, and Next heat fo
   expect(currentRace()).toMatchObject({ name: "200 m Heat 1", eventLabel: "200 m", entries: [{ name: "Delta" }] });
   app.races.openNextHeat(currentRace().id, now());
   expect(currentRace()).toMatchObject({ name: "200 m Heat 2", entries: [], listing: null });
+  expect(toast().text).toBe("The start list has no more heats. 200 m Heat 2 is open.");
 });
 
 test("a bad list says where, and adds nothing; unknown columns are asked about", async () => {
@@ -155,6 +156,16 @@ describe("on Results", () => {
     expect(Buffer.from(csv.bytes).toString()).toMatch(/^\ufeffEvent,.*Álpha.*,DNS,5,13,Charlie/s);
     expect(lif.uri).toMatch(/\/001-1-01\.lif$/);
     expect(Buffer.from(lif.bytes).toString("latin1")).toMatch(/^1,1,1,60 m,-0.4,.*\r\n1,007,3,Álpha,,,8.10,/);
+  });
+
+  test("a heat's own way in shows its event, and All events the whole day", async () => {
+    act(() => app.races.openNextHeat(currentRace().id, now()));
+    act(() => void run(25000));
+    act(() => navigation.navigate("Results", { raceId: currentRace().id }));
+    const heats = () => screen.getAllByRole("heading", { name: /Heat/ }).map(({ props }) => props.children);
+    expect(heats()).toEqual(["200 m Heat 1"]);
+    await tap("All events", "radio");
+    expect(heats()).toEqual(["60 m Heat 1", "200 m Heat 1"]);
   });
 
   test("one athlete's stopwatch time sets time zero, as a hand start", async () => {

@@ -23,7 +23,7 @@ export default function Touch({
   style,
   ...props
 }) {
-  const { devices, pressGuard, clockKeeper } = useApp();
+  const { devices, pressGuard, clockKeeper, toasts } = useApp();
   const [isHeld, setIsHeld] = useState(false);
   const touch = useRef({ isDown: false, liftedMs: -Infinity, isEcho: false });
   const side = sizes.touch * useScale();
@@ -58,6 +58,7 @@ export default function Touch({
     pressGuard.note(pressOf(event));
     if (!onPress) return;
     haptics.tap();
+    toasts.withdrawOffer();
     onPress(event);
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
+import { eventUnderName } from "../../meet/wording.js";
 import { useApp } from "../common/appContext";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
@@ -22,12 +23,13 @@ export default function CurrentRace({ race }) {
   const navigation = useNavigation();
   const [isRenaming, setIsRenaming] = useState(false);
   const { text, ...look } = STATES[race.state];
+  const event = eventUnderName(race);
   return (
     <Surface dark className="gap-2 rounded-card bg-ink p-4">
       <View className="flex-row items-center">
         <View className="flex-1">
           <Label size="heading">{race.name}</Label>
-          {race.eventLabel !== "" && <Label soft>{race.eventLabel}</Label>}
+          {event !== "" && <Label soft>{event}</Label>}
         </View>
         <IconButton label="Rename race" icon="pencil" onPress={() => setIsRenaming(true)} />
       </View>

@@ -73,11 +73,28 @@ export default function HeatDialog({ race, onClose }) {
     next();
   }
   const finish = () => saveWindThen(onClose);
+  const windAndDone = (
+    <View className="flex-row items-end gap-3">
+      <View className="flex-1">
+        <Field
+          label="Wind (m/s)"
+          placeholder="+1.2"
+          keyboardType="numbers-and-punctuation"
+          value={typedWind}
+          error={windError}
+          onChangeText={setTypedWind}
+          onSubmitEditing={finish}
+        />
+      </View>
+      <Button tone="blue" label="Done" className="px-8" onPress={finish} />
+    </View>
+  );
 
   return (
     <Dialog
       icon={isZeroing ? "stopwatch" : "list"}
       title={isZeroing ? "Time zero from a stopwatch" : race.name}
+      footer={!isZeroing && windAndDone}
       onClose={finish}
     >
       {isZeroing ? (
@@ -85,15 +102,6 @@ export default function HeatDialog({ race, onClose }) {
       ) : (
         <>
           <Statuses race={race} />
-          <Field
-            label="Wind (m/s)"
-            placeholder="+1.2"
-            keyboardType="numbers-and-punctuation"
-            value={typedWind}
-            error={windError}
-            onChangeText={setTypedWind}
-            onSubmitEditing={finish}
-          />
           {race.marks.some(({ counts }) => counts) && (
             <Button
               icon="stopwatch-outline"
@@ -101,7 +109,6 @@ export default function HeatDialog({ race, onClose }) {
               onPress={() => saveWindThen(() => setIsZeroing(true))}
             />
           )}
-          <Button tone="blue" label="Done" onPress={finish} />
         </>
       )}
     </Dialog>

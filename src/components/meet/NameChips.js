@@ -12,7 +12,7 @@ function NameChip({ label, entry, finish, onPress }) {
     <Touch
       label={[label, ...facts, finish && `has ${finish.timeText}`].filter(Boolean).join(", ")}
       className={classNames(
-        "grow basis-[30%] items-center justify-center rounded-control px-1.5 py-1",
+        "max-w-[32.4%] grow basis-[30%] items-center justify-center rounded-control px-1.5 py-1",
         finish ? "border border-muted" : inks.control,
       )}
       onPress={onPress}

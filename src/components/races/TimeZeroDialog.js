@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { formatClockTime, formatRaceTime } from "../../timing/format.js";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
@@ -47,22 +46,26 @@ export default function TimeZeroDialog({ race, onClose }) {
   }
 
   return (
-    <Dialog overCamera icon="timer" title="Time zero" message={message} onClose={onClose}>
+    <Dialog
+      overCamera
+      icon="timer"
+      title="Time zero"
+      message={message}
+      footer={<Button tone="blue" label="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
       <Choice
         options={options}
         value={instants.findLast(({ epochMs }) => epochMs === race.startEpochMs)}
         onChange={choose}
       />
       <StartClipList race={race} onOpen={onClose} />
-      <View className="mt-2 gap-3">
-        {[undo?.raceId, undo?.openedId].includes(race.id) && (
-          <Button icon="arrow-undo" label={`Undo ${undo.name}`} onPress={takeBack} />
-        )}
-        {race.state === "stopped" && (
-          <Button icon="play" label="Let the clock run on" onPress={() => resumeRace(race.id)} />
-        )}
-        <Button tone="blue" label="Done" onPress={onClose} />
-      </View>
+      {[undo?.raceId, undo?.openedId].includes(race.id) && (
+        <Button icon="arrow-undo" label={`Undo ${undo.name}`} onPress={takeBack} />
+      )}
+      {race.state === "stopped" && (
+        <Button icon="play" label="Let the clock run on" onPress={() => resumeRace(race.id)} />
+      )}
     </Dialog>
   );
 }

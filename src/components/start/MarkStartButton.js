@@ -33,7 +33,7 @@ export default function MarkStartButton() {
       icon="mic"
       aria-selected={isRecording}
       {...(isRecording && { tone: "red", icon: "stop", text: `End ${seconds} s` })}
-      className="gap-1 px-2 py-2"
+      className="gap-1 px-3 py-2"
       onPress={press}
     />
   );

@@ -1,5 +1,5 @@
 import { describePrecision } from "../../meet/precision.js";
-import { DEMO_NOTICE, describeDate } from "../../meet/wording.js";
+import { DEMO_NOTICE, describeDate, eventUnderName } from "../../meet/wording.js";
 import { describeStart, formatWind } from "../../timing/format.js";
 import { colours } from "../../utils/theme.js";
 import { tidyText } from "../../utils/typed.js";
@@ -35,7 +35,7 @@ export function layOutHeading(lettering, { race, captures, timeline, pageText })
   ];
   const lines = [
     [tidyText(race.name), TITLE, 6],
-    [tidyText(race.eventLabel), EVENT, 8],
+    [tidyText(eventUnderName(race)), EVENT, 8],
     [facts.join("  ·  "), FACTS, 4],
     [describePrecision(race, captures), { ...FACTS, colour: colours.white }, GAP],
   ];

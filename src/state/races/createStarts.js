@@ -89,7 +89,8 @@ export function createStarts(races, { showToast, listedAfter, onWithdrawn }) {
     const race = raceById(raceId);
     const next = draftNextHeat(race);
     const after = withNextHeat(readBook(), race, next, onRaceClock(race, atMs));
-    takeStep("next heat", race, { ...after, currentId: next.id }, `${next.name} is open.`);
+    const words = `${race.listing && !next.listing ? "The start list has no more heats. " : ""}${next.name} is open.`;
+    takeStep("next heat", race, { ...after, currentId: next.id }, words);
   }
 
   return {

@@ -59,6 +59,10 @@ test("the heading and the table say who won, by how much, from what start and ho
   expect(said).not.toMatch(/Hand|Demo|Page|wind/);
 });
 
+test("an event that begins the race's name is not said twice", () => {
+  expect(layOut(SIX, { race: { name: "60 m Heat 1", eventLabel: "60 m" } }).said).toMatch(/^60 m Heat 1\|9 May/);
+});
+
 const SPAN = { fromMs: START_MS + 5000, toMs: START_MS + 5033 };
 
 test.each([

@@ -50,7 +50,7 @@ export default function ResultsScreen({ navigation, route }) {
   const { races, event = ALL_EVENTS } = events.find(isChosen) ?? ofDay;
   const view = VIEWS.find(({ label }) => label === chosen.view);
   const sheet = view.layOut(races, Object.values(captures), {
-    onPicture: ({ marks }) => navigation.navigate("Result", { captureId: marks[0].captureId }),
+    onPicture: ({ captureId, id }) => navigation.navigate("Result", { captureId, markId: id }),
     onDetails: ({ id }) => setDialog({ detailsId: id }),
     onShare: (race) => setDialog({ shared: [race] }),
   });

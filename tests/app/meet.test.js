@@ -142,6 +142,7 @@ describe("on Results", () => {
 
   test("a DNS and the wind need no mark, and go out in each form", async () => {
     await tap("Details of 60 m Heat 1");
+    expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName("DNS for Charlie");
     await tap("DNS for Charlie", "checkbox");
     type("Wind (m/s)", "gusty");
     await tap("Done");

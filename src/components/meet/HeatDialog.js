@@ -39,9 +39,11 @@ function Statuses({ race }) {
   const [typed, setTyped] = useState("");
   const { athletes, exact, error } = useAthletes(race, typed);
   const found = exact?.entry ? { ...exact, label: labelOf(exact.entry) } : exact;
+  // A status is most often for someone who has no mark.
+  const hasMark = ({ entry }) => race.marks.some(({ entryId }) => entryId === entry.id);
   const rows = found
     ? [found, ...athletes.filter(({ label }) => !isSameName(label, found.label))]
-    : athletes.filter(({ entry }) => entry);
+    : athletes.filter(({ entry }) => entry).sort((a, b) => hasMark(a) - hasMark(b));
   return (
     <View className="gap-1.5">
       <Field

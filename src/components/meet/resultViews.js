@@ -52,13 +52,14 @@ function precisionOf(races, captures) {
 
 function eachHeat(races, captures, { onPicture, onDetails, onShare }) {
   const groups = races.map((race) => {
-    const { rows, waiting } = rankRace(race);
+    const { rows, waiting, marks } = rankRace(race);
+    const first = marks.find(({ place }) => place === 1) ?? marks[0];
     const untimed = waiting.map((entry) => ({ ...entry, label: labelOf(entry), splits: [], note: "no time" }));
     const notes = [describeStart(race), windOf(race), race.isDemo && DEMO_NOTICE];
     const head = () => (
       <Head title={race.name} notes={[...notes, describePrecision(race, captures)]}>
-        {race.marks.length > 0 && (
-          <IconButton label={`Picture of ${race.name}`} icon="image-outline" onPress={() => onPicture(race)} />
+        {first && (
+          <IconButton label={`Picture of ${race.name}`} icon="image-outline" onPress={() => onPicture(first)} />
         )}
         <IconButton label={`Details of ${race.name}`} icon="create-outline" onPress={() => onDetails(race)} />
         <IconButton label={`Share ${race.name}`} icon="share-social-outline" onPress={() => onShare(race)} />

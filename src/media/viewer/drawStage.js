@@ -82,6 +82,7 @@ export function drawOverview(Skia, canvas, { timeline, marks, rings }, axis, hei
     withPaint(Skia, part.fold ? colours.orange : colours.slate, (paint) => canvas.drawRect(rect, paint));
   }
   for (const { epochMs, colour } of [...rings, ...marks]) {
-    drawDot(Skia, canvas, xOnTimeline(timeline.parts, axis, epochMs), height / 2, height / 7, colour);
+    const x = xOnTimeline(timeline.parts, axis, epochMs);
+    withPaint(Skia, colour, (paint) => canvas.drawCircle(x, height / 2, height / 8, paint));
   }
 }

@@ -2,6 +2,7 @@
 import pLimit from "p-limit";
 import { Platform } from "react-native";
 import { VolumeManager } from "react-native-volume-manager";
+import { clamp } from "../utils/clamp.js";
 
 /** iOS's step. At either end of the scale one of the keys would change nothing, and so go unnoticed. */
 const KEY_STEP = 1 / 16;
@@ -18,8 +19,7 @@ export function createSystemVolume() {
   const inTurn = pLimit(1);
 
   /** The level that the volume rests at between key presses. Null while it is unknown, or raised for the gun. */
-  const restingLevel = () =>
-    ownLevel === null || claims.loud > 0 ? null : Math.min(Math.max(ownLevel, KEY_STEP), 1 - KEY_STEP);
+  const restingLevel = () => (ownLevel === null || claims.loud > 0 ? null : clamp(ownLevel, KEY_STEP, 1 - KEY_STEP));
 
   async function applyClaims() {
     if (claims.loud + claims.keys > 0) {

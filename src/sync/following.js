@@ -13,8 +13,13 @@ import { tidyText } from "../utils/typed.js";
 import { MOST_DRIFT } from "./offset.js";
 
 const withFollowed = (book, id, entry) => ({ ...book, followed: { ...book.followed, [id]: entry } });
-const isFilmed = (book, raceId) =>
-  capturesIn(book, raceId).length > 0 || book.unstored.some((finish) => finish.raceId === raceId);
+
+/** What was filmed before a race's start was a test shot, and has no time to keep. */
+function isFilmed(book, { id, startEpochMs }) {
+  const unstored = book.unstored.filter(({ raceId }) => raceId === id).map(({ epochMs }) => epochMs);
+  const ends = [...capturesIn(book, id).map(({ windowEndMs }) => windowEndMs), ...unstored];
+  return ends.some((ms) => startEpochMs === null || ms > startEpochMs);
+}
 
 /** The race's clock less this device's. A jump of the server's clock is left out, as its start was taken before. */
 const offsetOf = ({ race, jumpedMs }, { offsetMs }) => race.clockOffsetMs + offsetMs - jumpedMs;
@@ -28,9 +33,11 @@ export function followEstimate(book, raceId, estimate) {
   if (!race || !entry) return book;
   const hasOwnStart = race.startEpochMs !== null && race.startSource !== "syncServer";
   const offsetMs = offsetOf(entry, estimate);
-  const clockOffsetMs = hasOwnStart || isFilmed(book, raceId) ? race.clockOffsetMs : offsetMs;
+  const stays = hasOwnStart || isFilmed(book, race);
+  const { clockOffsetMs, syncErrorMs } = stays ? race : { clockOffsetMs: offsetMs, syncErrorMs: estimate.rttMs / 2 };
   const bound = { errorMs: estimate.rttMs / 2 + Math.abs(offsetMs - clockOffsetMs), atMs: estimate.atMs };
-  const updated = clockOffsetMs === race.clockOffsetMs ? book : withRaces(book, { ...race, clockOffsetMs });
+  const isSame = clockOffsetMs === race.clockOffsetMs && syncErrorMs === race.syncErrorMs;
+  const updated = isSame ? book : withRaces(book, { ...race, clockOffsetMs, syncErrorMs });
   return withFollowed(updated, raceId, { ...entry, bound });
 }
 

@@ -56,6 +56,15 @@ test("what format version 1 stored opens whole", async () => {
   expect([...disk.files.keys()]).toEqual(expect.arrayContaining(Object.keys(sample.files)));
 });
 
+test("a mark in a stretch that was only frame-accurate is good to a frame", async () => {
+  const [uri, bytes] = [...disk.files].find(([name]) => name.endsWith("fine.json"));
+  const [, { epochMs }] = JSON.parse(sample.keys[keyStarting("marks:")]).data;
+  const findings = { ...JSON.parse(Buffer.from(bytes)), coarse: [{ fromMs: epochMs - 50, toMs: epochMs + 50 }] };
+  disk.files.set(uri, new TextEncoder().encode(JSON.stringify(findings)));
+  await launch();
+  expect(currentRace().marks[1]).toMatchObject({ readFrom: "fine", errorMs: 34 });
+});
+
 test("killed before any write of the migration, or with that write failing, it opens with each mark once", async () => {
   const moments = [];
   disk.onWrite = () => moments.push(disk.copy());

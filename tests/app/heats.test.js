@@ -330,6 +330,19 @@ describe("on the screens", () => {
     ]);
   });
 
+  test("a double tap that closes a dialog does not move the focus", async () => {
+    await whole.tap("Time zero");
+    await whole.pass(1000);
+    const nativeEvent = { pageX: 100, pageY: 400 };
+    fireEvent.press(screen.getByRole("button", { name: "Done" }), { nativeEvent });
+    for (const isHeld of [false, true]) {
+      await whole.pass(250);
+      fireEvent.press(screen.getByTestId("focus-area"), { nativeEvent });
+      await whole.pass(1000);
+      expect(Boolean(camera.focus)).toBe(isHeld);
+    }
+  });
+
   test("the demo race leaves a real one open, with its guide", async () => {
     await whole.tap("Start");
     const real = currentRace();

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import KnockNotice from "../../src/components/camera/KnockNotice";
+import { KnockNotice } from "../../src/components/camera/CameraNotices";
 import { camera } from "../support/fakeCamera";
 import { app, beginRace, currentRace, launch, newPhone, pass } from "../support/phone";
 import { renderInApp } from "../support/screens";

@@ -16,7 +16,7 @@ const PAUSE_MS = 2000;
 function lengthened(span, films) {
   const [earliest, latest] = [films[0].fromMs, films.at(-1).toMs];
   const [{ fromMs, toMs }] = cutTo([widen(span, RUN_UP_MS)], { fromMs: earliest, toMs: latest });
-  const lengthMs = Math.min(Math.max(toMs - fromMs, LEAST_MS), latest - earliest);
+  const lengthMs = clamp(toMs - fromMs, LEAST_MS, latest - earliest);
   const beginMs = clamp((fromMs + toMs - lengthMs) / 2, earliest, latest - lengthMs);
   return { fromMs: beginMs, toMs: beginMs + lengthMs };
 }

@@ -4,10 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 import { selectIsTooSlow } from "../../state/camera/createCamera";
 import { MIN_FPS } from "../../timing/frameRate.js";
 import { fallsShort, formatAccuracy } from "../../timing/rateMeter.js";
-import { useAppStore } from "../common/appContext";
+import { useApp, useAppStore } from "../common/appContext";
 import Pill from "../common/Pill";
+import Touch from "../common/Touch";
 import CameraProblem from "./CameraProblem";
-import KnockNotice from "./KnockNotice";
 import Level from "./Level";
 
 function RateNotice({ fps, wantedFps, isDemo }) {
@@ -25,6 +25,20 @@ function RateNotice({ fps, wantedFps, isDemo }) {
       </Pill>
     );
   return <Pill icon="speedometer-outline">{`${fps} fps · ${accuracy}`}</Pill>;
+}
+
+/** Stays until the guide is moved, the phone is put back, or the timer says that the guide is right. */
+export function KnockNotice() {
+  const isKnocked = useAppStore("knock", (state) => state.isKnocked);
+  const { confirmGuide } = useApp().knock;
+  if (!isKnocked) return null;
+  return (
+    <Touch label="The guide is on the finish" onPress={confirmGuide} className="self-start">
+      <Pill role="alert" tone="red" icon="warning" className="grow">
+        {"The phone has been knocked.\nDrag the guide to the finish, or tap here to keep it."}
+      </Pill>
+    </Touch>
+  );
 }
 
 const selectStatus = ({ source, fps, wantedFps, problem, clockMapping }) => ({

@@ -32,14 +32,17 @@ function Ring({ focus, box }) {
 
 /** Lies over the whole screen. A tap, also on a child, holds focus and exposure on that spot. A ring shows where, and how it went. */
 export default function FocusArea({ source, box, children }) {
-  const { focusAt } = useApp().camera;
+  const { camera, devices, pressGuard } = useApp();
   const focus = useAppStore("camera", (state) => state.focus);
   const isRecording = useAppStore("recorder", selectIsWindowOpen);
   if (!source.focusAt) return children;
 
-  function tap({ nativeEvent: { pageX, pageY } }) {
+  function tap(event) {
+    const { pageX: x, pageY: y } = event.nativeEvent;
+    // A dialog or screen that has just closed leaves the picture under the second tap.
+    if (pressGuard.isEcho({ atMs: devices.clock.timeOfEvent(event), x, y })) return;
     haptics.tap();
-    focusAt(inFrame(box, pageX, pageY));
+    camera.focusAt(inFrame(box, x, y));
   }
 
   return (

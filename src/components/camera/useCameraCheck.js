@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { CHECK_LENGTH_MS } from "../../state/camera/createCameraCheck";
+import { clamp } from "../../utils/clamp.js";
 import { useApp } from "../common/appContext";
 import { useTicking } from "../common/useTicking";
 
@@ -18,6 +19,6 @@ export function useCameraCheck() {
     );
   }
 
-  const leftMs = Math.min(Math.max(endMs - nowMs, 0), CHECK_LENGTH_MS);
+  const leftMs = clamp(endMs - nowMs, 0, CHECK_LENGTH_MS);
   return { start, secondsLeft: endMs ? Math.ceil(leftMs / 1000) : null, findings, error };
 }

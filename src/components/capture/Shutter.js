@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { AFTER_PRESS_MS } from "../../capture/window.js";
 import { selectIsTooSlow } from "../../state/camera/createCamera";
+import { clamp } from "../../utils/clamp.js";
 import { classNames } from "../../utils/classNames.js";
 import { colours, sizes } from "../../utils/theme.js";
 import { useApp, useAppStore } from "../common/appContext";
@@ -10,7 +11,7 @@ import { useScale } from "../common/useScale";
 import { useTicking } from "../common/useTicking";
 
 function Countdown({ pressMs, size }) {
-  const leftMs = Math.min(Math.max(pressMs + AFTER_PRESS_MS - useTicking(100), 0), AFTER_PRESS_MS);
+  const leftMs = clamp(pressMs + AFTER_PRESS_MS - useTicking(100), 0, AFTER_PRESS_MS);
   return (
     <Label bold size={size} colour={colours.ink}>
       {(leftMs / 1000).toFixed(1)}

@@ -36,7 +36,7 @@ function scaleScan({ speedPxPerS, rows }, marks, { least, most, maxHeight }) {
   // A slit image has no measured speed, and so no natural shape: it fills the frame.
   const pxPerMsAt = (drawn) =>
     speedPxPerS ? naturalPxPerMs({ speedPxPerS, height: rows }, drawn) : (most * drawn) / maxHeight;
-  const pxPerMs = Math.min(Math.max(pxPerMsAt(Math.min(FULL_HEIGHT, largest)), least), most);
+  const pxPerMs = clamp(pxPerMsAt(Math.min(FULL_HEIGHT, largest)), least, most);
   const naturalHeight = pxPerMs / pxPerMsAt(1);
   const drawnHeight = Math.min(naturalHeight, largest);
   const height = Math.round(Math.min(drawnHeight, maxHeight));

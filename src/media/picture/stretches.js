@@ -89,7 +89,7 @@ export function fillRows(rows, filmed, { rowMs, foldMs }) {
     const earliest = Math.max(film.fromMs, (2 * stretch.fromMs + (all[index - 1]?.toMs ?? -Infinity)) / 3);
     const latest = Math.min(film.toMs, (2 * stretch.toMs + (all[index + 1]?.fromMs ?? Infinity)) / 3);
     const [roomAhead, roomBehind] = [stretch.fromMs - earliest, latest - stretch.toMs].map((ms) => Math.max(ms, 0));
-    const aheadMs = Math.min(Math.max(spareMs / 2, spareMs - roomBehind), roomAhead);
+    const aheadMs = clamp(spareMs / 2, spareMs - roomBehind, roomAhead);
     return {
       ...stretch,
       fromMs: stretch.fromMs - aheadMs,

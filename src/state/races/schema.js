@@ -19,6 +19,8 @@ const Instant = z.object({
   /** How far it may be from the true start; null for a hand, or where that is unknown. */
   errorMs: orNull(z.number()),
   isRecalled: z._default(z.boolean(), false),
+  /** It was time zero until a later one took over. A sync client that was out of reach may have filmed its finishes. */
+  isEarlierStart: z._default(z.boolean(), false),
 });
 
 export const FinishMark = z.object({

@@ -1,6 +1,7 @@
 // Brings stored records up to this version's format, in memory. Storage then writes what changed before it removes
 // anything, and each step can be run again on what it left, so the app may be killed at any point.
-import { readJson } from "../../capture/readCapture.js";
+import { readFindings, readJson } from "../../capture/readCapture.js";
+import { readingErrorMs } from "../../media/viewer/reading.js";
 import { FORMAT_VERSION } from "../../utils/formatVersion.js";
 
 const FORMAT_1_RACE = {
@@ -40,8 +41,8 @@ async function gatherMarksInRaces(envelopes, files, { rewritten, replaced, remov
     }
 
     const race = envelopes.get(raceKey);
-    const errorMsOf = ({ readFrom }) => (readFrom === "slit" ? 1000 / capture.fps : undefined);
-    const marks = envelope.data.map((mark) => ({ ...mark, errorMs: errorMsOf(mark) }));
+    const findings = await readFindings(files, capture).catch(() => null);
+    const marks = envelope.data.map((mark) => ({ ...mark, errorMs: readingErrorMs(mark ?? {}, capture, findings) }));
     // A race in a later format took its marks in before the app was killed.
     if (race.version === 1) race.data.marks = [...(race.data.marks ?? []), ...marks];
     removed.set(key, raceKey);

@@ -9,24 +9,25 @@ export const EARLIER_RACES = 8;
 /** A demo race's start is not a start that another camera could time from. */
 const isShared = (race) => !race.isDemo;
 
+/** This phone may have been a client when the start was taken. */
+const sourceOf = ({ startSource, serverStartSource }) =>
+  startSource === "syncServer" ? (serverStartSource ?? "manual") : startSource;
+
 /** Serves until the returned function is called. */
 export function serve({ clock, net, store, races }) {
   const { port, code } = store.getState();
 
   function newsOf({ id, name, eventLabel, startEpochMs, startErrorMs, stopEpochMs, clockOffsetMs, ...race }) {
-    const startSource = race.startSource === "syncServer" ? (race.serverStartSource ?? "manual") : race.startSource;
     const earlierStarts = race.instants
-      .filter(
-        ({ kind, epochMs, isRecalled }) => ["start", "shot"].includes(kind) && !isRecalled && epochMs < startEpochMs,
-      )
+      .filter(({ epochMs, isEarlierStart, isRecalled }) => isEarlierStart && !isRecalled && epochMs < startEpochMs)
       .slice(-MOST_EARLIER_STARTS)
-      .map((each) => ({ startEpochMs: each.epochMs, startSource: each.startSource, startErrorMs: each.errorMs }));
+      .map((each) => ({ startEpochMs: each.epochMs, startSource: sourceOf(each), startErrorMs: each.errorMs }));
     const shared = {
       id,
       name,
       eventLabel,
       startEpochMs,
-      startSource,
+      startSource: sourceOf(race),
       startErrorMs,
       earlierStarts,
       stopEpochMs,

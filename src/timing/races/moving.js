@@ -82,6 +82,6 @@ export function withoutDoubledMarks({ races, captures }) {
 /** Keeps a moment among those that could be the race's time zero. */
 export function withInstant(race, instant) {
   if (race.instants.some(({ kind, epochMs }) => kind === instant.kind && epochMs === instant.epochMs)) return race;
-  const whole = { serverStartSource: null, errorMs: null, isRecalled: false, ...instant };
+  const whole = { serverStartSource: null, errorMs: null, isRecalled: false, isEarlierStart: false, ...instant };
   return { ...race, instants: [...race.instants, whole].sort((a, b) => a.epochMs - b.epochMs) };
 }

@@ -18,7 +18,12 @@ export function withTimeZero(race, instant) {
   const { epochMs, startSource, serverStartSource = null, errorMs = null } = instant;
   const staysStopped = race.state === "stopped" && race.stopEpochMs > epochMs;
   const start = { startEpochMs: epochMs, startSource, serverStartSource, startErrorMs: errorMs };
-  return withZeroRecalled({ ...withInstant(race, instant), ...start, ...(!staysStopped && RUNNING) }, false);
+  const wasZero = (each) => each.isEarlierStart || each.epochMs === race.startEpochMs;
+  const instants = withInstant(race, instant).instants.map((each) => ({
+    ...each,
+    isEarlierStart: each.epochMs < epochMs && wasZero(each),
+  }));
+  return withZeroRecalled({ ...race, instants, ...start, ...(!staysStopped && RUNNING) }, false);
 }
 
 /** Stop only freezes the display: finishes are still timed from time zero. */

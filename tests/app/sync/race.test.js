@@ -77,6 +77,18 @@ test("it follows 20 ppm of drift through half an hour", async () => {
   expect(Math.abs(watchMs() - serverWatchMs())).toBeLessThan(1);
 });
 
+test("a test shot half an hour before the start does not hold the race to an old offset", async () => {
+  await join(clockOf(300000, 40));
+  await recordFinish();
+  await pass(1800000);
+  await recordFinish();
+  server.start();
+  await pass(12000);
+  const finish = await recordFinish();
+  expect(Math.abs(finish().ms - 12000)).toBeLessThan(3);
+  expect(currentRace().syncErrorMs).toBeLessThan(10);
+});
+
 test("a start made here stays on this phone's clock, until the server gives one", async () => {
   await join(clockOf(300000, 40));
   app.races.pressStartStop(now());

@@ -196,6 +196,19 @@ test("whatever is pressed, cut off or restarted, each finish is timed from the l
     phones.server.races.undoStart();
     expect(watches()).toEqual(before);
   }
+
+  /** A real gun, whose frame the server picks only once the client has a finish. */
+  async function finishThenPick(answerGun) {
+    const { races } = phones.server;
+    const epochMs = serverNow() + races.currentRace().clockOffsetMs;
+    starts.push(performance.now());
+    await pass(200);
+    answerGun();
+    await pass(5000);
+    finishOn("client");
+    await pass(3000);
+    races.setTimeZero(races.currentRace().id, { kind: "frame", epochMs, startSource: "startFrame" });
+  }
   const nextHeat = () => phones.server.races.openNextHeat(phones.server.races.currentRace().id, serverNow());
 
   const STEPS = {
@@ -209,6 +222,17 @@ test("whatever is pressed, cut off or restarted, each finish is timed from the l
     undoneHeat: () => undone(nextHeat),
     serverFinish: () => finishOn("server"),
     clientFinish: () => finishOn("client"),
+    startFromClip: () => finishThenPick(() => {}),
+    handThenClip: () => finishThenPick(() => phones.server.races.startRace(serverNow())),
+    async falseStart() {
+      const id = fire();
+      await pass(1000);
+      phones.server.races.recallRace(id);
+      await pass(5000);
+      STEPS.gun();
+    },
+    newRace: () => phones.server.races.createRace({ name: "Final" }),
+    clientNextHeat: () => phones.client.races.openNextHeat(clientRace().id, phones.client.devices.clock.now()),
     cut: () => (wifi.network.isUp = false),
     mend: reconnect,
     restartServer: async () => (phones.server = await phones.server.reopen()),
@@ -237,5 +261,6 @@ test("whatever is pressed, cut off or restarted, each finish is timed from the l
   await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 16, size: "max" }), holds), {
     seed: 12,
     numRuns: 60,
+    examples: [[["cut", "startFromClip", "gun"]]],
   });
 });

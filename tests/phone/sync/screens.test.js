@@ -102,8 +102,11 @@ test("a client keeps its offset without the server, is stale after 2 minutes, an
   const server = serve();
   await join();
   const offset = fact("Offset");
+  server.start("gun");
+  await pass(100);
   server.close();
   await pass(118000);
+  expect([screen.getByText("sync lost"), screen.queryByText(/synced/)]).toEqual([expect.anything(), null]);
   expect(screen.queryByText("stale")).toBeNull();
   await pass(3000);
   expect([screen.getByText("stale"), fact("Offset")]).toEqual([expect.anything(), offset]);

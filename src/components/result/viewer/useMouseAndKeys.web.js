@@ -10,7 +10,7 @@ const KEY_ZOOM = 1.5;
 
 /**
  * Over the element in `ref` the wheel zooms, and scrolls if turned sideways or with Shift. Left and right nudge the
- * cursor, ten columns with Shift; up and down zoom about it.
+ * cursor, ten columns with Shift; + and - zoom about it. Up and down are Start/Stop and Record.
  */
 export function useMouseAndKeys(ref, live, stage, onNudge) {
   const isFocused = useIsFocused();
@@ -33,9 +33,9 @@ export function useMouseAndKeys(ref, live, stage, onNudge) {
   });
 
   const onKey = useEffectEvent((event) => {
-    if (event.altKey || event.metaKey || document.querySelector("[aria-modal], input:focus")) return;
+    if (event.altKey || event.ctrlKey || event.metaKey || document.querySelector("[aria-modal], input:focus")) return;
     const rightward = { ArrowLeft: -1, ArrowRight: 1 }[event.key];
-    const factor = { ArrowUp: KEY_ZOOM, ArrowDown: 1 / KEY_ZOOM }[event.key];
+    const factor = { "+": KEY_ZOOM, "=": KEY_ZOOM, "-": 1 / KEY_ZOOM }[event.key];
     const view = live.view.get();
     if (rightward) onNudge(rightward * timeSign(stage.timeline.direction) * (event.shiftKey ? 10 : 1));
     if (factor) show(zoomAbout(view, stage, factor, spotOf(project(view, stage), live.cursor.get())));

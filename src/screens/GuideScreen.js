@@ -12,15 +12,28 @@ const TOPICS = {
     "Drag the guide line onto the finish line, along its whole length. The level shows when the phone is upright.",
     "Tap the track to hold the focus. Wave a hand across the line: it shows in the strip above the buttons.",
   ],
-  "Timing a race": [
+  "Time a race": [
     "Press Start at the signal, or let Gun give it. A hand start is typically 0.1 to 0.2 s off.",
-    "Press Record as the athletes cross. It keeps 2 s before and 2 s after. For a long field, switch on Keep recording.",
-    "Pressed the wrong thing? Tap the badge beside the clock: every Start, Stop and shot is kept there.",
+    "Press Record as the athletes cross. For a long race or a whole evening, switch on Keep recording instead: it keeps whatever crosses the line.",
+    "Next heat opens the next heat, and so does any start after a finish.",
   ],
-  "Read the torso": [
-    "The picture is the finish line over time, so every upright line in it is one instant.",
-    "Put the cursor on the front of the torso: not the head, neck, arms or legs. Then tap Add mark.",
-    "Next athlete suggests a torso. Check it before you accept it.",
+  "Read the picture": [
+    "The picture is the finish line over time, so every upright line in it is one instant. The blue button is the next thing to do.",
+    "Accept all marks the athletes with green rings. A mark belongs on the front of the torso: not the head, neck, arms or legs.",
+    "To mark someone yourself, drag the cursor there and tap Add mark. To change a mark, tap its row.",
+  ],
+  "Names and results": [
+    "Paste your heats, or a squad's names, into Start list. Naming a finisher is then one tap.",
+    "Wind, DNS, DNF and DQ are in Heat details, under More (…) on the result.",
+    "Results ranks the heats together, and shares them as text, CSV or LIF.",
+  ],
+  "If something goes wrong": [
+    "Pressed the wrong thing? Tap the badge beside the clock. Every Start, Stop and shot is kept there, with Undo.",
+    "Missed the start? Record anyway. In Heat details, one athlete's stopwatch time gives all the others.",
+    "Guide off the line? Move the line, under More, scans the video again.",
+  ],
+  "A real gun": [
+    "Tap Mark start before the commands, and Start at the shot. After the finish, Use the shot replaces your press with the gun's own flash or sound.",
   ],
   "The zero test": [
     "A Bluetooth speaker sounds late. To measure by how much, hold it beside the phone and make a new race.",

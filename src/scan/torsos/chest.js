@@ -140,7 +140,7 @@ export function* timeChest(plan, person) {
   return {
     epochMs: dueMs + latenessAt(read, dueMs),
     // Kept to the middle of the torso, since the figure's shoulders and hips are only estimates.
-    y: person.y + (clamp(downOf(solid.indexOf(dueMs) + 0.5), 0.3, 0.5) - 0.5) * person.size + views[0].drop,
+    y: person.y + (clamp(downOf(solid.indexOf(dueMs) + 0.5), 0.4, 0.55) - 0.5) * person.size + views[0].drop,
     agreement: onLine.length / LEVELS,
   };
 }

@@ -4,7 +4,7 @@ import { likeness, rankOf, spineAt } from "./figure.js";
 import { difference } from "./overlay.js";
 
 /** A figure is a person if its score, less the costs below, is over this. */
-const LEAST_SCORE = 7.9;
+const LEAST_SCORE = 8;
 /** For a torso that is also another's torso or head, and more if it has that one's colour. */
 const SHARED_TORSO_COST = 4;
 const SAME_KIT_COST = 5;

@@ -6,11 +6,16 @@ import { difference, STEADY } from "./overlay.js";
 const LEAST_SIZE = 0.025;
 /** Where the colour along a run changes by this much, one athlete may end and another begin. */
 const NEW_COLOUR = 75;
-/** A run is tried as a torso of these many times its length, with these leans. The first dips for the line. */
-const SLENDERNESS = [1.2, 1.6, 2.1, 2.9];
-const LEANS = [0.7, 0.2, 0.2, 0.2];
+/** A run is tried as a torso of these shapes, `tall` being in lengths of the run. The first dips for the line. */
+const SHAPES = [
+  { tall: 1.2, lean: 0.7 },
+  { tall: 1.6, lean: 0.2 },
+  { tall: 2.1, lean: 0.2 },
+  { tall: 2.9, lean: 0.2 },
+];
 /** Runs are tried this many of their lengths apart. */
 const ROW_SPACING = 0.2;
+/** A guess that scores less than this is not worth adjusting. */
 const LEAST_FIRST_SCORE = 6;
 /** Two figures that differ by less than this many sizes, in place and in size, end as the same one. */
 const SAME_FIGURE = 0.3;
@@ -55,17 +60,16 @@ function* firstGuesses({ cells, speeds, steady, steps, rowPitch, startMs, stepMs
     const girth = (to - from) * stepMs * Math.abs(speed);
     if (row % Math.round((ROW_SPACING * girth) / rowPitch) > 0) return;
     const ms = startMs + ((from + to) / 2 - row * steps) * stepMs;
-    for (let index = 0; index < SLENDERNESS.length; index++) {
-      const size = girth * SLENDERNESS[index];
-      const guess =
-        size >= leastSize &&
-        fit({ y: (row + 0.5) * rowPitch, ms, size, girth, lean: LEANS[index], speed }, LEAST_FIRST_SCORE);
+    const y = (row + 0.5) * rowPitch;
+    for (const { tall, lean } of SHAPES) {
+      const size = girth * tall;
+      const guess = size >= leastSize && fit({ y, ms, size, girth, lean, speed }, LEAST_FIRST_SCORE);
       if (guess) guesses.push(guess);
     }
   }
   for (let index = 0; index < steady.length; index++) {
     if (cells[steady[index] - 1] >> 24 < STEADY) visitRun(cells, steady[index], tryRun);
-    if (index % 200 === 0) yield;
+    if (index % 50 === 0) yield;
   }
   return guesses.sort((a, b) => rankOf(b) - rankOf(a));
 }
@@ -103,11 +107,11 @@ export function* findFigures(overlay) {
   const tried = [];
   const figures = [];
   for (const guess of yield* firstGuesses(overlay, fit, leastSize)) {
+    yield;
     if (tried.some((other) => isSame(other, guess)) || figures.some((other) => isOutdone(guess, other))) continue;
     const figure = improve(fit, improve(fit, guess, 1, leastSize), 0.5, leastSize);
     tried.push(guess, figure);
     figures.push(figure);
-    yield;
   }
   return figures;
 }

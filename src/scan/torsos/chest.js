@@ -31,7 +31,7 @@ const BACKWARD_COST = 0.5;
 const MOST_BULGE = 0.07;
 const ON_LINE = 0.015;
 /** The front is as far forward as this many neighbouring levels all are. */
-const THICKNESS = 2;
+const THICKNESS = 3;
 
 const downOf = (level) => TOP + ((BOTTOM - TOP) * level) / (LEVELS - 1);
 const known = (values) => values.filter((value) => value < Infinity);
@@ -140,7 +140,7 @@ export function* timeChest(plan, person) {
   return {
     epochMs: dueMs + latenessAt(read, dueMs),
     // Kept to the middle of the torso, since the figure's shoulders and hips are only estimates.
-    y: person.y + (clamp(downOf(solid.indexOf(dueMs) + 0.5), 0.4, 0.55) - 0.5) * person.size + views[0].drop,
+    y: person.y + (clamp(downOf(solid.indexOf(dueMs) + 1), 0.4, 0.55) - 0.5) * person.size + views[0].drop,
     agreement: onLine.length / LEVELS,
   };
 }

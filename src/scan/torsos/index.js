@@ -8,8 +8,8 @@ import { bodySpeeds } from "./speeds.js";
 import { isOnlyLight } from "./views.js";
 
 /** A sure suggestion passed as a person by this margin, and this share of its front lies on one line. */
-const SURE_MARGIN = 2.4;
-const SURE_AGREEMENT = 0.45;
+const SURE_MARGIN = 2.2;
+const SURE_AGREEMENT = 0.3;
 
 const isWithin = (ms, { fromMs, toMs }) => fromMs <= ms && ms <= toMs;
 

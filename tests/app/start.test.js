@@ -71,8 +71,25 @@ describe("on screen", () => {
     await tap("At the finish of a 100 m");
     await tap("Use as time zero");
     expect(Math.abs(currentRace().startEpochMs - (heardMs - 291.5))).toBeLessThan(FRAME_MS + 4);
-    expect(currentRace().startErrorMs).toBe(34);
   });
+
+  test.each([
+    [true, 34],
+    [false, 434],
+  ])(
+    "with the video's alignment %s, a frame picked by its picture is good to %d ms",
+    async (isVideoAligned, errorMs) => {
+      await recordClip(1000);
+      await pass(2000);
+      act(() => app.startClips.putClips([{ ...clips()[0], isVideoAligned }]));
+      await pass(500);
+      expect(screen.queryAllByText(/Not exact/)).toHaveLength(isVideoAligned ? 0 : 1);
+      await tap("Next frame");
+      await tap("Use as time zero");
+      await phone.restart();
+      expect([clips()[0].isVideoAligned, currentRace().startErrorMs]).toEqual([isVideoAligned, errorMs]);
+    },
+  );
 
   test("after a false start the finder opens on the flash nearest the Start press, and goes round", async () => {
     microphone.answer = "denied";

@@ -1,4 +1,5 @@
 // A pick is a moment of a start clip, `{ kind, epochMs }`: a "frame" at its timestamp, or a "sound" when it was heard.
+import { START_DOUBT_MS } from "../../media/video/align/possibleOffsets.js";
 import { frameIntervalMs, nearestIndex } from "../../timing/frameRate.js";
 import { travelErrorMs, zeroWhenHearing } from "../../timing/sound.js";
 import { clamp } from "../../utils/clamp.js";
@@ -24,15 +25,20 @@ export const firstMoment = ({ frames, sound }) =>
 /** When the gun went off, by a pick. A sound was made earlier than it was heard, `metres` away. */
 export const firedAt = ({ kind, epochMs }, metres) => (kind === "sound" ? zeroWhenHearing(epochMs, metres) : epochMs);
 
-/** The time zero that a pick gives, as `{ epochMs, errorMs }`. A flash came at some time since the frame before. */
-export function zeroOf({ frames, sound }, pick, metres) {
+/**
+ * The time zero that a pick gives, as `{ epochMs, errorMs }`. A flash came at some time since the frame before. Any other
+ * frame is chosen by its picture, and with `isVideoGuessed` that may be of another moment.
+ */
+export function zeroOf({ frames, sound }, pick, metres, isVideoGuessed = false) {
   const epochMs = firedAt(pick, metres);
   if (pick.kind === "sound") {
     const pointingMs = sound.soundsMs.includes(pick.epochMs) ? 0 : POINTED_MS;
     return { epochMs, errorMs: Math.ceil(MICROPHONE_MS + pointingMs + travelErrorMs(metres)) };
   }
   const beforeMs = frames.times[nearestIndex(frames.times, epochMs) - 1];
-  return { epochMs, errorMs: Math.ceil(beforeMs === undefined ? frameIntervalMs(frames.times) : epochMs - beforeMs) };
+  const frameMs = beforeMs === undefined ? frameIntervalMs(frames.times) : epochMs - beforeMs;
+  const pictureMs = isVideoGuessed && !frames.flashesMs.includes(epochMs) ? START_DOUBT_MS : 0;
+  return { epochMs, errorMs: Math.ceil(frameMs + pictureMs) };
 }
 
 /** The frame after (`by` 1) or before (-1) a moment, or null at the clip's end. */

@@ -24,6 +24,7 @@ export default function PickedFrame({ clip, epochMs }) {
           path={clip.videoPath}
           times={times}
           index={index}
+          isAligned={clip.isVideoAligned}
           guideX={clip.guideX}
           style={StyleSheet.absoluteFill}
         />

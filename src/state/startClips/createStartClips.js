@@ -84,7 +84,8 @@ export function createStartClips({ files, newId }, { storage, races }) {
       selectedSoundEpochMs: kind === "sound" ? epochMs : undefined,
       ...(kind === "sound" && { gunDistanceM: metres }),
     });
-    return races.setTimeZero(clip.raceId, { kind, startSource: "startFrame", ...zeroOf(contents, pick, metres) });
+    const zero = zeroOf(contents, pick, metres, Boolean(clip.videoPath) && !clip.isVideoAligned);
+    return races.setTimeZero(clip.raceId, { kind, startSource: "startFrame", ...zero });
   }
 
   return {

@@ -14,6 +14,7 @@ const StartClip = z.object({
   brightnessChecksum: z.optional(z.int()),
   videoPath: text,
   videoTimestampsPath: text,
+  isVideoAligned: z._default(z.nullable(z.boolean()), null),
   audioPeaksPath: text,
   audioChecksum: z.optional(z.int()),
   /** When the first peak begins. There is one for each millisecond. */

@@ -4,7 +4,7 @@ import { countDropped, fallsShort, formatAccuracy } from "../timing/rateMeter.js
 import { counted } from "../utils/counted.js";
 
 const CLOCKS = { boot: "Sensor stamps on the boot clock", monotonic: "Sensor stamps on the monotonic clock" };
-const TIES = {
+const ALIGNED_BY = {
   timestamps: "by the frames' own stamps",
   rhythm: "by the rhythm of the frames",
   pictures: "by comparing pictures",
@@ -48,10 +48,10 @@ function ofVideo({ times, hasVideo, clip }) {
   const matched = clip.times.filter((ms) => Math.abs(times[nearestIndex(times, ms)] - ms) < SAME_FRAME_MS).length;
   const missingMs = Math.round(clip.gaps.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0));
   const sentences = [
-    `Tied ${TIES[method]}, ${isSure ? "to the frame" : `to within ${withinMs} ms`}.`,
+    `Aligned ${ALIGNED_BY[method]}, ${isSure ? "to the frame" : `to within ${withinMs} ms`}.`,
     `${matched} of ${counted(clip.times.length, "video frame")} have a slit step.`,
     missingMs > 0 && `${missingMs} ms of video is missing.`,
-    !isSure && "Movement across the middle of the picture ties them better.",
+    !isSure && "Movement across the middle of the picture aligns them better.",
   ];
   return finding(name, isSure && missingMs === 0, sentences.filter(Boolean).join(" "));
 }

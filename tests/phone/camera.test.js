@@ -316,7 +316,7 @@ describe("the camera check", () => {
     for (let tries = 0; tries < 30 && !screen.queryByText("Report"); tries++) await pass(500);
   }
 
-  test("reports rate, drops, clock and tie as text to share, and keeps no file", async () => {
+  test("reports rate, drops, clock and alignment as text to share, and keeps no file", async () => {
     const share = jest.spyOn(Share, "share").mockResolvedValue({});
     camera.scene = (x, y, timeMs) => 128 + 100 * Math.sin(timeMs / 170 + Math.sin(timeMs / 410) + y / 9);
     camera.drops = (index) => index % 30 === 0;
@@ -326,7 +326,7 @@ describe("the camera check", () => {
       expect.stringMatching(/^Frame rate \(good\): 29.0 fps of 30 asked for, at 36 × 64/),
       expect.stringMatching(/^Dropped frames \(weak\): 10 of 300\. .* 66.7 ms/),
       expect.stringMatching(isIos ? /^Clock \(good\): .* monotonic clock/ : /^Clock \(good\): .* boot clock/),
-      expect.stringMatching(/^Video and scan \(good\): Tied .* to the frame\. 11\d of 12\d video frames/),
+      expect.stringMatching(/^Video and scan \(good\): Aligned .* to the frame\. 11\d of 12\d video frames/),
     ]);
     expect([...disk.files.keys()].filter((uri) => uri.includes("camera-check"))).toEqual([]);
   });

@@ -102,7 +102,9 @@ test("the mouse moves the cursor, zooms to 8 times and marks with a click", asyn
     return readings[1] - readings[0];
   }
 
-  await msAcross();
+  const wholeMs = await msAcross();
+  await page.keyboard.press("+");
+  await expect.poll(msAcross).toBeLessThan(wholeMs / 1.2);
   await page.mouse.wheel(0, -3000);
   const { speedPxPerS } = JSON.parse(await storedFile(page, capture.fineFindingsPath));
   const closeMs = 200 / ((8 * (box.height - FLAGS_AND_RULER_PX) * speedPxPerS) / capture.imageHeightPx / 1000);

@@ -29,7 +29,7 @@ const TOPICS = {
   ],
   "If something goes wrong": [
     "Pressed the wrong thing? Tap the badge beside the clock. Every Start, Stop and shot is kept there, with Undo.",
-    "Missed the start? Record anyway. In Heat details, one athlete's stopwatch time gives all the others.",
+    "Missed the start? Record and mark anyway. Then tap the badge: one athlete's stopwatch time gives all the others.",
     "Guide off the line? Move the line, under More, scans the video again.",
   ],
   "A real gun": [

@@ -136,6 +136,18 @@ describe("a start", () => {
   const Question = () => <HeatQuestion race={currentRace()} />;
   const answer = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
+  test("names races of different events in full when it asks, and gives an unmarked finish a rough time", async () => {
+    app.races.updateRace(currentRace().id, { name: "Girls Heat 1" });
+    press();
+    await pass(60000);
+    app.races.createRace({ name: "Boys Heat 1" });
+    press();
+    await finishAfter(12500, { isMarked: false });
+    renderInApp(<Question />);
+    const answers = screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
+    expect(answers).toEqual(["Boys Heat 1\nabout 0:12", "Girls Heat 1\nabout 1:12"]);
+  });
+
   test("with an earlier heat still out leaves the choice to the judge, who is asked once", async () => {
     press();
     await finishAfter(50000);

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Share } from "react-native";
 import { useAppStore } from "../../src/components/common/appContext";
 import NamingStrip from "../../src/components/meet/NamingStrip";
+import TimeZeroDialog from "../../src/components/races/TimeZeroDialog";
 import { rankRace } from "../../src/meet/rankRace.js";
 import ResultsScreen from "../../src/screens/ResultsScreen";
 import StartListScreen from "../../src/screens/StartListScreen";
@@ -126,6 +127,18 @@ test("a name that reversed its line is mended as it is read", async () => {
   await app.storage.flush();
   await restart();
   expect(currentRace().name).toBe("Heat 1");
+});
+
+test("the Time zero list of a race with finishers and no start offers the stopwatch", async () => {
+  app.races.createRace({ name: "Rep 1" });
+  run(8100, 8300);
+  app.races.recallRace(currentRace().id);
+  renderScreens({ Result: () => <TimeZeroDialog race={currentRace()} onClose={() => {}} /> });
+  await tap("Use a stopwatch time");
+  await tap("Place 2", "radio");
+  type("Stopwatch time", "12.4");
+  await tap("Set time zero");
+  expect(table()).toEqual(["1  0:12.20", "2  0:12.40"]);
 });
 
 describe("on Results", () => {

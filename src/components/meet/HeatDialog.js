@@ -9,7 +9,7 @@ import Button from "../common/Button";
 import Dialog from "../common/Dialog";
 import Field from "../common/Field";
 import Label from "../common/Label";
-import StopwatchZero from "./StopwatchZero";
+import StopwatchZero, { StopwatchButton } from "./StopwatchZero";
 import { useAthletes } from "./useAthletes";
 
 function StatusRow({ label, entry, onChange }) {
@@ -92,27 +92,11 @@ export default function HeatDialog({ race, onClose }) {
     </View>
   );
 
+  if (isZeroing) return <StopwatchZero race={race} onDone={onClose} onCancel={() => setIsZeroing(false)} />;
   return (
-    <Dialog
-      icon={isZeroing ? "stopwatch" : "list"}
-      title={isZeroing ? "Time zero from a stopwatch" : race.name}
-      footer={!isZeroing && windAndDone}
-      onClose={finish}
-    >
-      {isZeroing ? (
-        <StopwatchZero race={race} onDone={onClose} onCancel={() => setIsZeroing(false)} />
-      ) : (
-        <>
-          <Statuses race={race} />
-          {race.marks.some(({ counts }) => counts) && (
-            <Button
-              icon="stopwatch-outline"
-              label="Use a stopwatch time"
-              onPress={() => saveWindThen(() => setIsZeroing(true))}
-            />
-          )}
-        </>
-      )}
+    <Dialog icon="list" title={race.name} footer={windAndDone} onClose={finish}>
+      <Statuses race={race} />
+      <StopwatchButton race={race} onPress={() => saveWindThen(() => setIsZeroing(true))} />
     </Dialog>
   );
 }

@@ -18,14 +18,18 @@ function findQuestion(book, race) {
   return { early: capturesBeforeStart(book, race) };
 }
 
-function describeUnder(heat, race, epochMs) {
-  const { heat: number } = splitHeatName(heat.name);
-  const name = number && heat.eventLabel === race.eventLabel ? `Heat ${number}` : heat.name;
-  const time =
-    heat.startEpochMs === null
-      ? "no start"
-      : formatRaceTime(Math.round(onClockOf(heat, race, epochMs) - heat.startEpochMs));
-  return `${name}\n${time}`;
+/** Where the `heats` are of one event, the ends of their names are enough to tell them apart. */
+function shortNameOf({ name }, heats) {
+  const { event } = splitHeatName(name);
+  const isOneEvent = heats.every((heat) => splitHeatName(heat.name).event === event);
+  return (isOneEvent && name.slice(event.length).replace(/^[\s,:-]+/, "")) || name;
+}
+
+/** Until someone in a capture is marked, only the time of its press is known. */
+function timeUnder(heat, race, capture) {
+  if (heat.startEpochMs === null) return "no start";
+  const time = formatRaceTime(Math.round(onClockOf(heat, race, momentOf(capture, race)) - heat.startEpochMs));
+  return race.marks.some(({ captureId }) => captureId === capture.id) ? time : `about ${time.slice(0, -3)}`;
 }
 
 function Question({ text, answers }) {
@@ -56,10 +60,10 @@ export default function HeatQuestion({ race }) {
   if (capture) {
     const answers = heats.map((heat) => ({
       key: heat.id,
-      label: describeUnder(heat, race, momentOf(capture, race)),
+      label: `${shortNameOf(heat, heats)}\n${timeUnder(heat, race, capture)}`,
       onPress: () => moveCapture(capture.id, heat.id),
     }));
-    return <Question text="Another heat may still have been running. Whose finish is this?" answers={answers} />;
+    return <Question text="Heats may have overlapped. Whose finish is this?" answers={answers} />;
   }
   if (early.length === 0) return null;
   const ids = early.map(({ id }) => id);

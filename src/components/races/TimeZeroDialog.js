@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { formatClockTime, formatRaceTime } from "../../timing/format.js";
 import { useApp, useAppStore } from "../common/appContext";
 import Button from "../common/Button";
 import Choice from "../common/Choice";
 import Dialog from "../common/Dialog";
+import StopwatchZero, { StopwatchButton } from "../meet/StopwatchZero";
 import StartClipList from "../start/StartClipList";
 
 const KINDS = {
@@ -28,6 +30,7 @@ function describe({ kind, epochMs, isRecalled }, { nextHeatName, winnerMs }) {
 export default function TimeZeroDialog({ race, onClose }) {
   const { resumeRace, setTimeZero, previewTimeZero, undoStart } = useApp().races;
   const undo = useAppStore("races", (state) => state.undo);
+  const [isZeroing, setIsZeroing] = useState(false);
   const { instants } = race;
   const options = instants.map((instant) => ({
     value: instant,
@@ -45,6 +48,7 @@ export default function TimeZeroDialog({ race, onClose }) {
     undoStart();
   }
 
+  if (isZeroing) return <StopwatchZero race={race} onDone={onClose} onCancel={() => setIsZeroing(false)} />;
   return (
     <Dialog
       overCamera
@@ -60,6 +64,7 @@ export default function TimeZeroDialog({ race, onClose }) {
         onChange={choose}
       />
       <StartClipList race={race} onOpen={onClose} />
+      {race.startEpochMs === null && <StopwatchButton race={race} onPress={() => setIsZeroing(true)} />}
       {[undo?.raceId, undo?.openedId].includes(race.id) && (
         <Button icon="arrow-undo" label={`Undo ${undo.name}`} onPress={takeBack} />
       )}

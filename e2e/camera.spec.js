@@ -145,6 +145,6 @@ test.describe("with a video file as the camera", () => {
     const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Share report").click()]);
     const report = readFileSync(await download.path(), "utf8");
     expect(report).toMatch(/Frame rate .*: (2\d|30)\.\d fps of 30 asked for, at 180 × 320/);
-    expect(report).toMatch(/Tied by the frames' own stamps, to the frame\. (\d+) of \1 video frames/);
+    expect(report).toMatch(/Aligned by the frames' own stamps, to the frame\. (\d+) of \1 video frames/);
   });
 });

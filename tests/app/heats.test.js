@@ -294,10 +294,13 @@ describe("on a start list", () => {
 
 describe("on the screens", () => {
   /** Two taps at one spot, on whatever is then under the finger. */
-  async function doubleTap(first, second) {
+  async function doubleTap(first, second, secondRole = "button") {
     const nativeEvent = { pageX: 100, pageY: 700 };
-    for (const name of [first, second]) {
-      const control = screen.getByRole("button", { name });
+    for (const [role, name] of [
+      ["button", first],
+      [secondRole, second],
+    ]) {
+      const control = screen.getByRole(role, { name });
       ["pressIn", "pressOut", "press"].forEach((event) => fireEvent(control, event, { nativeEvent }));
       await whole.pass(250);
     }
@@ -328,6 +331,11 @@ describe("on the screens", () => {
     await whole.pass(1000);
     await doubleTap("Beside the start", "Fire");
     expect(speaker.heard).toEqual([]);
+
+    await whole.tap("Back");
+    await whole.pass(1000);
+    await doubleTap("Gun", "Commands", "radio");
+    expect(app.settings.store.getState().wayToFire).toBe("atOnce");
   });
 
   test("the offer of Undo goes at the next tap, and stays in the Time zero list", async () => {

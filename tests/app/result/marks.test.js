@@ -133,6 +133,26 @@ test("a mark can be set not to count, moved and removed, and each is undone in v
   }
 });
 
+test("the second tap of a double tap neither adds a mark after Move here, nor removes one after Add mark", async () => {
+  await open([THREE[0]]);
+  const tap = (name) => fireEvent.press(control(name), { nativeEvent: { pageX: 100, pageY: 700 } });
+  await press("Accept all");
+  await press(/^Place 1/);
+  await press("Move mark");
+  await press("Nudge later");
+  ["Move here", "Add mark"].forEach(tap);
+  expect(marks()).toHaveLength(1);
+  await settle();
+  for (let step = 0; step < 3; step++) await press("Nudge later");
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  tap("Add mark");
+  await act(async () => {});
+  screen
+    .getAllByRole("button")
+    .forEach((button) => fireEvent.press(button, { nativeEvent: { pageX: 100, pageY: 700 } }));
+  expect(marks()).toHaveLength(2);
+});
+
 test("a Move that was dropped for another mark does not come back", async () => {
   await open([THREE[0], THREE[2]]);
   await press("Accept all");

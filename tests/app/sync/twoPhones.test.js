@@ -143,7 +143,9 @@ describe("a client", () => {
   });
 
   test("states its bound also where it hears of the start only after the finish", async () => {
+    await pass(100);
     phones.server.races.recallRace(clientRace().id);
+    phones.server.races.createRace({ name: "Final" });
     await pass(100);
     wifi.network.isUp = false;
     await pass(1800000);

@@ -1,7 +1,10 @@
-// storage-v1.json is a phone's storage at format version 1. It never changes: every later release must open it whole.
+// Each sample is a phone's storage as the app left it in one format. None ever changes: every later release must open it whole.
 import { readFine, readSlit, readVideoTimes } from "../../src/capture/readCapture.js";
 import { readClip } from "../../src/capture/start/clipFiles.js";
+import { describePrecision } from "../../src/meet/precision.js";
+import { rankRace } from "../../src/meet/rankRace.js";
 import sample from "../fixtures/storage-v1.json";
+import sampleOfFormat2 from "../fixtures/storage-v2.json";
 import { disk } from "../support/disk";
 import { allCaptures, app, currentRace, launch, newPhone, restart, pass, resultsOfRace, toast } from "../support/phone";
 
@@ -10,16 +13,56 @@ jest.useFakeTimers();
 const keyStarting = (prefix) => Object.keys(sample.keys).find((key) => key.startsWith(prefix));
 const labels = () => currentRace().marks.map(({ label }) => label);
 
-function restoreSample() {
+function restoreSample({ keys, folders, files } = sample) {
   newPhone();
-  disk.keys = new Map(Object.entries(sample.keys));
-  disk.folders = new Set(sample.folders);
-  disk.files = new Map(
-    Object.entries(sample.files).map(([uri, text]) => [uri, new Uint8Array(Buffer.from(text, "base64"))]),
-  );
+  disk.keys = new Map(Object.entries(keys));
+  disk.folders = new Set(folders);
+  disk.files = new Map(Object.entries(files).map(([uri, text]) => [uri, new Uint8Array(Buffer.from(text, "base64"))]));
 }
 
-beforeEach(restoreSample);
+beforeEach(() => restoreSample());
+
+test.each([
+  ["its records", sampleOfFormat2.keys],
+  [
+    "the copies beside its files",
+    Object.fromEntries(Object.entries(sampleOfFormat2.keys).filter(([key]) => !key.includes(":"))),
+  ],
+])("what format version 2 stored opens whole from %s", async (_, keys) => {
+  restoreSample({ ...sampleOfFormat2, keys });
+  await launch();
+  const { files } = app.devices;
+
+  const race = currentRace();
+  expect(toast()?.text).toBeUndefined();
+  expect(race).toMatchObject({ name: "100 m Heat 1", wind: -1.2, listing: { index: 0 }, ruledOut: [{ y: 0.5 }] });
+  expect(race.instants.map(({ kind }) => kind)).toEqual(["sound", "start", "stop"]);
+  expect(rankRace(race).rows.map(({ placeText, bib, name, raceTimeMs }) => [placeText, bib, name, raceTimeMs])).toEqual(
+    [
+      ["1", "007", "Álpha", 11000],
+      ["1", "12", "Bravo", 11002],
+      ["3", "", "Guest", 11150],
+      ["DNS", "13", "Charlie", null],
+    ],
+  );
+  expect(describePrecision(race, allCaptures())).toBe("Gaps ±0.008 s, times ±0.09 s");
+  expect(app.settings.store.getState()).toMatchObject({ slitWidthPx: 3, walkBackS: 30, gunSound: "horn" });
+  expect(app.meet.store.getState()).toMatchObject({ list: { heats: [{}, { heat: 2 }] }, names: [{ name: "Guest" }] });
+  const { role, serverRaceId, followed } = app.sync.store.getState();
+  expect([role, followed[serverRaceId].bound.errorMs]).toEqual(["client", 1]);
+  expect(app.races.raceById(serverRaceId)).toMatchObject({ name: "Final", state: "running", serverStartSource: "gun" });
+
+  const [capture] = allCaptures();
+  const [clip] = Object.values(app.startClips.store.getState().clips);
+  expect(capture).toMatchObject({ runId: expect.any(String), isVideoAligned: true, holes: [{ cause: "background" }] });
+  expect(clip).toMatchObject({ gunDistanceM: 100, isVideoAligned: false });
+  const reading = [...[readSlit, readFine, readVideoTimes].map((read) => read(files, capture)), readClip(files, clip)];
+  const [slit, fine, videoTimes, { frames, sound }] = await Promise.all([...reading, pass(100)]);
+  expect([slit.times, videoTimes, fine.times, frames.times, sound.shotsMs].map(({ length }) => length)).toEqual([
+    45, 45, 1500, 15, 1,
+  ]);
+  expect([...disk.files.keys()].sort()).toEqual(Object.keys(sampleOfFormat2.files).sort());
+});
 
 test("what format version 1 stored opens whole", async () => {
   await launch();

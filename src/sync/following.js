@@ -108,11 +108,12 @@ function takeStop(book, { id, stopEpochMs }) {
 
 /** A field may be on its way in any race that has a start, so only a later start takes the camera from it. */
 function isToBeOpened(book, race, { hasNewStart, isNewlyOpen }) {
-  const open = book.races[book.currentId];
-  const isOpenIdle = !open || open.isDemo || open.startEpochMs === null;
+  // Behind a demo that is being tried, the real race is still the open one.
+  const open = book.races[book.realId];
+  const isOpenIdle = !open || open.startEpochMs === null;
   if (race.startEpochMs === null) return isNewlyOpen && isOpenIdle;
   if (!hasNewStart) return isNewlyOpen && !(open && book.followed[open.id]);
-  return isOpenIdle || onClockOf(open, race, race.startEpochMs) > open.startEpochMs;
+  return isOpenIdle || open.id === race.id || onClockOf(open, race, race.startEpochMs) > open.startEpochMs;
 }
 
 /** Whether a race that is not open on the server began while this phone went on filming an earlier one. */

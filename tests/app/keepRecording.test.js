@@ -181,6 +181,23 @@ describe("Keep recording", () => {
     ]);
   });
 
+  test("keeps the hole and the finishers of a heat that is undone", async () => {
+    app.races.pressStartStop(now());
+    runIn(1000, 9000);
+    await keepFor(3000);
+    app.races.startRace(now());
+    await pass(500);
+    setAppState("background");
+    await pass(2000);
+    setAppState("active");
+    await pass(3700);
+    app.races.undoStart();
+    await switchOff();
+    expectEachKeptOnce();
+    expect(inOrder().map(({ raceId }) => raceId)).toEqual([currentRace().id, currentRace().id]);
+    expect([currentRace().name, allHoles().map(([cause]) => cause)]).toEqual(["Heat 1", ["background"]]);
+  });
+
   test("is still on after a kill, unless that was long ago", async () => {
     runIn(1000);
     await keepFor(11000);

@@ -8,9 +8,9 @@ const idsOf = (records) => records.map(({ id }) => id);
 /** `readUnstored()` lists the finishes that have no capture here (see timing/races/whichHeat.js). */
 export function createFiling({ storage, raceBook, captures, getStartClips, readUnstored }) {
   function readBook() {
-    const { races, currentId } = raceBook.store.getState();
+    const { races, currentId, realId } = raceBook.store.getState();
     const filmed = { captures: captures.store.getState().captures, clips: getStartClips().store.getState().clips };
-    return { races, currentId, ...filmed, unstored: readUnstored() };
+    return { races, currentId, realId, ...filmed, unstored: readUnstored() };
   }
 
   /** Stores what has changed in a book. `more` goes to `putRaces`. */

@@ -15,10 +15,17 @@ export function startRun({ id, fromMs, seenMs, onHole, onKept }, { line, openDra
   let [lastMs, keptUntilMs] = [seenMs, fromMs];
   let cutter, slitWidthPx, draft, seamMs, pausedInId;
 
+  const noteHole = (raceId, hole) => holes.set(raceId, withHole(holes.get(raceId) ?? [], hole));
+
   function placeHoles() {
+    // The holes of a heat that was undone belong to the race that took its place.
+    for (const [raceId, waiting] of [...holes].filter(([raceId]) => !races.raceById(raceId))) {
+      holes.delete(raceId);
+      if (races.currentRace()) waiting.forEach((hole) => noteHole(races.raceAt(hole.toMs).id, hole));
+    }
     for (const [raceId, waiting] of holes) {
       const [race, capture] = [races.raceById(raceId), captures.captureById(lastIds.get(raceId))];
-      if (!race || capture?.raceId !== raceId) continue;
+      if (capture?.raceId !== raceId) continue;
       const placed = waiting
         .map((hole) => shiftSpan(hole, race.clockOffsetMs))
         .filter(({ toMs }) => toMs > (race.startEpochMs ?? -Infinity));
@@ -31,7 +38,7 @@ export function startRun({ id, fromMs, seenMs, onHole, onKept }, { line, openDra
     const [hole] = line.holesIn([], lastMs, toMs);
     if (!hole) return;
     for (const raceId of new Set([pausedInId ?? races.raceAt(hole.fromMs)?.id, races.raceAt(hole.toMs)?.id])) {
-      holes.set(raceId, withHole(holes.get(raceId) ?? [], hole));
+      noteHole(raceId, hole);
     }
     pausedInId = undefined;
     onHole(hole);

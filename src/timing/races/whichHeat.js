@@ -1,8 +1,8 @@
 // Which heat a start begins, and which heat a finish belongs to.
 //
-// This folder works on a `book`: `{ races, captures, clips, currentId, unstored }`. The first three hold records by id.
-// `unstored` lists the finishes that are known but have no capture here, as `{ raceId, epochMs }`: presses that are
-// still being filmed, and finishes on sync clients. Each function leaves its book as it was.
+// This folder works on a `book`: `{ races, captures, clips, currentId, realId, unstored }`. The first three hold records
+// by id. `unstored` lists the finishes that are known but have no capture here, as `{ raceId, epochMs }`: presses that
+// are still being filmed, and finishes on sync clients. Each function leaves its book as it was.
 import { clamp } from "../../utils/clamp.js";
 
 /** A field is taken to be home after this many times its winner's time. */

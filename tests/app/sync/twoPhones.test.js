@@ -86,6 +86,23 @@ describe("a client", () => {
     expect(resultOf(phones.client, straggler)).toEqual({ heat: "Heat 1", ms: 110000, place: 2 });
   });
 
+  test("is asked also where nobody of the earlier heat had finished by then", async () => {
+    await pass(55000);
+    phones.server.races.openNextHeat(clientRace().id, serverNow());
+    fire();
+    const first = phones.client.captures.captureById(await finishAfter(55000));
+    expect(rivalHeatsOf(phones.client.races.readBook(), first).map(({ name }) => name)).toEqual(["Heat 1"]);
+  });
+
+  test("comes back from the demo to its running race, though the server has created another", async () => {
+    await pass(100);
+    phones.client.races.createRace({ name: "Demo race", isDemo: true });
+    phones.server.races.createRace({ name: "Final" });
+    await pass(100);
+    phones.client.races.leaveDemo();
+    expect(clientRace()).toMatchObject({ name: "Heat 1", state: "running" });
+  });
+
   test("stays in its race while the server creates or reopens another", async () => {
     const first = phones.server.races.currentRace();
     await finishAfter(12000);

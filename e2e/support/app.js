@@ -92,7 +92,7 @@ export const storedTimes = async (page, path) => new Float64Array(new Uint8Array
 /** Presses Record, and resolves to the record of its window once its fine scan and video are done. */
 export async function recordFinish(page) {
   // What crossed before the press's window is stored too, as a capture of its own.
-  const sinceMs = Date.now() - 1000;
+  const sinceMs = Date.now() - 50;
   await button(page, "Record").click();
   const finished = async () =>
     (await stored(page, "capture:")).find(({ pressEpochMs, pending }) => pressEpochMs > sinceMs && !pending.length);

@@ -70,7 +70,9 @@ test("Frame step shows exactly each frame, also after rapid steps; Play video ru
   const numbers = frameNumbers(await storedCopy(page, capture.videoPath), SIZE);
   await button(page, "Frame step").click();
   let index = Number((await page.getByText(/^Frame \d+ of/).textContent()).match(/\d+/)[0]) - 1;
-  for (const by of [0, 1, 1, 1, -1, 20, -35]) {
+  // Result may open near either end of the capture.
+  const inwards = index < numbers.length / 2 ? 1 : -1;
+  for (const by of [0, 1, 1, 1, -1, 20, -12].map((steps) => steps * inwards)) {
     for (let n = 0; n < Math.abs(by); n++) await button(page, by > 0 ? "Next frame" : "Previous frame").click();
     index += by;
     await expect(page.getByText(/^Frame \d+ of/)).toContainText(`Frame ${index + 1} of`);

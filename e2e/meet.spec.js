@@ -13,7 +13,9 @@ async function downloadBy(page, name) {
   return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
-test("a listed heat of six goes from Record to named results in 8 taps, and on to its files", async ({ page }) => {
+test("a listed heat of six goes from Record to named results with one tap a name, and on to its files", async ({
+  page,
+}) => {
   await button(page, "Start list").click();
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Open a file").click()]);
   await chooser.setFiles({ name: "list.csv", mimeType: "text/csv", buffer: Buffer.from(LIST, "latin1") });
@@ -34,6 +36,12 @@ test("a listed heat of six goes from Record to named results in 8 taps, and on t
 
   await recordFinish(page);
   await button(page, "Accept all").click();
+  // Which of the demo's runners are sure changes with the frames that a press keeps.
+  const doubt = button(page, "Mark it");
+  await expect(async () => {
+    if (await doubt.isVisible()) await doubt.click({ timeout: 1000 });
+    await expect(page.getByText("Who is this?")).toBeVisible({ timeout: 600 });
+  }).toPass();
   for (const name of NAMES) await page.getByRole("button", { name: `${name}, Lane` }).click();
   await expect(page.getByText("Who is this?")).toBeHidden();
 

@@ -120,8 +120,8 @@ function latenessAt(views, dueMs) {
 }
 
 /**
- * Returns `{ epochMs, y, agreement }` with `y` in px, or null where no edge can be read. `agreement` is the share of the
- * levels that bear out the line of the body.
+ * Returns `{ epochMs, y, agreement, clearness }` with `y` in px, or null where no edge can be read. `agreement` is the
+ * share of the levels that bear out the line of the body, and `clearness` the share that are seen against the ground.
  */
 export function* timeChest(plan, person) {
   const sizeMs = person.size / Math.abs(person.speed);
@@ -142,5 +142,6 @@ export function* timeChest(plan, person) {
     // Kept to the middle of the torso, since the figure's shoulders and hips are only estimates.
     y: person.y + (clamp(downOf(solid.indexOf(dueMs) + 1), 0.4, 0.55) - 0.5) * person.size + views[0].drop,
     agreement: onLine.length / LEVELS,
+    clearness: front.filter(({ isClear }) => isClear).length / LEVELS,
   };
 }

@@ -2,29 +2,44 @@
 import { timeChest } from "./chest.js";
 import { findCrossings } from "./crossings.js";
 import { overlayOutlines } from "./overlay.js";
-import { choosePeople } from "./people.js";
-import { findFigures } from "./search.js";
+import { choosePeople, wholeOf } from "./people.js";
+import { findFigures, settle } from "./search.js";
 import { bodySpeeds } from "./speeds.js";
 import { isOnlyLight } from "./views.js";
 
-/** A sure suggestion passed as a person by this margin, and this share of its front lies on one line. */
+/** A sure suggestion passed as a person by this margin, and these shares of its front lie on one line and are clear. */
 const SURE_MARGIN = 2.2;
 const SURE_AGREEMENT = 0.3;
+const SURE_CLEARNESS = 0.25;
+/** With less of its front clear than this, a figure may be a head and chest, whose front is an edge inside the body. */
+const WHOLE_CLEARNESS = 0.5;
 
 const isWithin = (ms, { fromMs, toMs }) => fromMs <= ms && ms <= toMs;
+
+/** Times a person's front, or that of the larger figure from `findWhole` if theirs is unclear and that one is clearer. */
+function* timeClearest(plan, person, findWhole) {
+  const chest = yield* timeChest(plan, person);
+  const clearness = chest?.clearness ?? 0;
+  const whole = clearness < WHOLE_CLEARNESS && findWhole();
+  const other = whole && (yield* timeChest(plan, whole));
+  return other && other.clearness > clearness ? other : chest;
+}
 
 function* readPlan(plan, direction) {
   const { height, timestampMs: fromMs } = plan.keys[0].band;
   const filmed = { fromMs, toMs: plan.keys[plan.keys.length - 1].band.timestampMs };
   const overlay = yield* overlayOutlines(plan, yield* bodySpeeds(plan));
-  const people = yield* choosePeople(yield* findFigures(overlay), (figure) => isOnlyLight(plan, figure));
+  const figures = yield* findFigures(overlay);
+  const people = yield* choosePeople(figures, (figure) => isOnlyLight(plan, figure));
   const suggestions = [];
-  for (const person of people) {
-    const chest = yield* timeChest(plan, person);
+  for (const chosen of people) {
+    const person = settle(overlay, chosen);
+    const chest = yield* timeClearest(plan, person, () => wholeOf(chosen, people, figures));
     if (!chest) continue;
-    const { epochMs, y, agreement } = chest;
+    const { epochMs, y, agreement, clearness } = chest;
     const isFinishing = person.speed > 0 === (direction === "ltr");
-    const isSure = isFinishing && person.margin >= SURE_MARGIN && agreement >= SURE_AGREEMENT;
+    const isSure =
+      isFinishing && person.margin >= SURE_MARGIN && agreement >= SURE_AGREEMENT && clearness >= SURE_CLEARNESS;
     // One who is past the line when the frames begin, or short of it when they end, belongs to other frames.
     if (isWithin(epochMs, filmed)) suggestions.push({ epochMs, y: y / height, isSure });
   }

@@ -25,6 +25,9 @@ const PACE_SLACK = 0.2;
 const STRANGE = 150;
 const STRANGER_RELIEF = 0.3;
 const STRANGER_WORTH = 2;
+/** A larger figure may be the same person if it ranks within this of theirs, and holds over this share of their torso. */
+const CLOSE_RANK = 1.5;
+const SAME_TORSO = 0.5;
 
 /** Spots `[down from the shoulders in sizes, ahead of the spine in girths]`. */
 const TORSO = [0.15, 0.5, 0.85].flatMap((down) => [-0.3, 0, 0.3].map((ahead) => [down, ahead]));
@@ -95,4 +98,16 @@ export function* choosePeople(figures, isOnlyLight) {
     yield;
   }
   return people;
+}
+
+/** The best of the larger figures that `person` may be only a part of, and that is none of the other `people`. */
+export function wholeOf(person, people, figures) {
+  const others = people.filter((other) => other !== person);
+  const isWhole = (figure) =>
+    figure.score > LEAST_SCORE &&
+    figure.size > person.size &&
+    rankOf(figure) > rankOf(person) - CLOSE_RANK &&
+    shareWithin(person, TORSO, [figure], trunkReach) > SAME_TORSO &&
+    shareWithin(figure, TORSO, others, trunkReach) < SAME_TORSO;
+  return figures.filter(isWhole).sort((a, b) => rankOf(b) - rankOf(a))[0];
 }

@@ -90,6 +90,10 @@ function improve(fit, guess, stride, leastSize) {
   return best;
 }
 
+const adjust = (fit, guess, leastSize) => improve(fit, improve(fit, guess, 1, leastSize), 0.5, leastSize);
+
+const leastSizeIn = ({ rows, rowPitch }) => LEAST_SIZE * rows * rowPitch;
+
 const isSame = (a, b) =>
   Math.abs((a.ms - b.ms) * a.speed) < SAME_FIGURE * a.size &&
   Math.abs(a.y - b.y) < SAME_FIGURE * a.size &&
@@ -102,16 +106,22 @@ const isOutdone = (guess, figure) =>
 
 /** The figures that fit better than any like them. One person gives several: the true one, and parts taken for a whole. */
 export function* findFigures(overlay) {
-  const leastSize = LEAST_SIZE * overlay.rows * overlay.rowPitch;
+  const leastSize = leastSizeIn(overlay);
   const fit = createFitter(overlay);
   const tried = [];
   const figures = [];
   for (const guess of yield* firstGuesses(overlay, fit, leastSize)) {
     yield;
     if (tried.some((other) => isSame(other, guess)) || figures.some((other) => isOutdone(guess, other))) continue;
-    const figure = improve(fit, improve(fit, guess, 1, leastSize), 0.5, leastSize);
+    const figure = adjust(fit, guess, leastSize);
     tried.push(guess, figure);
     figures.push(figure);
   }
   return figures;
+}
+
+/** Adjusts a chosen person further. Doing so for every figure would let parts of people pass for whole ones. */
+export function settle(overlay, person) {
+  const figure = adjust(createFitter(overlay), person, leastSizeIn(overlay));
+  return { ...figure, margin: person.margin + figure.score - person.score };
 }

@@ -1,8 +1,8 @@
-import { useState } from "react";
 import { parseDistance } from "../../timing/sound.js";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
 import Field from "../common/Field";
+import { useTypedAnswer } from "../common/useTypedAnswer";
 
 /**
  * Asks how far a sound travels: one of `presets`, each `{ label, metres }`, or a typed distance.
@@ -10,18 +10,8 @@ import Field from "../common/Field";
  */
 export default function DistanceDialog({ title, message, presets, metres, onChoose, onClose }) {
   const isTyped = metres !== null && !presets.some((preset) => preset.metres === metres);
-  const [text, setText] = useState(isTyped ? String(metres) : "");
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const typed = parseDistance(text);
-
-  function choose(answer) {
-    onClose();
-    onChoose(answer);
-  }
-  function submit() {
-    setWasSubmitted(true);
-    if (!typed.error) choose(typed.value);
-  }
+  const firstText = isTyped ? String(metres) : "";
+  const { choose, submit, field } = useTypedAnswer(firstText, parseDistance, { onChoose, onClose });
 
   return (
     <Dialog icon="volume-high" tint="violet" title={title} message={message} onClose={onClose}>
@@ -33,15 +23,7 @@ export default function DistanceDialog({ title, message, presets, metres, onChoo
           onPress={() => choose(preset.metres)}
         />
       ))}
-      <Field
-        label="Distance in metres"
-        placeholder="In a straight line"
-        inputMode="decimal"
-        value={text}
-        error={wasSubmitted ? typed.error : undefined}
-        onChangeText={setText}
-        onSubmitEditing={submit}
-      />
+      <Field label="Distance in metres" placeholder="In a straight line" inputMode="decimal" {...field} />
       <Button tone="blue" label="Use this distance" onPress={submit} />
       <Button label="Cancel" onPress={onClose} />
     </Dialog>

@@ -4,24 +4,15 @@ import Button from "../../common/Button";
 import Dialog from "../../common/Dialog";
 import Field from "../../common/Field";
 import Hint from "../../common/Hint";
+import { useTypedAnswer } from "../../common/useTypedAnswer";
 
 /** Asks how many times slower than life `footage` plays. Nothing in a file settles that, so there is no default. */
 export default function SlowdownDialog({ footage: { fps, filmedFps }, onChoose, onClose }) {
   const isTagged = filmedFps > fps * 1.2;
   const [isSlowed, setIsSlowed] = useState(false);
-  const [text, setText] = useState(isTagged ? String(Math.round((filmedFps / Math.round(fps)) * 100) / 100) : "");
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const typed = parseSlowdown(text);
+  const firstText = isTagged ? String(Math.round((filmedFps / Math.round(fps)) * 100) / 100) : "";
+  const { choose, submit, field } = useTypedAnswer(firstText, parseSlowdown, { onChoose, onClose });
   const rates = `It plays at ${Math.round(fps)} fps${isTagged ? `, and says that it was filmed at ${filmedFps}` : ""}.`;
-
-  function choose(slowdown) {
-    onClose();
-    onChoose(slowdown);
-  }
-  function submit() {
-    setWasSubmitted(true);
-    if (!typed.error) choose(typed.value);
-  }
 
   return (
     <Dialog
@@ -37,10 +28,7 @@ export default function SlowdownDialog({ footage: { fps, filmedFps }, onChoose, 
             label="Times slower than life"
             placeholder="8 for 240 fps played at 30"
             inputMode="decimal"
-            value={text}
-            error={wasSubmitted ? typed.error : undefined}
-            onChangeText={setText}
-            onSubmitEditing={submit}
+            {...field}
           />
           <Hint text="The start and every finish must be slowed alike. Where the speed changes between them, only the original gives true times." />
           <Button tone="blue" label="Scan at this speed" onPress={submit} />

@@ -62,6 +62,5 @@ export function createMarks({ newId }, { raceById, updateRace }) {
     editMarks,
     addMarks: (raceId, add) => editMarks(raceId, { add }),
     updateMark: (raceId, id, fields) => void editMarks(raceId, { change: { [id]: fields } }),
-    removeMark: (raceId, id) => void editMarks(raceId, { remove: [id] }),
   };
 }

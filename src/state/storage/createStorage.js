@@ -1,6 +1,7 @@
 // Keeps stores on the device, one key for each record, so that damage to one key touches nothing else.
 import pLimit from "p-limit";
 import { FORMAT_VERSION } from "../../utils/formatVersion.js";
+import { byId } from "../../utils/records.js";
 import { copyPathOf, folderOfRecord, keyOf } from "./kinds";
 import { migrate } from "./migrations";
 
@@ -51,7 +52,7 @@ export function createStorage({ keyValue, files }, { showToast }) {
       kind,
       schema: kind.schema,
       owns: (key) => key.startsWith(keyOf(kind, "")),
-      restore: (entries) => store.setState({ [field]: Object.fromEntries(entries.map(([, data]) => [data.id, data])) }),
+      restore: (entries) => store.setState({ [field]: byId(entries.map(([, data]) => data)) }),
       changes({ [field]: records }, { [field]: before }) {
         if (records === before) return [];
         return Object.keys({ ...before, ...records })
